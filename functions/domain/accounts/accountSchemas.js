@@ -1,0 +1,16 @@
+import { buildMessage, createStringSchema, createTextSchema } from '../schemas/index.js';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_RESEND_DELAY_MS = 60_000;
+
+export const personNameSchema = createTextSchema(40).required();
+
+export const emailSchema = createStringSchema((email) => email.trim().toLowerCase())
+  .max(254)
+  .required()
+  .email()
+  .matches(/@.+\../, { message: buildMessage('email'), excludeEmptyString: true });
+
+export const signInCodeSchema = createStringSchema((code) => code.replace(/[\s-]/g, ''))
+  .required()
+  .matches(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), { message: buildMessage('sign-in-code') });

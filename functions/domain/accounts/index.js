@@ -1,0 +1,2 @@
+export * from './accountSchemas.js';
+export * from './userNames.js';

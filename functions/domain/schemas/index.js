@@ -1,0 +1,2 @@
+export * from './fieldSchemas.js';
+export * from './parseParams.js';

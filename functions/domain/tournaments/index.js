@@ -1,0 +1,3 @@
+export * from './tournamentSchemas.js';
+export * from './tournamentStatus.js';
+export * from './rosterEntry.js';

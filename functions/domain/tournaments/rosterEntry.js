@@ -1,0 +1,27 @@
+/**
+ * The roster is also the tournament's directory of names: an entry outlives its player's leaving
+ * (`teamId: null`), merging (`mergedIntoPlayerId`) and deletion (`isDeleted`), so that events stay readable.
+ * `userId` is `null` for a name-only player.
+ */
+export function createRosterEntry({
+  tournamentId,
+  playerId,
+  teamId,
+  name,
+  shirtNumber = null,
+  userId = null,
+  photoUrl = null,
+}) {
+  return {
+    id: playerId,
+    tournamentId,
+    playerId,
+    teamId,
+    name,
+    shirtNumber,
+    userId,
+    photoUrl,
+    mergedIntoPlayerId: null,
+    isDeleted: false,
+  };
+}
