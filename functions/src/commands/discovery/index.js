@@ -1,0 +1,1 @@
+export { getTournamentPreview } from './getTournamentPreview.js';

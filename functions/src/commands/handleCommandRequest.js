@@ -1,0 +1,28 @@
+import { DomainError } from '@cupside/domain';
+import { logger } from 'firebase-functions';
+import { HttpsError } from 'firebase-functions/https';
+import { isTransientError } from '../firestore/grpcStatus.js';
+import { dispatchCommand } from './dispatchCommand.js';
+
+function convertToHttpsError(error, commandName) {
+  if (error instanceof DomainError) {
+    return new HttpsError('failed-precondition', error.message, { code: error.code, values: error.values });
+  }
+  logger.error('Command failed', { commandName, errorCode: error.code, stack: error.stack });
+  const code = isTransientError(error) ? 'unavailable' : 'internal';
+  return new HttpsError(code, `commandName=${commandName} failed`, { code, values: {} });
+}
+
+/** Every error carries `details.code`, which is how the app tells it from a network failure. */
+export async function handleCommandRequest(services, { data, auth, rawRequest }) {
+  try {
+    return await dispatchCommand(services, {
+      envelope: data,
+      userId: auth?.uid ?? null,
+      ipAddress: rawRequest.ip,
+      now: Date.now(),
+    });
+  } catch (error) {
+    throw convertToHttpsError(error, data?.commandName);
+  }
+}

@@ -1,0 +1,19 @@
+import * as accountCommands from './accounts/index.js';
+import * as discoveryCommands from './discovery/index.js';
+import * as fixtureCommands from './fixtures/index.js';
+import * as matchCommands from './matches/index.js';
+import * as memberCommands from './members/index.js';
+import * as teamCommands from './teams/index.js';
+import * as tournamentCommands from './tournaments/index.js';
+
+export const commandsByName = new Map(
+  [
+    accountCommands,
+    discoveryCommands,
+    fixtureCommands,
+    matchCommands,
+    memberCommands,
+    teamCommands,
+    tournamentCommands,
+  ].flatMap(Object.entries),
+);

@@ -1,0 +1,1 @@
+export { editMatch } from './editMatch.js';

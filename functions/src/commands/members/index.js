@@ -1,0 +1,2 @@
+export { decideAccessRequests } from './decideAccessRequests.js';
+export { requestAccess } from './requestAccess.js';

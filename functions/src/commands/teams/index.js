@@ -1,0 +1,3 @@
+export { addPlayer } from './addPlayer.js';
+export { addTeam } from './addTeam.js';
+export { setTeamWithdrawal } from './setTeamWithdrawal.js';

@@ -1,0 +1,27 @@
+import { applyWithdrawal, booleanSchema, createObjectSchema, idSchema, requireOpenTournament } from '@cupside/domain';
+import { FieldValue } from 'firebase-admin/firestore';
+import { writeMatchRecord } from '../../firestore/matchRecords.js';
+import { getMatchRecordsRef, getTeamsRef } from '../../firestore/refs.js';
+import { enqueueJob } from '../../jobs/enqueueJob.js';
+import { requireOrganizer } from '../authorization.js';
+
+export const setTeamWithdrawal = {
+  paramsSchema: createObjectSchema({ tournamentId: idSchema, teamId: idSchema, isWithdrawn: booleanSchema }),
+  authorizeCaller: requireOrganizer,
+  isQueued: true,
+  async executeCommand(context) {
+    const { firestore, transaction, reader, tournament, commandId, params } = context;
+    const teamRef = getTeamsRef(firestore, params).doc(params.teamId);
+    requireOpenTournament(tournament);
+    await reader.requireDocument(teamRef, 'team-not-found');
+    const records = await reader.listDocuments(getMatchRecordsRef(firestore, params));
+
+    const recordsById = new Map(records.map((record) => [record.id, record]));
+    for (const record of applyWithdrawal({ recordsById, commandId, params })) writeMatchRecord(context, record);
+    transaction.update(teamRef, {
+      isWithdrawn: params.isWithdrawn,
+      appliedCommandIds: FieldValue.arrayUnion(commandId),
+    });
+    enqueueJob(context, 'recomputeStats', { tournamentId: params.tournamentId });
+  },
+};

@@ -1,0 +1,1 @@
+export { createTournament } from './createTournament.js';

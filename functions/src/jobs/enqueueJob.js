@@ -1,0 +1,4 @@
+/** Writes a job in the context's transaction, so that it exists exactly if the command's effect does. */
+export function enqueueJob({ firestore, transaction, now }, jobName, params) {
+  transaction.create(firestore.collection('jobs').doc(), { jobName, params, createdAt: now });
+}

@@ -1,0 +1,1 @@
+export { recomputeStats } from './recomputeStats.js';
