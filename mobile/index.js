@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { initializeApp } from 'firebase/app';
+import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+import { App } from './App.js';
+import { createDeviceAdapters } from './src/adapters/createDeviceAdapters.js';
+import { createApi } from './src/api/createApi.js';
+
+const app = initializeApp({
+  projectId: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+  apiKey: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+});
+const auth = initializeAuth(app, { persistence: getReactNativePersistence(AsyncStorage) });
+const adapters = {
+  ...createDeviceAdapters(),
+  api: createApi({ auth, firestore: getFirestore(app), functions: getFunctions(app) }),
+};
+
+registerRootComponent(() => <App adapters={adapters} />);

@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import { TONES } from '../theme/colors.js';
+import { useTheme } from '../theme/ThemeContext.js';
+import { radii, spacing } from '../theme/tokens.js';
+import { Button } from './Button.js';
+import { Icon } from './Icon.js';
+import { Column, Row } from './Stack.js';
+import { Text } from './Text.js';
+
+/** `action` is the props of a `Button`. `isFullWidth` makes it a strip under a header. */
+export function Banner({ tone = 'info', icon, title, message, action, isFullWidth }) {
+  const { colors } = useTheme();
+  const { foreground, background } = TONES[tone];
+  const toneStyle = { backgroundColor: colors[background], borderLeftColor: colors[foreground] };
+  return (
+    <Row
+      gap="md"
+      role={tone === 'error' ? 'alert' : 'status'}
+      style={[styles.banner, !isFullWidth && styles.rounded, toneStyle]}
+    >
+      {icon && <Icon name={icon} size={22} color={foreground} />}
+      <Column isFlexible style={styles.texts}>
+        <Text variant="label">{title}</Text>
+        {Boolean(message) && (
+          <Text variant="caption" color="textSecondary">
+            {message}
+          </Text>
+        )}
+      </Column>
+      {action && <Button variant="link" {...action} style={styles.action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.lg },
+  rounded: { borderRadius: radii.sm, borderLeftWidth: 4, paddingLeft: spacing.md },
+  texts: { paddingVertical: spacing.md },
+  action: { marginRight: -spacing.md, maxWidth: '45%' },
+});

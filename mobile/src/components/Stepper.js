@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton } from './IconButton.js';
+import { Row } from './Stack.js';
+import { Text } from './Text.js';
+
+export function Stepper({ label, value, valueText = String(value), min, max, step = 1, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="xs">
+      <IconButton
+        icon="minus"
+        label={t('common.decrease', { label })}
+        disabled={value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
+      />
+      <Text variant="numeral" align="center" aria-live="polite" style={styles.value}>
+        {valueText}
+      </Text>
+      <IconButton
+        icon="plus"
+        label={t('common.increase', { label })}
+        disabled={value >= max}
+        onPress={() => onChange(Math.min(max, value + step))}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ value: { minWidth: 44 } });

@@ -1,0 +1,32 @@
+import { Text as NativeText } from 'react-native';
+import { useTheme } from '../theme/ThemeContext.js';
+import { fontFamilies, textVariants } from '../theme/tokens.js';
+
+const LARGE_TEXT_SIZE = 22;
+
+/** `color` is a theme color name or a color value. `size` and `weight` override the variant's. */
+export function Text({
+  variant = 'body',
+  color = 'text',
+  size,
+  weight,
+  align,
+  isTabular = variant === 'numeral',
+  style,
+  ...props
+}) {
+  const { colors } = useTheme();
+  const fontSize = size ?? textVariants[variant].size;
+  const textStyle = {
+    color: colors[color] ?? color,
+    fontFamily: fontFamilies[weight ?? textVariants[variant].weight],
+    fontSize,
+    lineHeight: Math.round(fontSize * textVariants[variant].lineHeightRatio),
+    letterSpacing: fontSize >= LARGE_TEXT_SIZE ? -0.4 : 0,
+    textAlign: align,
+    fontVariant: isTabular ? ['tabular-nums'] : undefined,
+  };
+  return (
+    <NativeText maxFontSizeMultiplier={fontSize >= LARGE_TEXT_SIZE ? 1.3 : 2} style={[textStyle, style]} {...props} />
+  );
+}

@@ -1,0 +1,25 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { getErrorMessage } from '../i18n/errorMessages.js';
+
+/**
+ * A form validated by a domain schema. `createSubmitHandler(save)` keeps the input when `save` fails: an error that
+ * names a field in `values.field` appears beside it, and any other becomes `submitErrorMessage`.
+ */
+export function useSchemaForm(schema, defaultValues) {
+  const form = useForm({ resolver: yupResolver(schema), defaultValues });
+  const { errors, isSubmitting } = form.formState;
+
+  function createSubmitHandler(save) {
+    return form.handleSubmit(async (values) => {
+      try {
+        await save(values);
+      } catch (error) {
+        const field = error.values?.field;
+        form.setError(field in values ? field : 'root', { message: getErrorMessage(error) });
+      }
+    });
+  }
+
+  return { ...form, createSubmitHandler, isSubmitting, submitErrorMessage: errors.root?.message };
+}

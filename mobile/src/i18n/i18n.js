@@ -1,0 +1,15 @@
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { en } from './en/index.js';
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  resources: { en: { translation: en } },
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  // React Native renders strings as text, never as markup.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,43 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSession } from '../queries/session/SessionContext.js';
+import { routes } from './routes/index.js';
+import { SignedInServices } from './SignedInServices.js';
+import { TournamentGate } from './TournamentGate.js';
+
+const Stack = createNativeStackNavigator();
+
+/** A route's `access` is `anyone`, `signedOut`, `unregistered`, `signedIn`, or, with a `tournamentId` param, `member` or `organizer`. */
+function isRouteAvailable({ access }, { isSignedIn, isRegistered }) {
+  if (access === 'anyone') return true;
+  if (access === 'signedOut') return !isSignedIn;
+  if (access === 'unregistered') return !isRegistered;
+  return isSignedIn;
+}
+
+function getLayout(access) {
+  if (access !== 'member' && access !== 'organizer') return undefined;
+  return function renderGate(props) {
+    return <TournamentGate access={access} {...props} />;
+  };
+}
+
+export function RootNavigator() {
+  const { status, user } = useSession();
+  const isSignedIn = status === 'signedIn';
+  const availableRoutes = routes.filter((route) =>
+    isRouteAvailable(route, { isSignedIn, isRegistered: isSignedIn && !user.isGuest }),
+  );
+
+  return (
+    <>
+      {isSignedIn && <SignedInServices key={user.id} />}
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Group navigationKey={isSignedIn ? user.id : 'signedOut'}>
+          {availableRoutes.map(({ name, component, access, options }) => (
+            <Stack.Screen key={name} name={name} component={component} options={options} layout={getLayout(access)} />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </>
+  );
+}

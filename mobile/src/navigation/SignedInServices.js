@@ -1,0 +1,6 @@
+import { BackgroundSync } from '../queries/tournament/BackgroundSync.js';
+
+/** What runs beside the screens for as long as a user is signed in. */
+export function SignedInServices() {
+  return <BackgroundSync />;
+}

@@ -1,0 +1,3 @@
+import { TournamentTabs } from '../TournamentTabs.js';
+
+export const tournamentRoutes = [{ name: 'Tournament', component: TournamentTabs, access: 'member' }];

@@ -1,0 +1,36 @@
+import { hasTeam } from '@cupside/domain';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { getSourceKey, getTournamentPath } from '../core/paths.js';
+import { changesMatchRecords, isListedInRecords } from './matchOverlay.js';
+import { splitDocumentPath } from './optimisticDocuments.js';
+
+/** How long a sent edit of a plain document stays on screen while the cache disagrees, as after another phone's edit. */
+export const CONFIRMATION_TIMEOUT_MS = 10_000;
+
+function isMatchEntryConfirmed(entry, readPersisted) {
+  const records = readPersisted(getTournamentPath(entry.tournamentId, 'events'));
+  if (records && isListedInRecords(records, entry)) return true;
+  // A sent edit whose matches have left the cache has nothing more to wait for.
+  const { matchId, teamId } = entry.params;
+  return (
+    entry.status === 'sent' && !records?.some(({ match }) => (matchId ? match.id === matchId : hasTeam(match, teamId)))
+  );
+}
+
+function isChangePersisted({ path, fields }, readPersisted) {
+  const { collectionPath, id } = splitDocumentPath(path);
+  const documents = readPersisted(collectionPath);
+  const document = documents ? (documents.find((candidate) => candidate.id === id) ?? null) : readPersisted(path);
+  if (document === undefined) return true;
+  if (!fields || !document) return !fields && !document;
+  return replaceEqualDeep(document, { ...document, ...fields }) === document;
+}
+
+/** An entry leaves the queue when the stored cache shows its effect, so that a restart never shows the state before it. */
+export function isEntryConfirmed(entry, persister, now) {
+  const readPersisted = (path) => persister.getPersistedData(getSourceKey({ path }));
+  if (changesMatchRecords(entry)) return isMatchEntryConfirmed(entry, readPersisted);
+  if (entry.status !== 'sent') return false;
+  const isPersisted = (entry.optimisticDocuments ?? []).every((change) => isChangePersisted(change, readPersisted));
+  return isPersisted || now >= entry.sentAt + CONFIRMATION_TIMEOUT_MS;
+}

@@ -1,0 +1,43 @@
+import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { useAdapters } from '../../adapters/AdaptersContext.js';
+import { logError } from '../../adapters/logError.js';
+import { createSessionStore } from './createSessionStore.js';
+import { SessionContext } from './SessionContext.js';
+
+function useReconnection(queue) {
+  const { api, network } = useAdapters();
+
+  useEffect(() => {
+    const unsubscribeFromNetwork = network.subscribe(() => {
+      onlineManager.setOnline(network.getIsOnline());
+      if (!network.getIsOnline()) return;
+      api.reconnect().catch(logError);
+      queue?.retryNow();
+    });
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      focusManager.setFocused(appState === 'active');
+      if (appState === 'active') queue?.retryNow();
+    });
+    return () => {
+      unsubscribeFromNetwork();
+      appStateSubscription.remove();
+    };
+  }, [api, network, queue]);
+}
+
+export function SessionProvider({ children }) {
+  const { api, storage } = useAdapters();
+  const [store] = useState(() => createSessionStore({ api, storage, onError: logError }));
+  const session = useSyncExternalStore(store.subscribe, store.getState);
+  useEffect(() => store.start(), [store]);
+  useReconnection(session.queue);
+  if (session.status === 'failed') throw session.error;
+
+  return (
+    <SessionContext value={session}>
+      <QueryClientProvider client={session.queryClient}>{children}</QueryClientProvider>
+    </SessionContext>
+  );
+}

@@ -1,0 +1,111 @@
+import { QueryObserver } from '@tanstack/react-query';
+import { createTaskSequence } from '../../offline/createTaskSequence.js';
+import { getUserKeyPrefix, removeStoredValues } from '../../offline/storedValues.js';
+import { getLiveQueryOptions } from '../core/getLiveQueryOptions.js';
+import { getUserPath } from '../core/paths.js';
+import { createQueryClient } from './createQueryClient.js';
+import { openUserData } from './openUserData.js';
+
+/**
+ * Follows the signed-in user. `status` is `loading`, `signedOut`, `signedIn`, `suspended`, `failed` (storage is
+ * unreadable) or `ended` (signed out without asking, as when the account was deleted elsewhere).
+ */
+export function createSessionStore({ api, storage, onError }) {
+  const listeners = new Set();
+  const signOutTasks = new Set();
+  const runInSequence = createTaskSequence();
+  const signedOutFields = {
+    user: null,
+    userId: null,
+    queryClient: createQueryClient(),
+    signOut,
+    registerSignOutTask,
+    deferUserSwitch,
+  };
+  let state = { ...signedOutFields, status: 'loading' };
+  let closeUser = null;
+
+  function setState(nextState) {
+    state = nextState;
+    listeners.forEach((listener) => listener());
+  }
+
+  async function closeCurrentUser(nextStatus) {
+    const close = closeUser;
+    closeUser = null;
+    setState({ ...signedOutFields, status: nextStatus });
+    await close?.();
+  }
+
+  async function endSession(nextStatus) {
+    const { userId } = state;
+    await closeCurrentUser(nextStatus);
+    await api.signOut();
+    if (userId) await removeStoredValues(storage, getUserKeyPrefix(userId));
+  }
+
+  function handleUserResult(userData, { data: user, error }) {
+    if (error?.code === 'permission-denied' || user?.deletedAt) {
+      runInSequence(() => state.userId === userData.userId && endSession('ended')).catch(onError);
+      return;
+    }
+    // An interrupted guest entry leaves an ID token without a user.
+    const statusWithoutUser = user === undefined && !error ? state.status : 'signedOut';
+    const status = user ? (user.suspendedAt ? 'suspended' : 'signedIn') : statusWithoutUser;
+    if (state.userId === userData.userId && state.status === status && state.user === (user ?? null)) return;
+    setState({ ...signedOutFields, ...userData, status, user: user ?? null });
+  }
+
+  async function switchUser(userId) {
+    if (!userId) return closeCurrentUser(state.user || state.status === 'ended' ? 'ended' : 'signedOut');
+    await closeCurrentUser(state.user ? 'loading' : state.status);
+    const { close, ...userData } = await openUserData({ api, storage, userId, onError });
+    const observer = new QueryObserver(userData.queryClient, getLiveQueryOptions(api, { path: getUserPath(userId) }));
+    const unsubscribe = observer.subscribe((result) => handleUserResult(userData, result));
+    closeUser = () => {
+      unsubscribe();
+      return close();
+    };
+    return handleUserResult(userData, observer.getCurrentResult());
+  }
+
+  /** Signs out and erases this user's cache and queue from the phone. */
+  async function signOut() {
+    await Promise.allSettled([...signOutTasks].map(async (task) => task()));
+    await runInSequence(() => endSession('signedOut'));
+  }
+
+  /** `task` runs before sign-out, while the user can still send commands. Returns the function that unregisters it. */
+  function registerSignOutTask(task) {
+    signOutTasks.add(task);
+    return () => signOutTasks.delete(task);
+  }
+
+  /** Runs a sign-in that takes several requests, and opens the new user's data only after its last one. */
+  function deferUserSwitch(signIn) {
+    return runInSequence(signIn);
+  }
+
+  function handleUserId(userId) {
+    runInSequence(() => switchUser(userId)).catch((error) => {
+      onError(error);
+      setState({ ...signedOutFields, status: 'failed', error });
+    });
+  }
+
+  return {
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    /** Returns the stop function. */
+    start() {
+      const unsubscribe = api.subscribeToUserId(handleUserId);
+      return () => {
+        unsubscribe();
+        runInSequence(() => closeCurrentUser('loading')).catch(onError);
+      };
+    },
+  };
+}
