@@ -1,0 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { browserNetwork } from './browserNetwork.js';
+import { BrowserShimmer } from './BrowserShimmer.js';
+
+/** Browser versions of what `createDeviceAdapters` returns. */
+export function createBrowserAdapters() {
+  return { storage: AsyncStorage, network: browserNetwork, Shimmer: BrowserShimmer };
+}
