@@ -1,0 +1,15 @@
+import { randomUUID } from 'node:crypto';
+import { ACTIVE_USERS_ONLY, PUBLIC } from '../roles.js';
+
+export const createGuest = { buildParams: () => ({ playerId: randomUUID() }), refusedRoles: ACTIVE_USERS_ONLY };
+
+export const sendSignInCode = { buildParams: () => ({ email: `${randomUUID()}@example.com` }), refusedRoles: PUBLIC };
+
+export const verifySignInCode = {
+  buildParams: () => ({
+    email: `${randomUUID()}@example.com`,
+    code: '123456',
+    names: { firstName: 'Maya', lastName: 'Lindqvist' },
+  }),
+  refusedRoles: PUBLIC,
+};

@@ -1,0 +1,23 @@
+import { randomUUID } from 'node:crypto';
+import { ORGANIZERS_ONLY, TEAM_MANAGERS_ONLY } from '../roles.js';
+
+export const addTeam = {
+  buildParams: ({ tournamentId }) => ({ tournamentId, teamId: randomUUID(), name: 'Dockside' }),
+  refusedRoles: ORGANIZERS_ONLY,
+};
+
+export const addPlayer = {
+  buildParams: ({ tournamentId, teamId }) => ({
+    tournamentId,
+    teamId,
+    playerId: randomUUID(),
+    name: 'Noor Patel',
+    shirtNumber: 14,
+  }),
+  refusedRoles: TEAM_MANAGERS_ONLY,
+};
+
+export const setTeamWithdrawal = {
+  buildParams: ({ tournamentId, teamId }) => ({ tournamentId, teamId, isWithdrawn: true }),
+  refusedRoles: ORGANIZERS_ONLY,
+};
