@@ -6,7 +6,7 @@ const smtpUrl = defineSecret('SMTP_URL');
 const signInCodeSecret = defineSecret('SIGN_IN_CODE_SECRET');
 const mailFrom = defineString('MAIL_FROM');
 
-export const { runCommand, runJob } = createFunctions({
+export const { runCommand, runJob, runScheduledTasks, handleHttpRequest } = createFunctions({
   secrets: [smtpUrl, signInCodeSecret],
   createAdapters: () => ({
     mailer: createSmtpMailer({ smtpUrl: smtpUrl.value(), from: mailFrom.value() }),

@@ -3,9 +3,14 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onInit } from 'firebase-functions';
 import { onDocumentCreated } from 'firebase-functions/firestore';
-import { onCall } from 'firebase-functions/https';
+import { onCall, onRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
 import { handleCommandRequest } from './commands/handleCommandRequest.js';
 import { executeJob } from './jobs/executeJob.js';
+import { executeScheduledTasks } from './scheduled/executeScheduledTasks.js';
+import { createWebApp } from './web/createWebApp.js';
+
+const JOB_TIMEOUT_SECONDS = 540;
 
 /**
  * Builds the Cloud Functions. `createAdapters` runs at instance start, when secrets are readable.
@@ -13,15 +18,22 @@ import { executeJob } from './jobs/executeJob.js';
  */
 export function createFunctions({ createAdapters, secrets = [] }) {
   let services;
+  let webApp;
   onInit(() => {
     const app = initializeApp();
     services = { firestore: getFirestore(app), auth: getAuth(app), ...createAdapters() };
+    webApp = createWebApp(services);
   });
 
   return {
     runCommand: onCall({ secrets }, (request) => handleCommandRequest(services, request)),
-    runJob: onDocumentCreated({ document: 'jobs/{jobId}', retry: true, secrets }, (event) =>
-      executeJob(services, event.data),
+    runJob: onDocumentCreated(
+      { document: 'jobs/{jobId}', retry: true, timeoutSeconds: JOB_TIMEOUT_SECONDS, secrets },
+      (event) => executeJob(services, event.data),
     ),
+    runScheduledTasks: onSchedule({ schedule: 'every 5 minutes', timeoutSeconds: JOB_TIMEOUT_SECONDS, secrets }, () =>
+      executeScheduledTasks(services, Date.now()),
+    ),
+    handleHttpRequest: onRequest({ secrets }, (request, response) => webApp(request, response)),
   };
 }

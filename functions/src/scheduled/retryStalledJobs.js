@@ -1,0 +1,31 @@
+import { logger } from 'firebase-functions';
+import pMap from 'p-map';
+import { DAY_MS } from '../firestore/rateLimits.js';
+import { STALLED_JOB_AGE_MS } from '../jobs/enqueueJob.js';
+import { executeJob } from '../jobs/executeJob.js';
+
+const MAX_JOB_COUNT = 100;
+const CONCURRENCY = 5;
+
+/** The next retry is stored before the attempt, so a job that always fails or hangs moves behind the others. */
+async function retryJob(services, jobSnapshot, now) {
+  const { jobName, retryCount } = jobSnapshot.data();
+  try {
+    const delayMs = Math.min(STALLED_JOB_AGE_MS * 2 ** retryCount, DAY_MS);
+    await jobSnapshot.ref.update({ retryAt: now + delayMs, retryCount: retryCount + 1 });
+    await executeJob(services, jobSnapshot);
+  } catch (error) {
+    logger.error('Stalled job failed', {
+      jobId: jobSnapshot.id,
+      jobName,
+      retryCount,
+      errorCode: error.code,
+      stack: error.stack,
+    });
+  }
+}
+
+export async function retryStalledJobs(services, now) {
+  const { docs } = await services.firestore.collection('jobs').where('retryAt', '<=', now).limit(MAX_JOB_COUNT).get();
+  await pMap(docs, (jobSnapshot) => retryJob(services, jobSnapshot, now), { concurrency: CONCURRENCY });
+}

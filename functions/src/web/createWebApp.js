@@ -1,0 +1,40 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import express from 'express';
+import { logger } from 'firebase-functions';
+import { renderPage } from './renderPage.js';
+
+const FONT_DIRECTORY = path.dirname(createRequire(import.meta.url).resolve('@expo-google-fonts/outfit/package.json'));
+
+// Each takes `services` and returns an Express router.
+const ROUTER_FACTORIES = [];
+
+function setSecurityHeaders(_request, response, next) {
+  response.set({
+    'Content-Security-Policy': "default-src 'self'; base-uri 'none'; form-action 'self'; frame-ancestors 'none'",
+    'Referrer-Policy': 'no-referrer',
+    'X-Content-Type-Options': 'nosniff',
+  });
+  next();
+}
+
+function sendNotFound(_request, response) {
+  response.status(404).send(renderPage({ title: 'Page not found', bodyHtml: '<h1>Page not found</h1>' }));
+}
+
+function sendFailure(error, _request, response, _next) {
+  const status = error.status ?? 500;
+  if (status >= 500) logger.error('Web request failed', { errorCode: error.code, stack: error.stack });
+  response.sendStatus(status);
+}
+
+export function createWebApp(services) {
+  const app = express().disable('x-powered-by');
+  app.use(setSecurityHeaders);
+  app.use('/assets/fonts', express.static(FONT_DIRECTORY, { maxAge: '30d' }));
+  app.use('/assets', express.static(path.join(import.meta.dirname, 'public')));
+  for (const createRouter of ROUTER_FACTORIES) app.use(createRouter(services));
+  app.use(sendNotFound);
+  app.use(sendFailure);
+  return app;
+}

@@ -1,0 +1,24 @@
+import escapeHtml from 'escape-html';
+
+/**
+ * The shell of every web page. `bodyHtml` must hold no user text; `scriptName` is a module in `public/`.
+ * Pages sit at top-level paths and use relative addresses, so they work under any path prefix.
+ */
+export function renderPage({ title, bodyHtml, scriptName, isWide = false }) {
+  return `<!doctype html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="robots" content="noindex">
+<title>${escapeHtml(title)} · Cupside</title>
+<link rel="icon" href="assets/logo.svg">
+<link rel="stylesheet" href="assets/base.css">
+${scriptName ? `<script type="module" src="assets/${scriptName}"></script>` : ''}
+</head>
+<body>
+<header class="band"><img src="assets/logo.svg" alt="" width="40" height="40">Cupside</header>
+<main class="${isWide ? 'wide' : 'narrow'}">${bodyHtml}</main>
+</body>
+</html>`;
+}
