@@ -8,3 +8,5 @@ export * from './matchRecord.js';
 export * from './matchScore.js';
 export * from './matchStatus.js';
 export * from './listEditPlayerIds.js';
+export * from './scheduleWarnings.js';
+export * from './scoringRules.js';

@@ -20,13 +20,20 @@ const scoreSchema = createIntegerSchema(0, MAX_SCORE).required();
 const versionSchema = createIntegerSchema(0, Number.MAX_SAFE_INTEGER).required();
 const shootoutSchema = makeNullable(createObjectSchema({ homeScore: scoreSchema, awayScore: scoreSchema }));
 
+const minuteSchema = makeNullable(createIntegerSchema(0, MAX_EVENT_MINUTE));
+const noteSchema = createTextSchema(LIMITS.noteLength);
+
+export const minuteFormSchema = object({ minute: minuteSchema });
+export const incidentFormSchema = object({ minute: minuteSchema, note: noteSchema.required() });
+export const clockFormSchema = object({ minute: minuteSchema.required() });
+
 const eventSchema = createObjectSchema({
   id: idSchema,
   type: createEnumSchema(['goal', 'yellow', 'red', 'incident']),
   teamId: idSchema.notRequired(),
   playerId: idSchema.notRequired(),
-  minute: makeNullable(createIntegerSchema(0, MAX_EVENT_MINUTE)),
-  note: makeNullable(createTextSchema(LIMITS.noteLength)),
+  minute: minuteSchema,
+  note: makeNullable(noteSchema),
   isOwnGoal: booleanSchema.optional(),
 });
 
