@@ -3,7 +3,11 @@ import { buildMessage, createStringSchema, createTextSchema } from '../schemas/i
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_RESEND_DELAY_MS = 60_000;
 
-export const personNameSchema = createTextSchema(40).required();
+const MAX_NAME_LENGTH = 40;
+
+export const personNameSchema = createTextSchema(MAX_NAME_LENGTH).required();
+export const personNameFields = { firstName: personNameSchema, lastName: personNameSchema };
+export const guestNameFields = { firstName: personNameSchema, lastName: createTextSchema(MAX_NAME_LENGTH).defined() };
 
 export const emailSchema = createStringSchema((email) => email.trim().toLowerCase())
   .max(254)

@@ -1,1 +1,2 @@
 export { recomputeStats } from './recomputeStats.js';
+export { syncProfileCopies } from './syncProfileCopies.js';

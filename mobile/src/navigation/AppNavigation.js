@@ -4,6 +4,7 @@ import { DialogProvider } from '../components/overlay/Dialog.js';
 import { OverlayProvider } from '../components/overlay/Overlay.js';
 import { ToastProvider } from '../components/overlay/Toast.js';
 import { Screen } from '../components/Screen.js';
+import { GuestNamePromptProvider } from '../features/auth/components/GuestNamePromptProvider.js';
 import { useSession } from '../queries/session/SessionContext.js';
 import { useTheme } from '../theme/ThemeContext.js';
 import { navigationRef } from './navigationRef.js';
@@ -26,7 +27,9 @@ export function AppNavigation() {
       <ToastProvider>
         <OverlayProvider>
           <DialogProvider>
-            <RootNavigator />
+            <GuestNamePromptProvider>
+              <RootNavigator />
+            </GuestNamePromptProvider>
           </DialogProvider>
         </OverlayProvider>
       </ToastProvider>

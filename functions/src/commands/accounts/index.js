@@ -1,3 +1,4 @@
 export { createGuest } from './createGuest.js';
 export { sendSignInCode } from './sendSignInCode.js';
+export { updateProfile } from './updateProfile.js';
 export { verifySignInCode } from './verifySignInCode.js';

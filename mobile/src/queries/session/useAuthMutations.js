@@ -29,3 +29,5 @@ export function useVerifySignInCodeMutation() {
     },
   });
 }
+
+export const useUpdateProfileMutation = () => useCommandMutation('updateProfile');
