@@ -1,4 +1,3 @@
-import { getWinnerId, hasStarted } from '@cupside/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,8 +6,9 @@ import { Icon } from '../Icon.js';
 import { Column, Row } from '../Stack.js';
 import { Text } from '../Text.js';
 import { Touchable } from '../Touchable.js';
-import { Crest } from './Crest.js';
+import { describeMatch, formatShootoutWinner } from './describeMatch.js';
 import { MatchStatusColumn } from './MatchStatusColumn.js';
+import { MatchTeamRow } from './MatchTeamRow.js';
 
 const EDGE_COLORS = {
   scheduled: 'neutralEdge',
@@ -19,77 +19,68 @@ const EDGE_COLORS = {
   noshow: 'accent',
 };
 
-function TeamRow({ match, team, name, score, isMyTeam }) {
+function Note({ icon, text, color = 'textSecondary' }) {
   const styles = useStyles(createStyles);
-  const winnerId = getWinnerId(match);
-  const isMuted = !team || Boolean(winnerId && winnerId !== team.id);
-  const color = isMuted ? 'textSecondary' : 'text';
   return (
-    <Row gap="sm" style={styles.teamRow}>
-      <Crest team={team} />
-      <Row gap="xs" isFlexible>
-        <Text variant="bodyStrong" weight={isMuted ? 400 : 600} color={color} numberOfLines={1} style={styles.teamName}>
-          {name}
-        </Text>
-        {isMyTeam && <Icon name="star" size={15} color="accentText" />}
-      </Row>
-      {hasStarted(match) && (
-        <Text variant="numeral" weight={isMuted ? 500 : 800} color={match.status === 'live' ? 'error' : color}>
-          {score}
-        </Text>
-      )}
+    <Row gap="xs" style={styles.note}>
+      <Icon name={icon} size={14} color={color} />
+      <Text variant="caption" color={color} numberOfLines={1} style={styles.noteText}>
+        {text}
+      </Text>
     </Row>
   );
 }
 
-/** `onPress` receives the match, so one stable callback serves every row. */
-export const MatchCard = memo(function MatchCard({ match, homeTeam, awayTeam, venue, myTeamId, onPress }) {
+/**
+ * The sides come from `getMatchSides`. `title` names the match above them, and `isStale` greys a cached live score.
+ * `onPress` receives the match, so one stable callback serves every row.
+ */
+export const MatchCard = memo(function MatchCard({
+  match,
+  homeTeam,
+  awayTeam,
+  homeName,
+  awayName,
+  title,
+  venue,
+  myTeamId,
+  isStale,
+  onPress,
+}) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
-  const { homeScore, awayScore } = match;
-  const homeName = homeTeam?.name ?? t('football.undecided');
-  const awayName = awayTeam?.name ?? t('football.undecided');
-  const summary = t(hasStarted(match) ? 'football.scoreLine' : 'football.versus', {
-    homeName,
-    awayName,
-    homeScore,
-    awayScore,
-  });
+  const names = {
+    homeName: homeName ?? homeTeam?.name ?? t('football.undecided'),
+    awayName: awayName ?? awayTeam?.name ?? t('football.undecided'),
+  };
+  const shootoutText = formatShootoutWinner(match, names);
+  const isPostponed = match.status === 'postponed';
+  const edgeColor = isStale && match.status === 'live' ? 'neutralEdge' : EDGE_COLORS[match.status];
+  const rowProps = { match, myTeamId, isStale };
   return (
     <Touchable
-      aria-label={`${summary}, ${t(`football.status.${match.status}`)}`}
+      aria-label={describeMatch(match, names)}
       disabled={!onPress}
       onPress={() => onPress(match)}
       style={styles.card}
     >
-      <View style={[styles.edge, { backgroundColor: colors[EDGE_COLORS[match.status]] }]} />
+      <View style={[styles.edge, { backgroundColor: colors[edgeColor] }]} />
       <Column isFlexible style={styles.teams}>
-        <TeamRow
-          match={match}
-          team={homeTeam}
-          name={homeName}
-          score={homeScore}
-          isMyTeam={Boolean(myTeamId) && homeTeam?.id === myTeamId}
-        />
-        <TeamRow
-          match={match}
-          team={awayTeam}
-          name={awayName}
-          score={awayScore}
-          isMyTeam={Boolean(myTeamId) && awayTeam?.id === myTeamId}
-        />
-        {venue && (
-          <Row gap="xs" style={styles.venue}>
-            <Icon name="map-marker-outline" size={14} color="textSecondary" />
-            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.teamName}>
-              {venue.name}
-            </Text>
-          </Row>
+        {Boolean(title) && (
+          <Text variant="captionStrong" weight={600} color="textSecondary" style={styles.title}>
+            {title}
+          </Text>
         )}
+        <MatchTeamRow side="home" team={homeTeam} name={names.homeName} {...rowProps} />
+        <MatchTeamRow side="away" team={awayTeam} name={names.awayName} {...rowProps} />
+        {shootoutText && <Note icon="soccer" text={shootoutText} color="accentText" />}
+        {isPostponed && <Note icon="information-outline" text={t('football.noNewDate')} />}
+        {venue && !isPostponed && <Note icon="map-marker-outline" text={venue.name} />}
+        {match.isWaiting && <Note icon="clock-outline" text={t('football.waiting')} color="warning" />}
       </Column>
       <Column gap="xs" align="center" justify="center" style={styles.status}>
-        <MatchStatusColumn match={match} />
+        <MatchStatusColumn match={match} isStale={isStale} />
       </Column>
     </Touchable>
   );
@@ -107,9 +98,9 @@ const createStyles = ({ colors, spacing, radii }) =>
     },
     edge: { width: 4 },
     teams: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-    teamRow: { minHeight: 36 },
-    teamName: { flexShrink: 1 },
-    venue: { marginTop: spacing.xs },
+    title: { marginBottom: 2 },
+    note: { marginTop: spacing.xs },
+    noteText: { flexShrink: 1 },
     status: {
       minWidth: 84,
       maxWidth: '36%',
