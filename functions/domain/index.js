@@ -4,4 +4,5 @@ export * from './accounts/index.js';
 export * from './competition/index.js';
 export * from './match/index.js';
 export * from './schemas/index.js';
+export * from './teams/index.js';
 export * from './tournaments/index.js';

@@ -1,0 +1,32 @@
+import {
+  createObjectSchema,
+  idSchema,
+  requireOnRoster,
+  requireOpenTournament,
+  requireWithinLimit,
+} from '@cupside/domain';
+import { getRosterRef, getTeamsRef } from '../../firestore/refs.js';
+import { clearCaptaincy, findPlayerWithTeam } from '../../firestore/rosterEntries.js';
+import { requireOrganizer } from '../authorization.js';
+
+/** Moves a player to `teamId`. Their earlier events keep the team that they were recorded for. */
+export const transferPlayer = {
+  paramsSchema: createObjectSchema({ tournamentId: idSchema, playerId: idSchema, teamId: idSchema }),
+  authorizeCaller: requireOrganizer,
+  isQueued: true,
+  async executeCommand(context) {
+    const { firestore, transaction, reader, tournament, params } = context;
+    const { playerId, teamId } = params;
+    const rosterRef = getRosterRef(firestore, params);
+    const { entry, team: previousTeam } = await findPlayerWithTeam(context);
+    requireOpenTournament(tournament);
+    requireOnRoster(entry, playerId);
+    if (entry.teamId === teamId) return;
+    await reader.requireDocument(getTeamsRef(firestore, params).doc(teamId), 'team-not-found');
+    const playerCount = await reader.countDocuments(rosterRef.where('teamId', '==', teamId));
+    requireWithinLimit('playersPerTeam', playerCount + 1);
+
+    transaction.update(rosterRef.doc(playerId), { teamId });
+    clearCaptaincy(context, entry, previousTeam);
+  },
+};
