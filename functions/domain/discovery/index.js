@@ -1,0 +1,2 @@
+export * from './accessRequests.js';
+export * from './nearbySearch.js';
