@@ -1,5 +1,6 @@
 import { View } from 'react-native';
+import { fakeDateTimePicker } from './fakeDateTimePicker.js';
 
 export function createFakeAdapters() {
-  return { Shimmer: View };
+  return { dateTimePicker: fakeDateTimePicker, Shimmer: View };
 }
