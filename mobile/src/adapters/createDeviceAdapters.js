@@ -2,8 +2,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNetwork } from './createNetwork.js';
 import { Shimmer } from './Shimmer.js';
 import { dateTimePicker } from './dateTimePicker.js';
+import { deviceLocation } from './deviceLocation.js';
+import { GoogleMap } from './GoogleMap.js';
 
 /** The real device libraries. The release and the debug entry points both pass these in. */
 export function createDeviceAdapters() {
-  return { dateTimePicker, storage: AsyncStorage, network: createNetwork(), Shimmer };
+  return {
+    dateTimePicker,
+    storage: AsyncStorage,
+    network: createNetwork(),
+    Shimmer,
+    location: deviceLocation,
+    MapView: GoogleMap,
+  };
 }

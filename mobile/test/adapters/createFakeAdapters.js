@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import { fakeDateTimePicker } from './fakeDateTimePicker.js';
+import { createFakeLocation } from './createFakeLocation.js';
+import { FakeMap } from './FakeMap.js';
 
 export function createFakeAdapters() {
-  return { dateTimePicker: fakeDateTimePicker, Shimmer: View };
+  return { dateTimePicker: fakeDateTimePicker, Shimmer: View, location: createFakeLocation(), MapView: FakeMap };
 }
