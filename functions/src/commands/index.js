@@ -5,6 +5,7 @@ import * as matchCommands from './matches/index.js';
 import * as memberCommands from './members/index.js';
 import * as teamCommands from './teams/index.js';
 import * as tournamentCommands from './tournaments/index.js';
+import * as venueCommands from './venues/index.js';
 
 export const commandsByName = new Map(
   [
@@ -15,5 +16,6 @@ export const commandsByName = new Map(
     memberCommands,
     teamCommands,
     tournamentCommands,
+    venueCommands,
   ].flatMap(Object.entries),
 );

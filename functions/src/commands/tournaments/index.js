@@ -1,1 +1,3 @@
 export { createTournament } from './createTournament.js';
+export { setTournamentStatus } from './setTournamentStatus.js';
+export { updateTournament } from './updateTournament.js';

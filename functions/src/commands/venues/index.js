@@ -1,0 +1,2 @@
+export { deleteVenue } from './deleteVenue.js';
+export { saveVenue } from './saveVenue.js';
