@@ -1,2 +1,3 @@
 export * from './accountSchemas.js';
+export * from './playerTotals.js';
 export * from './userNames.js';

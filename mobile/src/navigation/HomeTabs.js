@@ -1,4 +1,5 @@
 import { MyTournamentsScreen } from '../features/discover/screens/MyTournamentsScreen.js';
+import { ProfileScreen } from '../features/player/screens/ProfileScreen.js';
 import { TabNavigator } from './TabNavigator.js';
 
 const TABS = [
@@ -8,6 +9,13 @@ const TABS = [
     titleKey: 'tabs.myTournaments',
     icon: 'trophy-outline',
     selectedIcon: 'trophy',
+  },
+  {
+    name: 'Profile',
+    component: ProfileScreen,
+    titleKey: 'tabs.profile',
+    icon: 'account-circle-outline',
+    selectedIcon: 'account-circle',
   },
 ];
 

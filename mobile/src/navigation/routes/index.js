@@ -8,6 +8,7 @@ import { moderationRoutes } from './moderationRoutes.js';
 import { notificationRoutes } from './notificationRoutes.js';
 import { organizerRoutes } from './organizerRoutes.js';
 import { playerRoutes } from './playerRoutes.js';
+import { settingsRoutes } from './settingsRoutes.js';
 import { storyRoutes } from './storyRoutes.js';
 import { tournamentRoutes } from './tournamentRoutes.js';
 
@@ -23,6 +24,7 @@ export const routes = [
   ...notificationRoutes,
   ...organizerRoutes,
   ...playerRoutes,
+  ...settingsRoutes,
   ...storyRoutes,
   ...tournamentRoutes,
 ];

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { PLAYER_CARD_SIZE, PlayerCard } from '../../../components/football/PlayerCard.js';
+import { SkeletonBlock, SkeletonPage } from '../../../components/Skeleton.js';
+import { Column } from '../../../components/Stack.js';
+import { radii } from '../../../theme/tokens.js';
+import { TournamentTotals } from './TournamentTotals.js';
+
+export function PlayerCareerSkeleton() {
+  return (
+    <SkeletonPage>
+      <Column align="center" gap="lg">
+        <SkeletonBlock width="88%" height={PLAYER_CARD_SIZE.height} borderRadius={radii.lg} />
+        <SkeletonBlock width="100%" height={64} borderRadius={radii.md} />
+      </Column>
+    </SkeletonPage>
+  );
+}
+
+/** A `getPlayerCard` result: the card, then `children`, then the totals by tournament. */
+export function PlayerCareer({ card, children }) {
+  const navigation = useNavigation();
+  const { name, photoUrl, team, shirtNumber, isCaptain, totals, tournaments } = card;
+  return (
+    <>
+      <PlayerCard {...{ name, photoUrl, team, shirtNumber, isCaptain, totals }} />
+      {children}
+      {tournaments.length > 0 && (
+        <TournamentTotals
+          tournaments={tournaments}
+          onOpenTournament={(tournamentId) => navigation.push('Tournament', { tournamentId })}
+        />
+      )}
+    </>
+  );
+}
