@@ -1,0 +1,4 @@
+import { writeNativeProjects } from './nativeProjects.js';
+import { runScript } from './processes.js';
+
+await runScript(writeNativeProjects);
