@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { RefusalNotice } from '../features/sync/components/RefusalNotice.js';
 import { useSession } from '../queries/session/SessionContext.js';
 import { routes } from './routes/index.js';
 import { SignedInServices } from './SignedInServices.js';
@@ -38,6 +39,7 @@ export function RootNavigator() {
           ))}
         </Stack.Group>
       </Stack.Navigator>
+      {isSignedIn && <RefusalNotice />}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { readStoredValues, removeStoredValues, serializeValue } from './storedVa
  * Keeps the data of every query with `meta.isPersisted` in storage, without expiry. With `meta.isPersistedPerDocument`,
  * a list takes one entry per document: Android limits an entry's size, and a goal then rewrites one match only.
  */
-export function createCachePersister({ queryClient, storage, keyPrefix, onPersist, onError }) {
+export function createCachePersister({ queryClient, storage, keyPrefix, isEvictable, onPersist, onError }) {
   const persistedDataByHash = new Map();
   const dirtyQueriesByHash = new Map();
   const runInSequence = createTaskSequence();
@@ -49,7 +49,7 @@ export function createCachePersister({ queryClient, storage, keyPrefix, onPersis
     const inactiveQueries = queryClient
       .getQueryCache()
       .findAll({ type: 'inactive' })
-      .filter(({ queryHash }) => persistedDataByHash.has(queryHash));
+      .filter(({ queryHash, queryKey }) => persistedDataByHash.has(queryHash) && isEvictable(queryKey));
     inactiveQueries.sort((first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt);
     const evictedQueries = inactiveQueries.slice(0, Math.ceil(inactiveQueries.length / 2));
     for (const query of evictedQueries) {

@@ -1,7 +1,7 @@
 import { NETWORK_ERROR_CODE } from '../api/ApiError.js';
+import { createEntryStore } from './createEntryStore.js';
 import { createTaskSequence } from './createTaskSequence.js';
 import { listHeldEntries } from './listHeldEntries.js';
-import { readStoredValues, serializeValue } from './storedValues.js';
 
 // `sign-in-required` also means that the ID token could not be refreshed.
 const RETRIED_CODES = [NETWORK_ERROR_CODE, 'unavailable', 'sign-in-required'];
@@ -25,7 +25,7 @@ export function createQueue({
 }) {
   const listeners = new Set();
   const runInSequence = createTaskSequence();
-  const getStorageKey = ({ sequence }) => `${keyPrefix}${sequence}`;
+  const entryStore = createEntryStore({ storage, keyPrefix, runWrite, onError });
   let state = { entries: [], sendingCommandId: null };
   let isRunning = false;
   let failureCount = 0;
@@ -36,19 +36,21 @@ export function createQueue({
     listeners.forEach((listener) => listener());
   }
 
-  /** Stores the list that `getNextEntries` returns, and only then shows it. Entries are matched by `sequence`. */
+  /** Stores the list that `getNextEntries` returns, atomically, and only then shows it. Entries are matched by `sequence`. */
   async function updateEntries(getNextEntries) {
+    // A write after `stop` could outlive the erasure at sign-out.
+    if (!isRunning) throw new Error(`the queue with keyPrefix=${keyPrefix} is stopped`);
     await runInSequence(async () => {
       const previousEntries = new Set(state.entries);
       const entries = getNextEntries(state.entries);
       const sequences = new Set(entries.map(({ sequence }) => sequence));
-      const changedPairs = entries
-        .filter((entry) => !previousEntries.has(entry))
-        .map((entry) => [getStorageKey(entry), serializeValue(entry)]);
-      const removedKeys = state.entries.filter(({ sequence }) => !sequences.has(sequence)).map(getStorageKey);
-      if (changedPairs.length > 0) await runWrite(() => storage.multiSet(changedPairs));
-      if (removedKeys.length > 0) await storage.multiRemove(removedKeys);
-      if (changedPairs.length + removedKeys.length > 0) setState({ entries });
+      const changedEntries = entries.filter((entry) => !previousEntries.has(entry));
+      const removedSequences = state.entries
+        .map(({ sequence }) => sequence)
+        .filter((sequence) => !sequences.has(sequence));
+      if (changedEntries.length + removedSequences.length === 0) return;
+      await entryStore.writeChange({ changedEntries, removedSequences });
+      setState({ entries });
     });
     sendNextEntry();
   }
@@ -96,14 +98,13 @@ export function createQueue({
 
   return {
     getState: () => state,
+    getIsRunning: () => isRunning,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
     async restoreEntries() {
-      const storedValues = await readStoredValues(storage, keyPrefix);
-      const entries = storedValues.map(({ value }) => value).filter(Boolean);
-      setState({ entries: entries.sort((first, second) => first.sequence - second.sequence) });
+      setState({ entries: await entryStore.readEntries() });
     },
     /** `buildEntry` receives the entries before it, so that quick successive edits build on each other. */
     appendEntry: (buildEntry) =>
@@ -118,7 +119,6 @@ export function createQueue({
           createdAt: Date.now(),
         },
       ]),
-    removeEntries: (shouldRemove) => updateEntries((entries) => entries.filter((entry) => !shouldRemove(entry))),
     updateEntries,
     retryNow,
     start() {

@@ -15,13 +15,14 @@ export const serializeValue = (value) => JSON.stringify({ schemaVersion: STORAGE
 
 function parseValue(text) {
   try {
-    return JSON.parse(text).value ?? null;
+    const { schemaVersion, value = null } = JSON.parse(text);
+    return schemaVersion === STORAGE_SCHEMA_VERSION ? value : null;
   } catch {
     return null;
   }
 }
 
-/** Returns `[{ key, value }]`; `value` is `null` where the stored text is corrupt. */
+/** Returns `[{ key, value }]`; `value` is `null` where the stored text is corrupt or has another `schemaVersion`. */
 export async function readStoredValues(storage, keyPrefix) {
   const keys = await listStorageKeys(storage, keyPrefix);
   const pairs = keys.length > 0 ? await storage.multiGet(keys) : [];

@@ -10,6 +10,7 @@ import { organizerRoutes } from './organizerRoutes.js';
 import { playerRoutes } from './playerRoutes.js';
 import { settingsRoutes } from './settingsRoutes.js';
 import { storyRoutes } from './storyRoutes.js';
+import { syncRoutes } from './syncRoutes.js';
 import { tournamentRoutes } from './tournamentRoutes.js';
 
 // The first available route opens: Home, or else Welcome.
@@ -26,5 +27,6 @@ export const routes = [
   ...playerRoutes,
   ...settingsRoutes,
   ...storyRoutes,
+  ...syncRoutes,
   ...tournamentRoutes,
 ];

@@ -5,70 +5,76 @@ import {
   listEditPlayerIds,
   listNextMatchIds,
   parseParams,
+  requireOpenTournament,
 } from '@cupside/domain';
-import { getSourceKey, getTournamentPath } from '../core/paths.js';
-import { applyEntry, overlayMatchRecords } from './matchOverlay.js';
-import { applyOptimisticDocuments } from './optimisticDocuments.js';
+import { getTournamentPath } from '../core/paths.js';
+import { getContentKey, getMatchKey, getReopeningKey } from './entryKeys.js';
+import { applyEntry } from './matchOverlay.js';
 
-export const getMatchKey = (tournamentId, matchId) => getTournamentPath(tournamentId, 'events', matchId);
-
-/** The tournament as the organizer sees it: the cache, with `entries` applied. */
-export function readLocalState({ queryClient, tournamentId, entries }) {
-  const readList = (collectionName) => {
-    const path = getTournamentPath(tournamentId, collectionName);
-    return applyOptimisticDocuments({ path }, queryClient.getQueryData(getSourceKey({ path })) ?? [], entries);
-  };
-  const rosterEntries = readList('roster');
-  const { records, heldEntries } = overlayMatchRecords({
-    tournamentId,
-    records: readList('events'),
-    rosterEntries,
-    entries,
-  });
-  return { recordsById: new Map(records.map((record) => [record.id, record])), rosterEntries, heldEntries };
+export function requireNoHeldDependency(heldEntries, { commandName, dependencyKeys }) {
+  const heldEntry = heldEntries.find(({ resourceKeys }) => resourceKeys.some((key) => dependencyKeys.includes(key)));
+  if (heldEntry) {
+    throw new DomainError('edits-held', `commandName=${commandName} depends on held commandId=${heldEntry.commandId}`);
+  }
 }
 
-function listMatchKeys(match) {
-  return [match.id, ...listNextMatchIds(match)].map((matchId) => getMatchKey(match.tournamentId, matchId));
+/** Copied into the entry, because the sync screen must describe it after the match or the access is gone. */
+function buildNames({ tournament, teams, rosterEntries }, { teamIds, playerId }) {
+  return {
+    tournamentName: tournament?.name,
+    teamNamesById: Object.fromEntries(teams.filter(({ id }) => teamIds.includes(id)).map(({ id, name }) => [id, name])),
+    playerName: rosterEntries.find((entry) => entry.playerId === playerId)?.name,
+  };
+}
+
+function listEditDependencyKeys(tournamentId, matchId, edit) {
+  return [
+    getReopeningKey(tournamentId),
+    getMatchKey(tournamentId, matchId),
+    ...listEditPlayerIds(edit).map((playerId) => getTournamentPath(tournamentId, 'roster', playerId)),
+    ...(edit.venueId ? [getTournamentPath(tournamentId, 'venues', edit.venueId)] : []),
+  ];
 }
 
 /** Throws the `DomainError` that the server would answer with. */
 export function buildMatchEditEntry(localState, { commandId, tournamentId, matchId, edit, editedAt }) {
-  const match = localState.recordsById.get(matchId)?.match;
-  if (!match) throw new DomainError('match-not-found', `matchId=${matchId} is not in the cache`);
-  const matchKey = getMatchKey(tournamentId, matchId);
-  if (localState.heldEntries.some((entry) => entry.resourceKeys.includes(matchKey))) {
-    throw new DomainError('edits-held', `matchId=${matchId} has held edits`);
-  }
-  const params = parseParams(editMatchParamsSchema, {
-    tournamentId,
-    matchId,
-    expected: getExpectedState(match),
-    edit,
-    editedAt,
-  });
-  const playerKeys = listEditPlayerIds(edit).map((playerId) => getTournamentPath(tournamentId, 'roster', playerId));
+  const { tournament, recordsById, heldEntries } = localState;
+  if (!recordsById.has(matchId)) throw new DomainError('match-not-found', `matchId=${matchId} is not in the cache`);
+  const { match, events } = recordsById.get(matchId);
+  const expected = getExpectedState(match);
+  const event = edit.event ?? events.find(({ id }) => id === edit.eventId);
   const entry = {
     commandId,
     commandName: 'editMatch',
     tournamentId,
-    params,
-    resourceKeys: listMatchKeys(match),
-    dependencyKeys: [matchKey, ...playerKeys],
+    params: parseParams(editMatchParamsSchema, { tournamentId, matchId, expected, edit, editedAt }),
+    names: buildNames(localState, { teamIds: [match.homeTeamId, match.awayTeamId], playerId: event?.playerId }),
+    eventType: event?.type,
+    resourceKeys: [
+      getContentKey(tournamentId),
+      ...[matchId, ...listNextMatchIds(match)].map((id) => getMatchKey(tournamentId, id)),
+    ],
+    dependencyKeys: listEditDependencyKeys(tournamentId, matchId, edit),
   };
+  requireNoHeldDependency(heldEntries, entry);
+  if (tournament) requireOpenTournament(tournament);
   applyEntry(localState, entry);
   return entry;
 }
 
 export function buildWithdrawalEntry(localState, { commandId, tournamentId, teamId, isWithdrawn }) {
   const teamPath = getTournamentPath(tournamentId, 'teams', teamId);
+  const command = { commandId, commandName: 'setTeamWithdrawal', params: { tournamentId, teamId, isWithdrawn } };
+  const keys = [teamPath, ...applyEntry(localState, command).map((record) => getMatchKey(tournamentId, record.id))];
   const entry = {
-    commandId,
-    commandName: 'setTeamWithdrawal',
+    ...command,
     tournamentId,
-    params: { tournamentId, teamId, isWithdrawn },
+    names: buildNames(localState, { teamIds: [teamId] }),
     optimisticDocuments: [{ path: teamPath, fields: { isWithdrawn } }],
+    resourceKeys: [getContentKey(tournamentId), ...keys],
+    dependencyKeys: [getReopeningKey(tournamentId), ...keys],
   };
-  const keys = [teamPath, ...applyEntry(localState, entry).map((record) => getMatchKey(tournamentId, record.id))];
-  return { ...entry, resourceKeys: keys, dependencyKeys: keys };
+  requireNoHeldDependency(localState.heldEntries, entry);
+  if (localState.tournament) requireOpenTournament(localState.tournament);
+  return entry;
 }

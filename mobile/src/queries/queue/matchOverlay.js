@@ -39,7 +39,7 @@ export function overlayMatchRecords({ tournamentId, records, rosterEntries, entr
       return true;
     } catch (error) {
       if (!(error instanceof DomainError)) throw error;
-      return false;
+      return entry.status === 'sent';
     }
   }
 

@@ -4,7 +4,7 @@ import { useAdapters } from '../../adapters/AdaptersContext.js';
 import { listHeldEntries } from '../../offline/listHeldEntries.js';
 import { getLiveQueryOptions } from '../core/getLiveQueryOptions.js';
 import { getTournamentPath } from '../core/paths.js';
-import { getMatchKey } from './matchEntries.js';
+import { getMatchKey } from './entryKeys.js';
 import { changesMatchRecords, overlayMatchRecords } from './matchOverlay.js';
 import { useQueueState } from './useQueueState.js';
 

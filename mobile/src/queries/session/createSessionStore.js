@@ -87,6 +87,8 @@ export function createSessionStore({ api, storage, onError }) {
   }
 
   function handleUserId(userId) {
+    // The switch may be deferred, and until then the queue would send under the next user's ID token.
+    if (userId !== state.userId) state.queue?.stop();
     runInSequence(() => switchUser(userId)).catch((error) => {
       onError(error);
       setState({ ...signedOutFields, status: 'failed', error });

@@ -3,7 +3,7 @@ import { createCachePersister } from '../../offline/createCachePersister.js';
 import { createQueue } from '../../offline/createQueue.js';
 import { getUserKeyPrefix } from '../../offline/storedValues.js';
 import { startLiveListeners } from '../core/startLiveListeners.js';
-import { CONFIRMATION_TIMEOUT_MS, isEntryConfirmed } from '../queue/isEntryConfirmed.js';
+import { CONFIRMATION_TIMEOUT_MS, listUnconfirmedEntries } from '../queue/listUnconfirmedEntries.js';
 import { createQueryClient } from './createQueryClient.js';
 
 /** Restores one user's cache and edit queue from storage, and starts keeping both in step with the server. */
@@ -14,6 +14,7 @@ export async function openUserData({ api, storage, userId, onError, getRetryDela
     queryClient,
     storage,
     keyPrefix: `${keyPrefix}cache/`,
+    isEvictable,
     onPersist: removeConfirmedEntries,
     onError,
   });
@@ -31,26 +32,35 @@ export async function openUserData({ api, storage, userId, onError, getRetryDela
     return write ? api.writeDocument(write) : api.runCommand({ commandId, commandName, params, senderId: userId });
   }
 
+  /** Queued edits can be neither shown nor continued without the cache of their tournament. */
+  function isEvictable([, tournamentId]) {
+    return !queue.getState().entries.some((entry) => entry.tournamentId === tournamentId);
+  }
+
   function removeConfirmedEntries() {
+    if (!queue.getIsRunning()) return;
     const { entries } = queue.getState();
-    const isConfirmed = (entry) => isEntryConfirmed(entry, persister, Date.now());
-    if (entries.some(isConfirmed)) queue.removeEntries(isConfirmed).catch(onError);
+    const listUnconfirmed = (currentEntries) => listUnconfirmedEntries(currentEntries, persister, Date.now());
+    if (listUnconfirmed(entries).length < entries.length) queue.updateEntries(listUnconfirmed).catch(onError);
     clearTimeout(confirmationTimeoutId);
     if (entries.some(({ status }) => status === 'sent'))
       confirmationTimeoutId = setTimeout(removeConfirmedEntries, CONFIRMATION_TIMEOUT_MS);
   }
 
-  /** An edit counts as saved only when storage also holds the data that it applies to. */
-  async function saveEntry(buildEntry) {
+  /** A change of the queue counts as saved only when storage also holds the data that it applies to. */
+  async function saveAfterCache(changeQueue) {
     try {
       await persister.flushWrites();
-      await queue.appendEntry(buildEntry);
+      await changeQueue();
     } catch (error) {
       if (error instanceof DomainError) throw error;
       onError(error);
       throw new DomainError('storage-failed', `the edit was not stored: ${error.message}`);
     }
   }
+
+  const saveEntry = (buildEntry) => saveAfterCache(() => queue.appendEntry(buildEntry));
+  const saveEntries = (getNextEntries) => saveAfterCache(() => queue.updateEntries(getNextEntries));
 
   await persister.restoreQueries().catch(onError);
   await queue.restoreEntries();
@@ -59,8 +69,8 @@ export async function openUserData({ api, storage, userId, onError, getRetryDela
     startLiveListeners({ queryClient, api }),
     queue.subscribe(removeConfirmedEntries),
   ];
-  removeConfirmedEntries();
   queue.start();
+  removeConfirmedEntries();
 
   async function close() {
     stopCallbacks.forEach((stop) => stop());
@@ -68,5 +78,5 @@ export async function openUserData({ api, storage, userId, onError, getRetryDela
     clearTimeout(confirmationTimeoutId);
   }
 
-  return { userId, queryClient, queue, saveEntry, close };
+  return { userId, queryClient, queue, saveEntry, saveEntries, close };
 }

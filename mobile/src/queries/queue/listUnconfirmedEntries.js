@@ -27,10 +27,23 @@ function isChangePersisted({ path, fields }, readPersisted) {
 }
 
 /** An entry leaves the queue when the stored cache shows its effect, so that a restart never shows the state before it. */
-export function isEntryConfirmed(entry, persister, now) {
+export function listUnconfirmedEntries(entries, persister, now) {
   const readPersisted = (path) => persister.getPersistedData(getSourceKey({ path }));
-  if (changesMatchRecords(entry)) return isMatchEntryConfirmed(entry, readPersisted);
-  if (entry.status !== 'sent') return false;
-  const isPersisted = (entry.optimisticDocuments ?? []).every((change) => isChangePersisted(change, readPersisted));
-  return isPersisted || now >= entry.sentAt + CONFIRMATION_TIMEOUT_MS;
+  // The cache may skip the values of an edit that a later, confirmed edit has overwritten.
+  const overwrittenPaths = new Set();
+
+  function isDocumentEntryConfirmed({ status, sentAt, optimisticDocuments = [] }) {
+    if (status !== 'sent') return false;
+    const isShown = (change) => overwrittenPaths.has(change.path) || isChangePersisted(change, readPersisted);
+    const isConfirmed = optimisticDocuments.every(isShown) || now >= sentAt + CONFIRMATION_TIMEOUT_MS;
+    if (isConfirmed) optimisticDocuments.forEach(({ path }) => overwrittenPaths.add(path));
+    return isConfirmed;
+  }
+
+  const isConfirmed = (entry) =>
+    changesMatchRecords(entry) ? isMatchEntryConfirmed(entry, readPersisted) : isDocumentEntryConfirmed(entry);
+  return [...entries]
+    .reverse()
+    .filter((entry) => !isConfirmed(entry))
+    .reverse();
 }

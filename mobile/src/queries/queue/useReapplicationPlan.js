@@ -1,0 +1,35 @@
+import { useMutation } from '@tanstack/react-query';
+import { useAdapters } from '../../adapters/AdaptersContext.js';
+import { getLiveQueryOptions } from '../core/getLiveQueryOptions.js';
+import { getTournamentPath } from '../core/paths.js';
+import { useSession } from '../session/SessionContext.js';
+import { planReapplication } from './heldEntryResolution.js';
+import { readLocalState } from './readLocalState.js';
+import { useQueueState } from './useQueueState.js';
+
+const RELOADED_COLLECTION_NAMES = ['events', 'roster', 'teams'];
+
+/** Fetches all that a rebase reads. It fails without a connection, although the cache has data. */
+export function useTournamentReload() {
+  const { api } = useAdapters();
+  const { queryClient } = useSession();
+  const fetchPath = (path) => queryClient.fetchQuery({ ...getLiveQueryOptions(api, { path }), staleTime: 0 });
+  return useMutation({
+    mutationFn: (tournamentId) =>
+      Promise.all([
+        fetchPath(getTournamentPath(tournamentId)),
+        ...RELOADED_COLLECTION_NAMES.map((name) => fetchPath(getTournamentPath(tournamentId, name))),
+      ]),
+  });
+}
+
+/**
+ * The `planReapplication` of `commandIds`, with the `match` and `teams` as they are without those edits.
+ * It follows the cache through the caller's `useUnsentEdits`.
+ */
+export function useReapplicationPlan({ tournamentId, matchId, commandIds }) {
+  const { queryClient } = useSession();
+  const { entries } = useQueueState();
+  const { recordsById, teams } = readLocalState({ queryClient, tournamentId, entries });
+  return { ...planReapplication({ queryClient, entries }, commandIds), match: recordsById.get(matchId)?.match, teams };
+}
