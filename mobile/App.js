@@ -1,11 +1,12 @@
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { useLayoutEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { AdaptersContext } from './src/adapters/AdaptersContext.js';
+import { AdaptersContext, useAdapters } from './src/adapters/AdaptersContext.js';
 import { ErrorBoundary } from './src/components/ErrorBoundary.js';
 import { i18n } from './src/i18n/i18n.js';
 import { AppNavigation } from './src/navigation/AppNavigation.js';
@@ -18,7 +19,11 @@ preventAutoHideAsync();
 
 function ThemedApp() {
   const { appearance } = useDeviceSettings().settings;
+  const { setNativeAppearance } = useAdapters();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  useLayoutEffect(() => {
+    setNativeAppearance(appearance);
+  }, [appearance, setNativeAppearance]);
   return (
     <ThemeScope scheme={appearance === 'system' ? systemScheme : appearance}>
       <ErrorBoundary onCrash={hideSplashScreen}>

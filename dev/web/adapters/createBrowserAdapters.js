@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { clearImageCaches } from '../../../mobile/src/adapters/clearImageCaches.js';
 import { browserNetwork } from './browserNetwork.js';
 import { BrowserShimmer } from './BrowserShimmer.js';
 import { browserDateTimePicker } from './browserDateTimePicker.js';
 import { browserLocation } from './browserLocation.js';
 import { BrowserMap } from './BrowserMap.js';
+import { setBrowserAppearance } from './setBrowserAppearance.js';
 
 /** Browser versions of what `createDeviceAdapters` returns. */
 export function createBrowserAdapters() {
@@ -14,5 +16,7 @@ export function createBrowserAdapters() {
     Shimmer: BrowserShimmer,
     location: browserLocation,
     MapView: BrowserMap,
+    clearImageCaches,
+    setNativeAppearance: setBrowserAppearance,
   };
 }

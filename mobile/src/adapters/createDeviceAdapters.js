@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { clearImageCaches } from './clearImageCaches.js';
 import { createNetwork } from './createNetwork.js';
 import { Shimmer } from './Shimmer.js';
 import { dateTimePicker } from './dateTimePicker.js';
 import { deviceLocation } from './deviceLocation.js';
 import { GoogleMap } from './GoogleMap.js';
+import { setNativeAppearance } from './setNativeAppearance.js';
 
 /** The real device libraries. The release and the debug entry points both pass these in. */
 export function createDeviceAdapters() {
@@ -14,5 +16,7 @@ export function createDeviceAdapters() {
     Shimmer,
     location: deviceLocation,
     MapView: GoogleMap,
+    clearImageCaches,
+    setNativeAppearance,
   };
 }

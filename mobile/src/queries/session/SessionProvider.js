@@ -27,12 +27,21 @@ function useReconnection(queue) {
   }, [api, network, queue]);
 }
 
+/** Also runs on a signed-out launch, which completes a sign-out that was interrupted. */
+function useImageCacheCleanup(status) {
+  const { clearImageCaches } = useAdapters();
+  useEffect(() => {
+    if (status === 'signedOut' || status === 'ended') clearImageCaches().catch(logError);
+  }, [status, clearImageCaches]);
+}
+
 export function SessionProvider({ children }) {
   const { api, storage } = useAdapters();
   const [store] = useState(() => createSessionStore({ api, storage, onError: logError }));
   const session = useSyncExternalStore(store.subscribe, store.getState);
   useEffect(() => store.start(), [store]);
   useReconnection(session.queue);
+  useImageCacheCleanup(session.status);
   if (session.status === 'failed') throw session.error;
 
   return (

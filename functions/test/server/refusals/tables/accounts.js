@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ACTIVE_USERS_ONLY, PUBLIC } from '../roles.js';
+import { ACTIVE_USERS_ONLY, PUBLIC, REGISTERED_USERS_ONLY } from '../roles.js';
 
 export const createGuest = { buildParams: () => ({ playerId: randomUUID() }), refusedRoles: ACTIVE_USERS_ONLY };
 
@@ -12,4 +12,11 @@ export const verifySignInCode = {
     names: { firstName: 'Maya', lastName: 'Lindqvist' },
   }),
   refusedRoles: PUBLIC,
+};
+
+export const getPlayerCard = { buildParams: ({ playerId }) => ({ playerId }), refusedRoles: REGISTERED_USERS_ONLY };
+
+export const updateProfile = {
+  buildParams: () => ({ firstName: 'Maya', lastName: 'Lindqvist' }),
+  refusedRoles: ACTIVE_USERS_ONLY,
 };
