@@ -10,6 +10,8 @@ const SENDS_PER_ADDRESS = { limitName: 'codesPerHour', limit: 5, windowMs: HOUR_
 const SENDS_PER_IP = { limitName: 'codesPerNetwork', limit: 500, windowMs: HOUR_MS };
 const FAILURES_PER_ADDRESS = { limitName: 'codeFailuresPerDay', limit: 20, windowMs: DAY_MS };
 
+const createCodeError = (errorCode, message) => new DomainError(errorCode, message, { field: 'code' });
+
 function computeHmac({ settings }, text) {
   return createHmac('sha256', settings.signInCodeSecret).update(text).digest('hex');
 }
@@ -18,14 +20,16 @@ export function getSignInCodeRef(context, email) {
   return context.firestore.collection('signInCodes').doc(computeHmac(context, email));
 }
 
-/** Stores a new code's HMAC in the context's transaction, and returns the code. */
+/** Stores a new code's HMAC in the context's transaction, and returns the code. The resend delay applies to an unused code only. */
 export async function issueSignInCode(context, email) {
   const { transaction, reader, ipAddress, now } = context;
   const codeRef = getSignInCodeRef(context, email);
   const previous = await reader.findDocument(codeRef);
-  if (previous && now < previous.sentAt + SIGN_IN_CODE_RESEND_DELAY_MS) {
-    const retryAt = previous.sentAt + SIGN_IN_CODE_RESEND_DELAY_MS;
-    throw new DomainError('resend-too-soon', `the next code can be sent at retryAt=${retryAt}`, { retryAt });
+  const retryDelayMs = previous && !previous.usedByCommandId ? previous.sentAt + SIGN_IN_CODE_RESEND_DELAY_MS - now : 0;
+  if (retryDelayMs > 0) {
+    throw new DomainError('resend-too-soon', `the next code can be sent in retryDelayMs=${retryDelayMs}`, {
+      retryDelayMs,
+    });
   }
   const recordAddressUse = await checkRateLimit(context, { ...SENDS_PER_ADDRESS, subject: codeRef.id });
   const recordIpUse = await checkRateLimit(context, {
@@ -60,15 +64,15 @@ export async function checkSignInCode(context, { email, code }) {
 
   const isUsed = stored?.usedByCommandId && stored.usedByCommandId !== commandId;
   if (!stored || isUsed || stored.expiresAt <= now)
-    return new DomainError('code-expired', 'the address has no valid code');
+    return createCodeError('code-expired', 'the address has no valid code');
   if (stored.attemptCount >= MAX_ATTEMPT_COUNT)
-    return new DomainError('code-locked', `attemptCount=${stored.attemptCount}`);
+    return createCodeError('code-locked', `attemptCount=${stored.attemptCount}`);
   if (timingSafeEqual(Buffer.from(stored.codeHmac), Buffer.from(computeHmac(context, `${email}:${code}`)))) return null;
 
   const attemptCount = stored.attemptCount + 1;
   recordFailure();
   transaction.update(codeRef, { attemptCount });
-  return new DomainError(
+  return createCodeError(
     attemptCount < MAX_ATTEMPT_COUNT ? 'code-wrong' : 'code-locked',
     `attemptCount=${attemptCount}`,
   );

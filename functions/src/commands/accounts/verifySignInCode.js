@@ -4,23 +4,24 @@ import {
   DomainError,
   emailSchema,
   makeNullable,
-  personNameSchema,
+  personNameFields,
   signInCodeSchema,
 } from '@cupside/domain';
 import { getUserRef } from '../../firestore/refs.js';
 import { runInTransaction } from '../../firestore/runInTransaction.js';
+import { updateUserProfile } from '../../firestore/updateUserProfile.js';
 import { buildUser, createUser } from '../../firestore/users.js';
 import { checkSignInCode, consumeSignInCode } from '../../signIn/signInCodes.js';
 import { allowAnyCaller, requireActiveUser } from '../authorization.js';
 
 /** A guest registers in place, keeping the uid and the player ID. */
 async function registerUser(context) {
-  const { firestore, transaction, reader, userId, params, now } = context;
+  const { firestore, reader, userId, params, now } = context;
   const account = { ...params.names, email: params.email, isGuest: false };
   const caller = userId && (await reader.findDocument(getUserRef(firestore, userId)));
   if (caller?.isGuest) {
     requireActiveUser({ userId, user: caller });
-    transaction.update(getUserRef(firestore, userId), account);
+    updateUserProfile(context, userId, account);
     return { ...caller, ...account };
   }
   const user = buildUser({ id: randomUUID(), playerId: randomUUID(), now, ...account });
@@ -47,7 +48,7 @@ export const verifySignInCode = {
   paramsSchema: createObjectSchema({
     email: emailSchema,
     code: signInCodeSchema,
-    names: makeNullable(createObjectSchema({ firstName: personNameSchema, lastName: personNameSchema })),
+    names: makeNullable(createObjectSchema(personNameFields)),
   }),
   authorizeCaller: allowAnyCaller,
   runsWithoutTransaction: true,

@@ -1,4 +1,7 @@
+import { SIGN_IN_CODE_RESEND_DELAY_MS } from '@cupside/domain';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/AdaptersContext.js';
 import { createId } from '../core/createId.js';
 import { useCommandMutation, useCommandRunner } from '../core/useCommandMutation.js';
@@ -17,14 +20,34 @@ export function useGuestEntryMutation() {
   return useMutation({ mutationFn: () => deferUserSwitch(enterAsGuest) });
 }
 
-export const useSendSignInCodeMutation = () => useCommandMutation('sendSignInCode');
+/** Takes the address, and resolves to `{ resendAt }`, by this phone's clock, once a valid code is on its way. */
+export function useSendSignInCodeMutation() {
+  const { i18n } = useTranslation();
+  const runSendSignInCode = useCommandRunner('sendSignInCode');
+  return useMutation({
+    async mutationFn(email) {
+      try {
+        await runSendSignInCode({ email, language: i18n.language });
+        return { resendAt: Date.now() + SIGN_IN_CODE_RESEND_DELAY_MS };
+      } catch (error) {
+        // The code that was sent within the last minute still works.
+        if (error.code === 'resend-too-soon') return { resendAt: Date.now() + error.values.retryDelayMs };
+        throw error;
+      }
+    },
+  });
+}
 
+/**
+ * Every attempt has the same `commandId`. The server accepts a used code again only under the `commandId` that used
+ * it, so the user can retry after a lost reply or a failed `signInWithToken`.
+ */
 export function useVerifySignInCodeMutation() {
   const { api } = useAdapters();
-  const runVerifySignInCode = useCommandRunner('verifySignInCode');
+  const [commandId] = useState(createId);
   return useMutation({
     async mutationFn(params) {
-      const { customToken } = await runVerifySignInCode(params);
+      const { customToken } = await api.runCommand({ commandId, commandName: 'verifySignInCode', params });
       await api.signInWithToken(customToken);
     },
   });

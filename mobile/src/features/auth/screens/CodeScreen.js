@@ -1,43 +1,63 @@
-import { createObjectSchema, signInCodeSchema } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
+import { RowGroup } from '../../../components/Card.js';
 import { FormLayout } from '../../../components/FormLayout.js';
-import { FormTextField } from '../../../components/FormTextField.js';
 import { Header } from '../../../components/Header.js';
+import { ListRow } from '../../../components/ListRow.js';
+import { Logo } from '../../../components/Logo.js';
+import { NameFields } from '../../../components/NameFields.js';
+import { useToast } from '../../../components/overlay/Toast.js';
 import { Screen } from '../../../components/Screen.js';
-import { Text } from '../../../components/Text.js';
-import { useSchemaForm } from '../../../components/useSchemaForm.js';
-import { useVerifySignInCodeMutation } from '../../../queries/session/useAuthMutations.js';
+import { CodeField } from '../components/CodeField.js';
+import { FormHeading } from '../components/FormHeading.js';
+import { ResendRow } from '../components/ResendRow.js';
+import { useCodeForm } from '../hooks/useCodeForm.js';
 
-const codeFormSchema = createObjectSchema({ code: signInCodeSchema });
-
-export function CodeScreen({ route }) {
+export function CodeScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { email, names } = route.params;
-  const verifyCode = useVerifySignInCodeMutation();
-  const { control, createSubmitHandler, isSubmitting, submitErrorMessage } = useSchemaForm(codeFormSchema, {
-    code: '',
-  });
-  const handleSubmit = createSubmitHandler(({ code }) => verifyCode.mutateAsync({ email, code, names }));
+  const { showErrorToast } = useToast();
+  const { email, names, resendAt } = route.params;
+  const { control, step, resetField, submitForm, isSubmitting, submitErrorMessage } = useCodeForm({ email, names });
+
+  function handleResent(nextResendAt) {
+    resetField('code');
+    navigation.setParams({ resendAt: nextResendAt });
+  }
+
   return (
     <Screen>
-      <Header />
+      <Header actions={<Logo />} />
       <FormLayout
         errorMessage={submitErrorMessage}
-        footer={<Button label={t('auth.verify')} isLoading={isSubmitting} onPress={handleSubmit} />}
+        footer={
+          <Button
+            label={t(submitErrorMessage ? 'auth.tryAgain' : `auth.submitLabels.${step}`)}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
+        }
       >
-        <Text variant="title" role="heading">
-          {t('auth.codeTitle')}
-        </Text>
-        <Text color="textSecondary">{t('auth.codeSent', { email })}</Text>
-        <FormTextField
-          control={control}
-          name="code"
-          label={t('auth.code')}
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          autoFocus
-        />
+        {step === 'names' ? (
+          <>
+            <FormHeading title={t('auth.namesTitle')} message={t('auth.namesMessage', { email })} />
+            <NameFields control={control} onSubmitEditing={submitForm} />
+          </>
+        ) : (
+          <>
+            <FormHeading title={t('auth.codeTitle')} message={t('auth.codeSent', { email })} />
+            <CodeField control={control} onComplete={submitForm} />
+            <RowGroup variant="inset">
+              <ResendRow
+                key={resendAt}
+                email={email}
+                resendAt={resendAt}
+                onSent={handleResent}
+                onError={showErrorToast}
+              />
+              <ListRow icon="email-edit-outline" title={t('auth.changeEmail')} onPress={() => navigation.goBack()} />
+            </RowGroup>
+          </>
+        )}
       </FormLayout>
     </Screen>
   );

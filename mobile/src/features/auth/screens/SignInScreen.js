@@ -1,79 +1,72 @@
-import { createObjectSchema, emailSchema, personNameSchema } from '@cupside/domain';
+import { createObjectSchema, emailSchema, personNameFields } from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { Button } from '../../../components/Button.js';
 import { FormLayout } from '../../../components/FormLayout.js';
 import { FormTextField } from '../../../components/FormTextField.js';
+import { GuestStatsNote } from '../../../components/GuestStatsNote.js';
 import { Header } from '../../../components/Header.js';
 import { Logo } from '../../../components/Logo.js';
+import { NameFields } from '../../../components/NameFields.js';
 import { Screen } from '../../../components/Screen.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
-import { Column } from '../../../components/Stack.js';
-import { Text } from '../../../components/Text.js';
 import { useSchemaForm } from '../../../components/useSchemaForm.js';
+import { useOwnPlayerCardQuery } from '../../../queries/player/playerQueries.js';
+import { useSession } from '../../../queries/session/SessionContext.js';
 import { useSendSignInCodeMutation } from '../../../queries/session/useAuthMutations.js';
+import { FormHeading } from '../components/FormHeading.js';
 
-const SCHEMAS = {
+const SCHEMAS_BY_MODE = {
   signIn: object({ email: emailSchema }),
-  register: createObjectSchema({ firstName: personNameSchema, lastName: personNameSchema, email: emailSchema }),
+  register: createObjectSchema({ ...personNameFields, email: emailSchema }),
 };
+
+function OwnGuestStats() {
+  return <GuestStatsNote totals={useOwnPlayerCardQuery().data?.totals} />;
+}
 
 export function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const { user } = useSession();
   const [mode, setMode] = useState(route.params?.mode ?? 'register');
+  const isRegistering = mode === 'register';
   const sendCode = useSendSignInCodeMutation();
-  const { control, createSubmitHandler, isSubmitting, submitErrorMessage } = useSchemaForm(SCHEMAS[mode], {
-    firstName: '',
-    lastName: '',
-    email: '',
-  });
+  const { control, clearErrors, setFocus, createSubmitHandler, isSubmitting, submitErrorMessage } = useSchemaForm(
+    SCHEMAS_BY_MODE[mode],
+    { firstName: user?.firstName ?? '', lastName: user?.lastName ?? '', email: '' },
+  );
 
   const handleSubmit = createSubmitHandler(async ({ email, ...names }) => {
-    await sendCode.mutateAsync({ email });
-    navigation.navigate('Code', { email, names: mode === 'register' ? names : null });
+    const { resendAt } = await sendCode.mutateAsync(email);
+    navigation.navigate('Code', { email, names: isRegistering ? names : null, resendAt });
   });
+
+  function handleModeChange(nextMode) {
+    clearErrors();
+    setMode(nextMode);
+  }
 
   return (
     <Screen>
       <Header actions={<Logo />} />
       <FormLayout
         errorMessage={submitErrorMessage}
-        footer={<Button label={t('auth.sendCode')} isLoading={isSubmitting} onPress={handleSubmit} />}
+        footer={
+          <Button
+            label={t(submitErrorMessage ? 'auth.tryAgain' : 'auth.sendCode')}
+            isLoading={isSubmitting}
+            onPress={handleSubmit}
+          />
+        }
       >
-        <Column gap="xs">
-          <Text variant="title" role="heading">
-            {t(`auth.${mode}Title`)}
-          </Text>
-          <Text color="textSecondary">{t('auth.noPassword')}</Text>
-        </Column>
+        <FormHeading title={t(`auth.${mode}Title`)} message={t('auth.noPassword')} />
         <SegmentedControl
-          options={Object.keys(SCHEMAS).map((value) => ({ value, label: t(`auth.${value}`) }))}
+          options={Object.keys(SCHEMAS_BY_MODE).map((value) => ({ value, label: t(`auth.${value}`) }))}
           value={mode}
-          onChange={setMode}
+          onChange={handleModeChange}
         />
-        {mode === 'register' && (
-          <>
-            <FormTextField
-              control={control}
-              name="firstName"
-              label={t('auth.firstName')}
-              requiredMessage={t('auth.firstNameRequired')}
-              icon="account-outline"
-              autoComplete="given-name"
-              autoCapitalize="words"
-            />
-            <FormTextField
-              control={control}
-              name="lastName"
-              label={t('auth.lastName')}
-              requiredMessage={t('auth.lastNameRequired')}
-              icon="account-outline"
-              autoComplete="family-name"
-              autoCapitalize="words"
-            />
-          </>
-        )}
+        {isRegistering && <NameFields control={control} onSubmitEditing={() => setFocus('email')} />}
         <FormTextField
           control={control}
           name="email"
@@ -84,8 +77,10 @@ export function SignInScreen({ navigation, route }) {
           autoComplete="email"
           autoCapitalize="none"
           autoCorrect={false}
+          enterKeyHint="send"
           onSubmitEditing={handleSubmit}
         />
+        {isRegistering && user?.isGuest && <OwnGuestStats />}
       </FormLayout>
     </Screen>
   );

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { ListRow } from '../../../components/ListRow.js';
+import { useConfirmedSignOut } from '../../../queries/session/useConfirmedSignOut.js';
 import { useTheme } from '../../../theme/ThemeContext.js';
-import { useConfirmedSignOut } from '../hooks/useConfirmedSignOut.js';
 
 export function SignOutRow() {
   const { t } = useTranslation();

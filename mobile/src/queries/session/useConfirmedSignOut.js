@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useConfirmation } from '../../../components/overlay/Dialog.js';
-import { useToast } from '../../../components/overlay/Toast.js';
-import { useQueueState } from '../../../queries/queue/useQueueState.js';
-import { useSession } from '../../../queries/session/SessionContext.js';
+import { useConfirmation } from '../../components/overlay/Dialog.js';
+import { useToast } from '../../components/overlay/Toast.js';
+import { useQueueState } from '../queue/useQueueState.js';
+import { useSession } from './SessionContext.js';
 
 /** `confirmSignOut` names what the user would lose, and signs out if they agree. */
 export function useConfirmedSignOut() {

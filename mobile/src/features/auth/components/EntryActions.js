@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../../adapters/useIsOnline.js';
+import { Banner } from '../../../components/Banner.js';
+import { Button } from '../../../components/Button.js';
+import { getErrorMessage } from '../../../i18n/errorMessages.js';
+import { useSession } from '../../../queries/session/SessionContext.js';
+import { useGuestEntryMutation } from '../../../queries/session/useAuthMutations.js';
+
+function EntryNotice({ error, hasSessionEnded }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (!isOnline) {
+    return (
+      <Banner tone="warning" icon="cloud-off-outline" title={t('common.offline')} message={t('auth.welcome.offline')} />
+    );
+  }
+  if (error) return <Banner tone="error" icon="alert-circle-outline" title={getErrorMessage(error)} />;
+  return (
+    hasSessionEnded && (
+      <Banner icon="logout" title={t('auth.welcome.endedTitle')} message={t('auth.welcome.endedMessage')} />
+    )
+  );
+}
+
+export function EntryActions() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasSessionEnded = useSession().status === 'ended';
+  const guestEntry = useGuestEntryMutation();
+  return (
+    <>
+      <EntryNotice error={guestEntry.error} hasSessionEnded={hasSessionEnded} />
+      <Button label={t('auth.welcome.guest')} isLoading={guestEntry.isPending} onPress={() => guestEntry.mutate()} />
+      <Button
+        label={t('auth.welcome.signIn')}
+        variant="secondary"
+        disabled={guestEntry.isPending}
+        onPress={() => navigation.navigate('SignIn', { mode: hasSessionEnded ? 'signIn' : 'register' })}
+      />
+    </>
+  );
+}
