@@ -7,16 +7,22 @@ import { navigationRef } from '../mobile/src/navigation/navigationRef.js';
 import { connectToEmulators } from './connectToEmulators.js';
 import { getEnvironment } from './environment.js';
 import { createBrowserAdapters } from './web/adapters/createBrowserAdapters.js';
+import { createFixedLocation } from './web/adapters/createFixedLocation.js';
 
 const environment = getEnvironment(Number(window.location.port));
 const api = createApi(connectToEmulators({ environment, persistence: browserLocalPersistence }));
 const adapters = { ...createBrowserAdapters(environment), api };
+const searchParams = new URLSearchParams(window.location.search);
+
+// The preview frame places the phone among the demo tournaments, wherever the developer is.
+if (searchParams.has('position')) adapters.location = createFixedLocation(searchParams.get('position'));
 
 /** The preview frame and the e2e tests sign in by putting a custom token in the address. */
 async function signInFromAddress() {
-  const signInToken = new URLSearchParams(window.location.search).get('signInToken');
+  const signInToken = searchParams.get('signInToken');
   if (!signInToken) return;
-  window.history.replaceState(null, '', '/');
+  searchParams.delete('signInToken');
+  window.history.replaceState(null, '', `/?${searchParams}`);
   await api.signInWithToken(signInToken);
 }
 
