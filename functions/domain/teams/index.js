@@ -1,6 +1,6 @@
 export * from './createTeam.js';
-export * from './fixturePreview.js';
 export * from './planTeamDeletion.js';
 export * from './previewWithdrawal.js';
 export * from './rosterRules.js';
 export * from './seeding.js';
+export * from './teamFixtures.js';

@@ -2,8 +2,8 @@ import { createObjectSchema, playerFields } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button.js';
 import { FormTextField } from '../FormTextField.js';
-import { useConfirmation } from '../overlay/Dialog.js';
 import { Sheet } from '../overlay/Sheet.js';
+import { useDiscardConfirmation } from '../useDiscardConfirmation.js';
 import { useSchemaForm } from '../useSchemaForm.js';
 import { Crest } from './Crest.js';
 
@@ -15,25 +15,14 @@ const playerSchema = createObjectSchema(playerFields);
  */
 export function PlayerFormSheet({ team, player, submitLabel, onSubmit, onClose }) {
   const { t } = useTranslation();
-  const confirmAction = useConfirmation();
   const form = useSchemaForm(playerSchema, {
     name: player?.name ?? '',
     shirtNumber: String(player?.shirtNumber ?? ''),
   });
-  const { isDirty } = form.formState;
+  const handleClose = useDiscardConfirmation(form.formState.isDirty, onClose);
   const handleSubmit = form.createSubmitHandler(onSubmit);
   // A member's name is a copy of their profile's.
   const isNameEditable = !player?.userId;
-
-  async function handleClose() {
-    const discardDialog = {
-      title: t('team.discard.title'),
-      message: t('team.discard.message'),
-      confirmLabel: t('team.discard.confirm'),
-      cancelLabel: t('team.discard.cancel'),
-    };
-    if (!isDirty || (await confirmAction(discardDialog))) onClose();
-  }
 
   return (
     <Sheet

@@ -1,4 +1,4 @@
-import { createRosterEntry, requireWithinLimit } from '@cupside/domain';
+import { createRosterEntry, getPlayerChanges, isCaptain, requireWithinLimit } from '@cupside/domain';
 import { createId } from '../core/createId.js';
 import { getTournamentPath } from '../core/paths.js';
 import { useQueuedEdits } from '../queue/useQueuedEdits.js';
@@ -15,6 +15,10 @@ export function useRosterEdits(tournamentId) {
     requireWithinLimit('playersPerTeam', rosterEntries.filter((entry) => entry.teamId === teamId).length + 1);
   }
 
+  function listCaptaincyChanges(player, team) {
+    return isCaptain(player, team) ? [{ path: getTeamPath(team.id), fields: { captainId: null } }] : [];
+  }
+
   /** Adds a name-only player, and resolves to the new `playerId`. */
   async function addPlayer({ teamId, name, shirtNumber = null }) {
     requireRosterCapacity(teamId);
@@ -29,5 +33,41 @@ export function useRosterEdits(tournamentId) {
     return params.playerId;
   }
 
-  return { addPlayer };
+  async function updatePlayer({ player, name, shirtNumber }) {
+    const params = { tournamentId, playerId: player.id, name, shirtNumber };
+    await enqueueCommand({
+      commandName: 'updatePlayer',
+      params,
+      label: { key: 'team.queueLabels.updatePlayer', values: { name } },
+      optimisticDocuments: [{ path: getEntryPath(player.id), fields: getPlayerChanges(player, params) }],
+    });
+  }
+
+  async function removePlayer({ player, team }) {
+    await enqueueCommand({
+      commandName: 'removePlayer',
+      params: { tournamentId, playerId: player.id },
+      label: { key: 'team.queueLabels.removePlayer', values: { name: player.name, teamName: team.name } },
+      optimisticDocuments: [
+        { path: getEntryPath(player.id), fields: { teamId: null } },
+        ...listCaptaincyChanges(player, team),
+      ],
+    });
+  }
+
+  async function transferPlayer({ player, fromTeam, toTeam }) {
+    requireRosterCapacity(toTeam.id);
+    await enqueueCommand({
+      commandName: 'transferPlayer',
+      params: { tournamentId, playerId: player.id, teamId: toTeam.id },
+      label: { key: 'team.queueLabels.transferPlayer', values: { name: player.name, teamName: toTeam.name } },
+      optimisticDocuments: [
+        { path: getEntryPath(player.id), fields: { teamId: toTeam.id } },
+        ...listCaptaincyChanges(player, fromTeam),
+      ],
+      dependencyKeys: [getTeamPath(toTeam.id)],
+    });
+  }
+
+  return { addPlayer, updatePlayer, removePlayer, transferPlayer };
 }

@@ -21,3 +21,28 @@ export const setTeamWithdrawal = {
   buildParams: ({ tournamentId, teamId }) => ({ tournamentId, teamId, isWithdrawn: true }),
   refusedRoles: ORGANIZERS_ONLY,
 };
+
+export const renameTeam = {
+  buildParams: ({ tournamentId, teamId }) => ({ tournamentId, teamId, name: 'Dockside' }),
+  refusedRoles: ORGANIZERS_ONLY,
+};
+
+export const deleteTeam = {
+  buildParams: ({ tournamentId, teamId }) => ({ tournamentId, teamId }),
+  refusedRoles: ORGANIZERS_ONLY,
+};
+
+export const updatePlayer = {
+  buildParams: ({ tournamentId, playerId }) => ({ tournamentId, playerId, name: 'Noor Patel', shirtNumber: 14 }),
+  refusedRoles: TEAM_MANAGERS_ONLY,
+};
+
+export const removePlayer = {
+  buildParams: ({ tournamentId, playerId }) => ({ tournamentId, playerId }),
+  refusedRoles: TEAM_MANAGERS_ONLY,
+};
+
+export const transferPlayer = {
+  buildParams: ({ tournamentId, playerId, teams }) => ({ tournamentId, playerId, teamId: teams[1].id }),
+  refusedRoles: ORGANIZERS_ONLY,
+};

@@ -1,0 +1,96 @@
+import { listByeTeamIds } from '@cupside/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge } from '../../../components/Badge.js';
+import { RowGroup } from '../../../components/Card.js';
+import { Crest } from '../../../components/football/Crest.js';
+import { Section } from '../../../components/Section.js';
+import { Column, Row } from '../../../components/Stack.js';
+import { Text } from '../../../components/Text.js';
+import { formatRoundName, getMatchSides } from '../../../i18n/matchNames.js';
+import { useStyles } from '../../../theme/ThemeContext.js';
+
+function SideName({ team, name, hasSeeds, align }) {
+  const { t } = useTranslation();
+  return (
+    <Column isFlexible>
+      <Text variant="label" weight={team ? 600 : 400} color={team ? 'text' : 'textSecondary'} align={align}>
+        {name}
+      </Text>
+      {hasSeeds && team && (
+        <Text variant="caption" color="textSecondary" align={align}>
+          {t('competition.seeding.seed', { seed: team.seed })}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+function FixtureRow({ homeTeam, awayTeam, homeName, awayName, hasSeeds }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  return (
+    <Row
+      gap="sm"
+      accessible
+      role="listitem"
+      aria-label={t('football.versus', { homeName, awayName })}
+      style={styles.row}
+    >
+      <SideName team={homeTeam} name={homeName} hasSeeds={hasSeeds} align="right" />
+      <Crest team={homeTeam} />
+      <Text variant="caption" color="textTertiary">
+        {t('football.versusMark')}
+      </Text>
+      <Crest team={awayTeam} />
+      <SideName team={awayTeam} name={awayName} hasSeeds={hasSeeds} />
+    </Row>
+  );
+}
+
+function ByeRow({ team, hasSeeds }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  return (
+    <Row
+      gap="sm"
+      accessible
+      role="listitem"
+      aria-label={t('competition.generation.byeLabel', { teamName: team.name })}
+      style={[styles.row, styles.bye]}
+    >
+      <Crest team={team} />
+      <SideName team={team} name={team.name} hasSeeds={hasSeeds} />
+      <Badge tone="accent" icon="coffee-outline" label={t('football.bracket.bye')} />
+    </Row>
+  );
+}
+
+/** One round of the planned `fixtures`, with its byes. */
+export function RoundPreview({ round, fixtures, teamsById, hasSeeds }) {
+  const { t } = useTranslation();
+  const roundName = formatRoundName(round, fixtures);
+  const roundFixtures = fixtures.filter((fixture) => fixture.round === round);
+  return (
+    <Section title={roundName} detail={t('competition.generation.matchCount', { count: roundFixtures.length })}>
+      <RowGroup role="list" aria-label={roundName}>
+        {roundFixtures.map((fixture) => (
+          <FixtureRow
+            key={fixture.id}
+            {...getMatchSides(fixture, { matches: fixtures, teamsById })}
+            hasSeeds={hasSeeds}
+          />
+        ))}
+        {listByeTeamIds({ matches: fixtures, round }).map((teamId) => (
+          <ByeRow key={teamId} team={teamsById.get(teamId)} hasSeeds={hasSeeds} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+const createStyles = ({ colors, spacing }) =>
+  StyleSheet.create({
+    row: { minHeight: 50, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+    bye: { backgroundColor: colors.inset },
+  });

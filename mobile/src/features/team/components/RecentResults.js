@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/Card.js';
+import { Crest } from '../../../components/football/Crest.js';
+import { FormPill } from '../../../components/football/FormPill.js';
+import { Section } from '../../../components/Section.js';
+import { Row } from '../../../components/Stack.js';
+import { Touchable } from '../../../components/Touchable.js';
+import { spacing } from '../../../theme/tokens.js';
+
+const RESULT_COUNT = 5;
+
+/** The last of `results` (from `listTeamResults`), each under its opponent's crest. */
+export function RecentResults({ results, teamsById, onOpenMatch }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('team.results.title')} detail={results.length > 1 && t('team.results.order')}>
+      <Card>
+        <Row style={styles.row}>
+          {results.slice(-RESULT_COUNT).map((result) => {
+            const opponent = teamsById.get(result.opponentId);
+            const opponentName = opponent?.name ?? t('football.noOpponent');
+            return (
+              <Touchable
+                key={result.matchId}
+                aria-label={t(`team.results.${result.outcome}`, { ...result, opponentName })}
+                onPress={() => onOpenMatch(result.matchId)}
+                style={styles.result}
+              >
+                <Crest team={opponent} size={28} />
+                <FormPill result={result} />
+              </Touchable>
+            );
+          })}
+        </Row>
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.xs },
+  result: { width: `${100 / RESULT_COUNT}%`, alignItems: 'center', gap: 6, paddingVertical: spacing.md },
+});

@@ -1,0 +1,125 @@
+import { findNextTeamMatch, isTournamentOpen, listTeamPlayers, listTeamResults } from '@cupside/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MatchCard } from '../../../components/football/MatchCard.js';
+import { IconButton } from '../../../components/IconButton.js';
+import { PageScroll } from '../../../components/PageScroll.js';
+import { StaleDataBanner, useIsQueryOffline } from '../../../components/QueryState.js';
+import { Section } from '../../../components/Section.js';
+import { formatMatchName, getMatchSides } from '../../../i18n/matchNames.js';
+import { useSession } from '../../../queries/session/SessionContext.js';
+import { useIsOrganizer } from '../../../queries/tournament/membershipQueries.js';
+import { AddPlayerFooter } from './AddPlayerFooter.js';
+import { buildSummaryTiles } from './buildSummaryTiles.js';
+import { PlayerActions } from './PlayerActions.js';
+import { RecentResults } from './RecentResults.js';
+import { Roster } from './Roster.js';
+import { TeamActions } from './TeamActions.js';
+import { TeamBar, TeamHeader } from './TeamHeader.js';
+
+/** The scroll offset past which the header's name has left the screen. */
+const BAR_TITLE_OFFSET = 56;
+
+/** The loaded team page. `query` is the screen's combined query. */
+export function TeamDetails({ team, query }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const { tournament, teamsById, venuesById, matches, rosterEntries, standingsRows, playerStats } = query.data;
+  const { id: teamId, tournamentId } = team;
+  const isOrganizer = useIsOrganizer(tournamentId);
+  const isOffline = useIsQueryOffline(query);
+  const [hasBarTitle, setHasBarTitle] = useState(false);
+  const [teamSheetName, setTeamSheetName] = useState(null);
+  const [playerSheetName, setPlayerSheetName] = useState(null);
+  const [selectedPlayerId, setSelectedPlayerId] = useState(null);
+
+  const canEditTeam = isTournamentOpen(tournament) && isOrganizer;
+  const canEditRoster = isTournamentOpen(tournament) && (isOrganizer || team.captainId === user.id);
+  const players = listTeamPlayers(rosterEntries, teamId);
+  const selectedPlayer = players.find((player) => player.id === selectedPlayerId);
+  const otherTeams = [...teamsById.values()].filter((other) => other.id !== teamId && !other.isWithdrawn);
+  const results = listTeamResults({ matches, teamId });
+  const standingsRow = standingsRows.find((row) => row.teamId === teamId);
+  const nextMatch = findNextTeamMatch({ matches, teamId });
+  const openMatch = (matchId) => navigation.push('Match', { tournamentId, matchId });
+
+  function openPlayerMenu(player) {
+    setSelectedPlayerId(player.id);
+    setPlayerSheetName('menu');
+  }
+
+  return (
+    <>
+      <TeamBar
+        team={team}
+        hasTitle={hasBarTitle}
+        actions={
+          canEditTeam && (
+            <IconButton
+              icon="dots-vertical"
+              variant="onImage"
+              label={t('team.menu.open', { name: team.name })}
+              onPress={() => setTeamSheetName('menu')}
+            />
+          )
+        }
+      />
+      <StaleDataBanner query={query} />
+      <PageScroll
+        onRefresh={query.refetch}
+        scrollEventThrottle={100}
+        onScroll={(event) => setHasBarTitle(event.nativeEvent.contentOffset.y > BAR_TITLE_OFFSET)}
+      >
+        <TeamHeader
+          team={team}
+          tournamentName={tournament.name}
+          tiles={buildSummaryTiles({ tournament, standingsRow, results })}
+        />
+        {results.length > 0 && <RecentResults results={results} teamsById={teamsById} onOpenMatch={openMatch} />}
+        {nextMatch && (
+          <Section
+            title={t(nextMatch.status === 'live' ? 'team.playingNow' : 'team.nextMatch')}
+            detail={formatMatchName(nextMatch, matches)}
+          >
+            <MatchCard
+              match={nextMatch}
+              {...getMatchSides(nextMatch, { matches, teamsById })}
+              venue={venuesById.get(nextMatch.venueId)}
+              isStale={isOffline && !isOrganizer}
+              onPress={() => openMatch(nextMatch.id)}
+            />
+          </Section>
+        )}
+        <Roster
+          team={team}
+          players={players}
+          playerStats={playerStats}
+          myPlayerId={user.playerId}
+          onOpenPlayer={(player) => navigation.push('PlayerCard', { playerId: player.id, tournamentId })}
+          onOpenMenu={canEditRoster ? openPlayerMenu : undefined}
+        />
+      </PageScroll>
+      {canEditRoster && <AddPlayerFooter team={team} />}
+      {canEditRoster && selectedPlayer && (
+        <PlayerActions
+          player={selectedPlayer}
+          team={team}
+          transferTeams={isOrganizer ? otherTeams.sort((first, second) => first.name.localeCompare(second.name)) : []}
+          sheetName={playerSheetName}
+          onSheetChange={setPlayerSheetName}
+        />
+      )}
+      {canEditTeam && (
+        <TeamActions
+          team={team}
+          matches={matches}
+          sheetName={teamSheetName}
+          onSheetChange={setTeamSheetName}
+          onDeleted={navigation.goBack}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge } from '../../../components/Badge.js';
+import { Crest } from '../../../components/football/Crest.js';
+import { IconButton } from '../../../components/IconButton.js';
+import { ListRow } from '../../../components/ListRow.js';
+import { Row } from '../../../components/Stack.js';
+
+export function TeamRow({ team, playerCount, onPress, onOpenMenu }) {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <ListRow
+        leading={<Crest team={team} size={34} />}
+        title={team.name}
+        caption={t(team.isWaiting ? 'team.list.playerCountWaiting' : 'team.list.playerCount', { count: playerCount })}
+        trailing={team.isWithdrawn ? <Badge tone="error" label={t('football.withdrawn')} /> : null}
+        onPress={onPress}
+        style={styles.main}
+      />
+      {onOpenMenu && (
+        <IconButton
+          icon="dots-vertical"
+          variant="plain"
+          label={t('team.menu.open', { name: team.name })}
+          onPress={onOpenMenu}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ main: { flex: 1 } });
