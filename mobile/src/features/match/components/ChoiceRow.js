@@ -1,0 +1,14 @@
+import { Icon } from '../../../components/Icon.js';
+import { ListRow } from '../../../components/ListRow.js';
+
+/** A `ListRow` that is one choice of several. */
+export function ChoiceRow({ isSelected, ...props }) {
+  const icon = (
+    <Icon
+      name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+      size={24}
+      color={isSelected ? 'accentText' : 'textTertiary'}
+    />
+  );
+  return <ListRow role="radio" aria-checked={isSelected} trailing={icon} {...props} />;
+}

@@ -1,0 +1,78 @@
+import { listImpliedAppearanceIds } from '@cupside/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button.js';
+import { SegmentedControl } from '../../../components/SegmentedControl.js';
+import { Row } from '../../../components/Stack.js';
+import { Text } from '../../../components/Text.js';
+import { ShirtGrid } from '../components/ShirtGrid.js';
+import { listTeamPlayers } from '../listTeamPlayers.js';
+import { EditorSheet } from './EditorSheet.js';
+
+function listAppearanceIds(events, teamId) {
+  return events
+    .filter((event) => event.type === 'appearance' && event.teamId === teamId)
+    .map(({ playerId }) => playerId);
+}
+
+export function AppearancesSheet({ matchData, editor }) {
+  const { t } = useTranslation();
+  const { events, homeTeam, awayTeam, rosterById } = matchData;
+  const [teamId, setTeamId] = useState(homeTeam.id);
+  const [changedIdsByTeamId, setChangedIdsByTeamId] = useState({});
+  const savedIds = listAppearanceIds(events, teamId);
+  const impliedIds = listImpliedAppearanceIds(matchData, teamId);
+  const checkedIds = changedIdsByTeamId[teamId] ?? savedIds;
+  const players = listTeamPlayers(rosterById, teamId, [...savedIds, ...impliedIds]);
+  const selectedIds = [...new Set([...checkedIds, ...impliedIds])];
+  const isEveryoneSelected = players.every(({ playerId }) => selectedIds.includes(playerId));
+
+  const setCheckedIds = (playerIds) => setChangedIdsByTeamId({ ...changedIdsByTeamId, [teamId]: playerIds });
+  const togglePlayer = (playerId) =>
+    setCheckedIds(
+      checkedIds.includes(playerId) ? checkedIds.filter((id) => id !== playerId) : [...checkedIds, playerId],
+    );
+
+  function saveAppearances() {
+    const edits = Object.entries(changedIdsByTeamId).map(([changedTeamId, playerIds]) => ({
+      type: 'setAppearances',
+      teamId: changedTeamId,
+      playerIds,
+    }));
+    return editor.saveEdits(edits, { message: t('match.saved.appearances') });
+  }
+
+  return (
+    <EditorSheet
+      editor={editor}
+      title={t('match.actions.appearances')}
+      subtitle={t('match.appearances.subtitle')}
+      footer={<Button label={t('match.save')} onPress={saveAppearances} />}
+    >
+      <SegmentedControl
+        options={[homeTeam, awayTeam].map(({ id, name }) => ({ value: id, label: name }))}
+        value={teamId}
+        onChange={setTeamId}
+      />
+      {players.length > 0 && (
+        <Row justify="space-between" isWrapped>
+          <Text variant="label">{t('match.appearances.count', { count: selectedIds.length })}</Text>
+          <Button
+            variant="link"
+            label={t(isEveryoneSelected ? 'match.appearances.clear' : 'match.appearances.selectAll')}
+            onPress={() => setCheckedIds(isEveryoneSelected ? [] : players.map(({ playerId }) => playerId))}
+          />
+        </Row>
+      )}
+      <ShirtGrid
+        role="checkbox"
+        matchData={matchData}
+        teamId={teamId}
+        players={players}
+        selectedIds={selectedIds}
+        lockedIds={impliedIds}
+        onPress={togglePlayer}
+      />
+    </EditorSheet>
+  );
+}

@@ -1,0 +1,87 @@
+import { getPlayerTeamId, minuteFormSchema } from '@cupside/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button.js';
+import { Crest } from '../../../components/football/Crest.js';
+import { Row } from '../../../components/Stack.js';
+import { useSchemaForm } from '../../../components/useSchemaForm.js';
+import { spacing } from '../../../theme/tokens.js';
+import { MinuteField } from '../components/MinuteField.js';
+import { ShirtGrid } from '../components/ShirtGrid.js';
+import { saveEvent } from '../eventActions.js';
+import { listTeamPlayers } from '../listTeamPlayers.js';
+import { getEventKind } from '../matchTexts.js';
+import { EditorSheet } from './EditorSheet.js';
+
+function getScoreAfterGoal(match, teamId) {
+  const isHomeGoal = teamId === match.homeTeamId;
+  return { homeScore: match.homeScore + (isHomeGoal ? 1 : 0), awayScore: match.awayScore + (isHomeGoal ? 0 : 1) };
+}
+
+/** One tap on a shirt saves the goal or card. With `previousEvent`, it adds the scorer to that goal. */
+export function PlayerPickerSheet({ matchData, editor, event: initialEvent, previousEvent }) {
+  const { t } = useTranslation();
+  const { match, teamsById, rosterById } = matchData;
+  const [event, setEvent] = useState(initialEvent);
+  const form = useSchemaForm(minuteFormSchema, { minute: event.minute });
+  const isGoal = event.type === 'goal';
+  const playerTeamId = getPlayerTeamId(match, event);
+  const teamName = teamsById.get(event.teamId).name;
+
+  const savePlayer = (playerId) =>
+    form.handleSubmit(({ minute }) =>
+      saveEvent({ editor, matchData, event: { ...event, playerId, minute }, previousEvent }),
+    )();
+  const openPlayerForm = form.handleSubmit(({ minute }) =>
+    editor.openSheet('newPlayer', { event: { ...event, minute }, previousEvent }),
+  );
+  const buttonProps = { variant: 'secondary', isCompact: true, style: styles.button };
+
+  return (
+    <EditorSheet
+      editor={editor}
+      leading={<Crest team={teamsById.get(playerTeamId)} size={40} />}
+      title={t(`match.picker.titles.${getEventKind(event)}`)}
+      subtitle={
+        isGoal && !previousEvent
+          ? t('match.picker.goalSubtitle', { teamName, ...getScoreAfterGoal(match, event.teamId) })
+          : t(`match.keys.${event.type}For`, { teamName })
+      }
+      footer={
+        <Row gap="sm" isWrapped>
+          <Button
+            {...buttonProps}
+            icon="help-circle-outline"
+            label={t('match.picker.unknown')}
+            onPress={() => savePlayer(null)}
+          />
+          {isGoal && (
+            <Button
+              {...buttonProps}
+              icon="swap-horizontal"
+              label={t(event.isOwnGoal ? 'match.picker.notOwnGoal' : 'football.event.ownGoal')}
+              onPress={() => setEvent({ ...event, isOwnGoal: !event.isOwnGoal })}
+            />
+          )}
+          <Button
+            {...buttonProps}
+            icon="account-plus-outline"
+            label={t('match.picker.addPlayer')}
+            onPress={openPlayerForm}
+          />
+        </Row>
+      }
+    >
+      <MinuteField control={form.control} />
+      <ShirtGrid
+        matchData={matchData}
+        teamId={playerTeamId}
+        players={listTeamPlayers(rosterById, playerTeamId)}
+        onPress={savePlayer}
+      />
+    </EditorSheet>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: spacing.sm } });
