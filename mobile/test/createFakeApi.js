@@ -3,6 +3,7 @@ import { isDocumentSource } from '../src/api/isDocumentSource.js';
 
 const OPERATORS = {
   '==': (actual, expected) => actual === expected,
+  '>': (actual, expected) => actual !== null && actual > expected,
   in: (actual, expected) => expected.includes(actual),
   'array-contains': (actual, expected) => actual.includes(expected),
 };

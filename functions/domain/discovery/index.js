@@ -1,2 +1,3 @@
 export * from './accessRequests.js';
+export * from './findUpcomingMatch.js';
 export * from './nearbySearch.js';

@@ -1,8 +1,16 @@
+import { DiscoverScreen } from '../features/discover/screens/DiscoverScreen.js';
 import { MyTournamentsScreen } from '../features/discover/screens/MyTournamentsScreen.js';
 import { ProfileScreen } from '../features/player/screens/ProfileScreen.js';
 import { TabNavigator } from './TabNavigator.js';
 
 const TABS = [
+  {
+    name: 'Discover',
+    component: DiscoverScreen,
+    titleKey: 'tabs.discover',
+    icon: 'compass-outline',
+    selectedIcon: 'compass',
+  },
   {
     name: 'MyTournaments',
     component: MyTournamentsScreen,

@@ -1,1 +1,2 @@
+export { findNearbyTournaments } from './findNearbyTournaments.js';
 export { getTournamentPreview } from './getTournamentPreview.js';

@@ -1,4 +1,4 @@
-import { createObjectSchema, DomainError, idSchema, LIMITS } from '@cupside/domain';
+import { createObjectSchema, DomainError, getRequestRetryAt, idSchema, LIMITS } from '@cupside/domain';
 import { buildMembership } from '../../firestore/memberships.js';
 import { checkRateLimit, DAY_MS } from '../../firestore/rateLimits.js';
 import { getMembershipsRef } from '../../firestore/refs.js';
@@ -15,8 +15,8 @@ export const requestAccess = {
     requireListedTournament(context);
     if (membership?.state === 'approved' || membership?.state === 'pending') return;
     if (membership?.state === 'removed') throw new DomainError('member-removed', `userId=${user.id} was removed`);
-    if (membership?.state === 'denied' && now < membership.decidedAt + DAY_MS) {
-      const retryAt = membership.decidedAt + DAY_MS;
+    const retryAt = getRequestRetryAt(membership, now);
+    if (retryAt) {
       throw new DomainError('request-too-soon', `userId=${user.id} can ask again at retryAt=${retryAt}`, { retryAt });
     }
 

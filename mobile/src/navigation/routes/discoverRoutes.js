@@ -1,1 +1,3 @@
-export const discoverRoutes = [];
+import { RequestsScreen } from '../../features/discover/screens/RequestsScreen.js';
+
+export const discoverRoutes = [{ name: 'Requests', component: RequestsScreen, access: 'organizer' }];

@@ -9,3 +9,8 @@ export const decideAccessRequests = {
   buildParams: ({ tournamentId, clients }) => ({ tournamentId, userIds: [clients.pending.userId], state: 'approved' }),
   refusedRoles: ORGANIZERS_ONLY,
 };
+
+export const withdrawAccessRequest = {
+  buildParams: ({ tournamentId }) => ({ tournamentId }),
+  refusedRoles: ACTIVE_USERS_ONLY,
+};

@@ -1,59 +1,63 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/Card.js';
-import { EmptyState } from '../../../components/EmptyState.js';
-import { TournamentTile } from '../../../components/football/TournamentTile.js';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button.js';
 import { RootHeader } from '../../../components/Header.js';
-import { ListRow } from '../../../components/ListRow.js';
-import { PageList } from '../../../components/PageScroll.js';
-import { QueryState } from '../../../components/QueryState.js';
+import { PageScroll } from '../../../components/PageScroll.js';
+import { QueryState, useIsQueryOffline } from '../../../components/QueryState.js';
 import { Screen } from '../../../components/Screen.js';
-import { isApproved, useMyMembershipsQuery } from '../../../queries/tournament/membershipQueries.js';
-import { useTournamentQuery } from '../../../queries/tournament/tournamentQueries.js';
+import { useMyTournamentsQuery } from '../../../queries/discover/myTournamentQueries.js';
+import { useRequireRegistration } from '../../../queries/session/useRequireRegistration.js';
+import { radii, spacing } from '../../../theme/tokens.js';
+import { FeaturedMatches } from '../components/FeaturedMatches.js';
+import { MyTournamentSections } from '../components/MyTournamentSections.js';
+import { UnsentEditsBanner } from '../components/UnsentEditsBanner.js';
 
-function TournamentRow({ tournamentId, onPress }) {
-  const tournament = useTournamentQuery(tournamentId).data;
-  return (
-    tournament && (
-      <Card>
-        <ListRow
-          leading={<TournamentTile tournament={tournament} />}
-          title={tournament.name}
-          caption={tournament.town}
-          onPress={onPress}
-        />
-      </Card>
-    )
-  );
-}
+const listActiveTournaments = ({ currentEntries }) =>
+  currentEntries.map(({ tournament }) => tournament).filter(({ status }) => status === 'active');
 
 export function MyTournamentsScreen({ navigation }) {
   const { t } = useTranslation();
-  const query = useMyMembershipsQuery();
+  const query = useMyTournamentsQuery();
+  const isOffline = useIsQueryOffline(query);
+  const requireRegistration = useRequireRegistration();
+
   return (
     <Screen>
-      <RootHeader title={t('tabs.myTournaments')} />
-      <QueryState query={query}>
-        {(memberships) => (
-          <PageList
-            onRefresh={query.refetch}
-            data={memberships.filter(isApproved)}
-            keyExtractor={({ tournamentId }) => tournamentId}
-            renderItem={({ item: { tournamentId } }) => (
-              <TournamentRow
-                tournamentId={tournamentId}
-                onPress={() => navigation.navigate('Tournament', { tournamentId })}
-              />
-            )}
-            ListEmptyComponent={
-              <EmptyState
-                icon="trophy-outline"
-                title={t('discover.myTournaments.emptyTitle')}
-                message={t('discover.myTournaments.emptyMessage')}
-              />
-            }
+      <RootHeader
+        title={t('tabs.myTournaments')}
+        actions={
+          <Button
+            isCompact
+            icon="plus"
+            label={t('discover.myTournaments.create')}
+            onPress={() => requireRegistration(() => navigation.navigate('CreateTournament'))}
+            style={styles.createButton}
           />
+        }
+      />
+      <QueryState query={query}>
+        {(groups) => (
+          <PageScroll onRefresh={query.refetch} contentContainerStyle={styles.content}>
+            <UnsentEditsBanner onReview={() => navigation.navigate('SyncQueue')} />
+            <FeaturedMatches
+              tournaments={listActiveTournaments(groups)}
+              isStale={isOffline}
+              onOpenMatch={({ tournamentId, id }) => navigation.navigate('Match', { tournamentId, matchId: id })}
+            />
+            <MyTournamentSections
+              groups={groups}
+              onOpenTournament={(tournamentId) => navigation.navigate('Tournament', { tournamentId })}
+              onOpenDashboard={(tournamentId) => navigation.navigate('Dashboard', { tournamentId })}
+              onFindNearby={() => navigation.navigate('Discover')}
+            />
+          </PageScroll>
         )}
       </QueryState>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  createButton: { marginRight: spacing.xs, paddingHorizontal: spacing.lg, borderRadius: radii.full },
+  content: { paddingTop: spacing.xs },
+});
