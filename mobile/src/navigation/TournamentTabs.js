@@ -1,6 +1,8 @@
 import { Screen } from '../components/Screen.js';
 import { TournamentHeader } from '../features/tournament/components/TournamentHeader.js';
 import { FixturesScreen } from '../features/tournament/screens/FixturesScreen.js';
+import { StandingsScreen } from '../features/tournament/screens/StandingsScreen.js';
+import { StatsScreen } from '../features/tournament/screens/StatsScreen.js';
 import { TabNavigator } from './TabNavigator.js';
 
 const TABS = [
@@ -10,6 +12,20 @@ const TABS = [
     titleKey: 'tabs.fixtures',
     icon: 'calendar-month-outline',
     selectedIcon: 'calendar-month',
+  },
+  {
+    name: 'Standings',
+    component: StandingsScreen,
+    titleKey: 'tabs.standings',
+    icon: 'view-list-outline',
+    selectedIcon: 'view-list',
+  },
+  {
+    name: 'Stats',
+    component: StatsScreen,
+    titleKey: 'tabs.stats',
+    icon: 'chart-box-outline',
+    selectedIcon: 'chart-box',
   },
 ];
 

@@ -33,9 +33,9 @@ export function useStandingsQuery(tournamentId) {
   return isOrganizer ? mapQuery(combineQueries({ teamsQuery, recordsQuery }), localRows) : storedQuery;
 }
 
-export function usePlayerStatsQuery(tournamentId) {
+export function usePlayerStatsQuery(tournamentId, { enabled = true } = {}) {
   const isOrganizer = useIsOrganizer(tournamentId);
   const localQuery = useDerivedQuery(useMatchRecordsQuery(tournamentId, { enabled: isOrganizer }), computePlayerRows);
-  const storedQuery = useStoredStatsQuery(tournamentId, 'players', { enabled: !isOrganizer });
+  const storedQuery = useStoredStatsQuery(tournamentId, 'players', { enabled: enabled && !isOrganizer });
   return isOrganizer ? localQuery : storedQuery;
 }

@@ -1,7 +1,83 @@
+import { findFinal, getCurrentRound, isTournamentOpen, listRounds } from '@cupside/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Header } from '../../../components/Header.js';
-import { useTournamentQuery } from '../../../queries/tournament/tournamentQueries.js';
+import { IconButton } from '../../../components/IconButton.js';
+import { ActionSheet } from '../../../components/overlay/ActionSheet.js';
+import { formatDate, formatDateRange } from '../../../i18n/formatDates.js';
+import { formatRoundName } from '../../../i18n/matchNames.js';
+import { useMatchesQuery } from '../../../queries/tournament/matchQueries.js';
+import { useIsOrganizer } from '../../../queries/tournament/membershipQueries.js';
+import { useMyTeamId, useTournamentQuery } from '../../../queries/tournament/tournamentQueries.js';
 
-export function TournamentHeader({ tournamentId, actions }) {
+function formatStage({ t, tournament, matches }) {
+  if (!isTournamentOpen(tournament)) return t(`tournament.header.${tournament.status}`);
+  if (tournament.status === 'draft') return t('tournament.header.starts', { date: formatDate(tournament.startDate) });
+  if (!matches?.length) return null;
+  const round = getCurrentRound(matches);
+  if (findFinal(matches)) return formatRoundName(round, matches);
+  return t('tournament.header.round', { round, roundCount: listRounds(matches).length });
+}
+
+/** Other features add `actions` (`IconButton`s of variant `onAccent`) and `menuActions` (items of an `ActionSheet`). */
+export function TournamentHeader({ tournamentId, actions, menuActions = [] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const tournament = useTournamentQuery(tournamentId).data;
-  return <Header variant="band" title={tournament?.name} subtitle={tournament?.town} actions={actions} />;
+  const matches = useMatchesQuery(tournamentId).data;
+  const isOrganizer = useIsOrganizer(tournamentId);
+  const myTeamId = useMyTeamId(tournamentId);
+  if (!tournament) return <Header variant="band" />;
+
+  return (
+    <>
+      <Header
+        variant="band"
+        title={tournament.name}
+        subtitle={[tournament.town, formatStage({ t, tournament, matches })].filter(Boolean).join(' · ')}
+        actions={
+          <>
+            {actions}
+            {isOrganizer && (
+              <IconButton
+                icon="view-dashboard-outline"
+                variant="onAccent"
+                label={t('tournament.header.dashboard')}
+                onPress={() => navigation.navigate('Dashboard', { tournamentId }, { pop: true })}
+              />
+            )}
+            <IconButton
+              icon="dots-vertical"
+              variant="onAccent"
+              label={t('tournament.header.menu')}
+              onPress={() => setIsMenuOpen(true)}
+            />
+          </>
+        }
+      />
+      {isMenuOpen && (
+        <ActionSheet
+          title={tournament.name}
+          subtitle={tournament.town}
+          onClose={() => setIsMenuOpen(false)}
+          actions={[
+            {
+              icon: 'calendar-month-outline',
+              tone: 'neutral',
+              title: formatDateRange(tournament, 'longDate'),
+              caption: t('tournament.header.organizer', { name: tournament.organizerName }),
+            },
+            myTeamId && {
+              icon: 'shield-star-outline',
+              title: t('football.myTeam'),
+              onPress: () => navigation.navigate('Team', { tournamentId, teamId: myTeamId }),
+            },
+            ...menuActions,
+          ]}
+        />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme/tokens.js';
+import { Card } from '../Card.js';
+import { Row } from '../Stack.js';
+import { Text } from '../Text.js';
+import { Crest } from './Crest.js';
+
+export function ByeRow({ team }) {
+  const { t } = useTranslation();
+  return (
+    <Card variant="inset" style={styles.card}>
+      <Row gap="sm">
+        <Crest team={team} />
+        <Text variant="detail" color="textSecondary" style={styles.text}>
+          {t('football.bye', { teamName: team.name })}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  text: { flex: 1 },
+});

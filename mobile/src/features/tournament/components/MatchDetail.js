@@ -1,0 +1,63 @@
+import { buildTimeline, hasStarted, isAwarded, isPlayed } from '@cupside/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { PageScroll } from '../../../components/PageScroll.js';
+import { StaleDataBanner, useIsQueryOffline } from '../../../components/QueryState.js';
+import { Section } from '../../../components/Section.js';
+import { Column } from '../../../components/Stack.js';
+import { Text } from '../../../components/Text.js';
+import { getMatchSides } from '../../../i18n/matchNames.js';
+import { useGoalAnnouncement } from '../hooks/useGoalAnnouncement.js';
+import { MatchNotices } from './MatchNotices.js';
+import { MatchPreview } from './MatchPreview.js';
+import { MatchSummary } from './MatchSummary.js';
+import { MatchTimeline } from './MatchTimeline.js';
+
+/** `query` is the loaded query of the match screen. */
+export function MatchDetail({ tournamentId, query }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isStale = useIsQueryOffline(query);
+  const { record, matches, teamsById, venuesById, rosterById } = query.data;
+  const { match } = record;
+  const sides = getMatchSides(match, { matches, teamsById });
+  // An awarded score replaces the goals that were recorded before it.
+  const timeline = buildTimeline(record).filter((event) => event.type !== 'goal' || !isAwarded(match));
+  useGoalAnnouncement(match, sides);
+
+  return (
+    <PageScroll onRefresh={query.refetch} contentContainerStyle={styles.content}>
+      <MatchSummary
+        {...{ match, sides, timeline, rosterById, isStale }}
+        venue={venuesById.get(match.venueId)}
+        onTeamPress={(teamId) => navigation.navigate('Team', { tournamentId, teamId })}
+      />
+      <StaleDataBanner query={query} />
+      <Column gap="lg" padding="lg">
+        <MatchNotices match={match} sides={sides} />
+        {(isPlayed(match) || timeline.length > 0) && (
+          <Section title={t('tournament.match.timeline')}>
+            <MatchTimeline
+              {...{ match, sides, timeline, rosterById }}
+              onPlayerPress={(playerId) => navigation.navigate('PlayerCard', { playerId, tournamentId })}
+            />
+            {match.status === 'live' && timeline.length === 0 && (
+              <Text variant="detail" color="textSecondary" align="center">
+                {t('tournament.match.noEvents')}
+              </Text>
+            )}
+          </Section>
+        )}
+        {!hasStarted(match) && (
+          <MatchPreview
+            {...{ match, sides, matches, teamsById }}
+            onMatchPress={({ id }) => navigation.push('Match', { tournamentId, matchId: id })}
+          />
+        )}
+      </Column>
+    </PageScroll>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: 0, paddingHorizontal: 0, paddingTop: 0 } });

@@ -1,0 +1,109 @@
+import { getEffectiveKickoff, getMatchMinute, listScorers } from '@cupside/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge } from '../../../components/Badge.js';
+import { formatMatchStatus } from '../../../components/football/describeMatch.js';
+import { LiveBadge } from '../../../components/football/LiveBadge.js';
+import { Scoreboard } from '../../../components/football/Scoreboard.js';
+import { Icon } from '../../../components/Icon.js';
+import { Column, Row } from '../../../components/Stack.js';
+import { Text } from '../../../components/Text.js';
+import { useNow } from '../../../components/useNow.js';
+import { formatRelativeDay, formatTime } from '../../../i18n/formatDates.js';
+import { formatPlayerName, hasShootout } from '../../../i18n/matchNames.js';
+import { useStyles } from '../../../theme/ThemeContext.js';
+import { MatchBackdrop } from './MatchBackdrop.js';
+
+function StatusBadge({ match, isStale }) {
+  const { t } = useTranslation();
+  const now = useNow(10_000);
+  const kickoff = getEffectiveKickoff(match);
+  if (match.status === 'live') {
+    return isStale ? <Badge label={t('football.wasLive')} /> : <LiveBadge minute={getMatchMinute(match, now)} />;
+  }
+  if (match.status === 'scheduled') {
+    return <Badge tone="strong" label={kickoff === null ? t('football.noTime') : formatRelativeDay(kickoff)} />;
+  }
+  return <Badge tone={match.status === 'postponed' ? 'warning' : 'brand'} label={formatMatchStatus(match)} />;
+}
+
+function ScorerList({ timeline, side, rosterById }) {
+  const { t } = useTranslation();
+
+  function formatScorerName({ playerId, isOwnGoal }) {
+    if (!playerId) return t(isOwnGoal ? 'football.event.ownGoal' : 'football.event.goal');
+    const name = formatPlayerName(rosterById.get(playerId));
+    return isOwnGoal ? t('tournament.match.ownGoalScorer', { name }) : name;
+  }
+
+  function formatMinutes(minutes) {
+    if (!minutes.includes(null)) return minutes.map((minute) => t('football.minute', { minute })).join(', ');
+    return minutes.length > 1 ? `×${minutes.length}` : '';
+  }
+
+  return (
+    <Column gap="xs" isFlexible>
+      {listScorers({ timeline, side }).map((scorer) => (
+        <Text key={scorer.key} variant="detail" align={side === 'home' ? 'right' : 'left'}>
+          {formatScorerName(scorer)}{' '}
+          <Text variant="detail" color="textSecondary">
+            {formatMinutes(scorer.minutes)}
+          </Text>
+        </Text>
+      ))}
+    </Column>
+  );
+}
+
+/** The dark top of the match screen: score, status, scorers and venue. */
+export function MatchSummary({ match, sides, timeline, rosterById, venue, isStale, onTeamPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const kickoff = getEffectiveKickoff(match);
+  return (
+    <MatchBackdrop match={match}>
+      <Column gap="xl" style={styles.summary}>
+        <Scoreboard
+          {...sides}
+          match={match}
+          headline={kickoff === null ? undefined : formatTime(kickoff)}
+          isStale={isStale && match.status === 'live'}
+          onTeamPress={onTeamPress}
+        >
+          {hasShootout(match) && (
+            <Text variant="label" color="accentText">
+              {t('tournament.match.shootoutScore', match)}
+            </Text>
+          )}
+          <StatusBadge match={match} isStale={isStale} />
+        </Scoreboard>
+        {timeline.some((event) => event.type === 'goal') && (
+          <Row gap="md" align="flex-start">
+            <ScorerList side="home" timeline={timeline} rosterById={rosterById} />
+            <Icon name="soccer" size={17} color="textSecondary" />
+            <ScorerList side="away" timeline={timeline} rosterById={rosterById} />
+          </Row>
+        )}
+      </Column>
+      <Row gap="xs" justify="center" style={styles.venue}>
+        <Icon name="map-marker-outline" size={15} color="textSecondary" />
+        <Text variant="detail" size={13} color="textSecondary" style={styles.venueName}>
+          {venue?.name ?? t('tournament.match.noVenue')}
+        </Text>
+      </Row>
+    </MatchBackdrop>
+  );
+}
+
+const createStyles = ({ colors, spacing }) =>
+  StyleSheet.create({
+    summary: { padding: spacing.md, paddingBottom: spacing.xl },
+    venue: {
+      paddingHorizontal: spacing.lg,
+      paddingVertical: 10,
+      borderBottomWidth: 2,
+      borderColor: colors.accent,
+      backgroundColor: colors.scrimLight,
+    },
+    venueName: { flexShrink: 1 },
+  });

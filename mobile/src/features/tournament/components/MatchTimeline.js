@@ -1,0 +1,150 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card.js';
+import { EventIcon } from '../../../components/football/EventIcon.js';
+import { Icon } from '../../../components/Icon.js';
+import { Column, Row } from '../../../components/Stack.js';
+import { Text } from '../../../components/Text.js';
+import { Touchable } from '../../../components/Touchable.js';
+import { formatTime } from '../../../i18n/formatDates.js';
+import { formatPlayerName, formatScore } from '../../../i18n/matchNames.js';
+import { useStyles } from '../../../theme/ThemeContext.js';
+import { TOUCH_TARGET } from '../../../theme/tokens.js';
+
+const formatMinute = (t, { minute }) => (minute === null ? null : t('football.minute', { minute }));
+
+/** An item on the centre line that belongs to neither team. */
+function Marker({ icon, headline, text }) {
+  const styles = useStyles(createStyles);
+  return (
+    <Row gap="sm" accessible style={styles.marker}>
+      {icon}
+      {Boolean(headline) && <Text variant="captionStrong">{headline}</Text>}
+      <Text variant="captionStrong" weight={600} color="textSecondary" style={styles.markerText}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+function TeamEvent({ event, teamName, rosterEntry, onPlayerPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const isHome = event.side === 'home';
+  const isGoal = event.type === 'goal';
+  const align = isHome ? 'right' : 'left';
+  const minuteText = formatMinute(t, event);
+  const name = event.playerId ? formatPlayerName(rosterEntry) : teamName;
+  const typeName = t(`football.event.${event.isOwnGoal ? 'ownGoal' : event.type}`);
+  const remark = event.isAbandoned ? t('tournament.match.abandoned') : event.note;
+  return (
+    <Touchable
+      aria-label={[minuteText, typeName, name, event.playerId && teamName, remark].filter(Boolean).join(', ')}
+      disabled={!rosterEntry || rosterEntry.isDeleted}
+      onPress={() => onPlayerPress(event.playerId)}
+      style={[styles.event, !isHome && styles.reversed]}
+    >
+      <Row gap="sm" isFlexible style={!isHome && styles.reversed}>
+        <Column isFlexible>
+          <Text variant="label" weight={700} align={align} numberOfLines={2} maxFontSizeMultiplier={1.5}>
+            {name}
+          </Text>
+          <Text variant="caption" color="textSecondary" align={align} maxFontSizeMultiplier={1.5}>
+            {isGoal ? `${typeName} · ` : typeName}
+            {isGoal && (
+              <Text variant="captionStrong" color="accentText" maxFontSizeMultiplier={1.5}>
+                {t('football.score', event.score)}
+              </Text>
+            )}
+          </Text>
+          {Boolean(remark) && (
+            <Text variant="caption" color="textSecondary" align={align} maxFontSizeMultiplier={1.5}>
+              {remark}
+            </Text>
+          )}
+        </Column>
+        <EventIcon type={event.type} isOwnGoal={event.isOwnGoal} size={22} />
+      </Row>
+      <Column justify="center" style={[styles.minute, isGoal && styles.goalMinute]}>
+        <Text variant="captionStrong" color={isGoal ? 'onAccent' : 'text'} align="center" maxFontSizeMultiplier={1.3}>
+          {minuteText ?? '–'}
+        </Text>
+      </Column>
+      <Column isFlexible />
+    </Touchable>
+  );
+}
+
+/** `timeline` (from `buildTimeline`) with the newest event first: home on the left, away on the right. */
+export function MatchTimeline({ match, sides, timeline, rosterById, onPlayerPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  function renderEvent(event) {
+    const rosterEntry = rosterById.get(event.playerId);
+    if (event.type !== 'incident') {
+      const teamName = sides[`${event.side}Name`];
+      return <TeamEvent key={event.id} {...{ event, teamName, rosterEntry, onPlayerPress }} />;
+    }
+    return (
+      <Marker
+        key={event.id}
+        icon={<EventIcon type="incident" size={16} />}
+        headline={formatMinute(t, event)}
+        text={event.note ?? t('football.event.incident')}
+      />
+    );
+  }
+
+  return (
+    <Card padding="sm">
+      <View style={styles.centerLine} />
+      {match.status === 'finished' && (
+        <Marker
+          icon={<Icon name="flag-checkered" size={16} color="textSecondary" />}
+          text={t('tournament.match.fullTime', { score: formatScore(match) })}
+        />
+      )}
+      {[...timeline].reverse().map(renderEvent)}
+      {match.startedAt !== null && (
+        <Marker
+          icon={<Icon name="whistle" size={16} color="textSecondary" />}
+          text={t('tournament.match.kickoff', { time: formatTime(match.startedAt) })}
+        />
+      )}
+    </Card>
+  );
+}
+
+const createStyles = ({ colors, spacing, radii, isDark }) =>
+  StyleSheet.create({
+    centerLine: {
+      position: 'absolute',
+      top: spacing.xxl,
+      bottom: spacing.xxl,
+      alignSelf: 'center',
+      width: 2,
+      backgroundColor: colors.outline,
+    },
+    event: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    reversed: { flexDirection: 'row-reverse' },
+    minute: {
+      minWidth: 38,
+      minHeight: 26,
+      borderRadius: radii.full,
+      backgroundColor: isDark ? colors.panelRaisedHigh : colors.separator,
+    },
+    goalMinute: { backgroundColor: colors.accent },
+    marker: {
+      alignSelf: 'center',
+      maxWidth: '94%',
+      marginVertical: 6,
+      paddingHorizontal: spacing.md,
+      paddingVertical: 6,
+      borderRadius: radii.md,
+      borderWidth: 1,
+      borderColor: colors.outline,
+      backgroundColor: colors.card,
+    },
+    markerText: { flexShrink: 1 },
+  });

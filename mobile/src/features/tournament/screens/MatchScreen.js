@@ -1,0 +1,82 @@
+import { getEffectiveKickoff } from '@cupside/domain';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button.js';
+import { EmptyState } from '../../../components/EmptyState.js';
+import { Footer } from '../../../components/Footer.js';
+import { Header } from '../../../components/Header.js';
+import { PageScroll } from '../../../components/PageScroll.js';
+import { QueryState } from '../../../components/QueryState.js';
+import { Screen } from '../../../components/Screen.js';
+import { formatDayAndTime } from '../../../i18n/formatDates.js';
+import { formatMatchName } from '../../../i18n/matchNames.js';
+import { combineQueries } from '../../../queries/core/combineQueries.js';
+import { useMatchesQuery, useMatchRecordQuery } from '../../../queries/tournament/matchQueries.js';
+import {
+  useRosterByIdQuery,
+  useTeamsByIdQuery,
+  useTournamentQuery,
+  useVenuesByIdQuery,
+} from '../../../queries/tournament/tournamentQueries.js';
+import { MatchBackdrop } from '../components/MatchBackdrop.js';
+import { MatchDetail } from '../components/MatchDetail.js';
+import { useCanManageMatches } from '../hooks/useOpenMatch.js';
+
+function MatchHeader({ tournament, record: { match }, matches }) {
+  const kickoff = getEffectiveKickoff(match);
+  const subtitle = [formatMatchName(match, matches), kickoff && formatDayAndTime(kickoff)].filter(Boolean).join(' · ');
+  return (
+    <MatchBackdrop match={match}>
+      <Header variant="onImage" isCentered title={tournament.name} subtitle={subtitle} />
+    </MatchBackdrop>
+  );
+}
+
+export function MatchScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { tournamentId, matchId } = route.params;
+  const canManage = useCanManageMatches(tournamentId);
+  const query = combineQueries({
+    tournament: useTournamentQuery(tournamentId),
+    record: useMatchRecordQuery(tournamentId, matchId),
+    matches: useMatchesQuery(tournamentId),
+    teamsById: useTeamsByIdQuery(tournamentId),
+    venuesById: useVenuesByIdQuery(tournamentId),
+    rosterById: useRosterByIdQuery(tournamentId),
+  });
+  const hasMatch = Boolean(query.data?.record);
+
+  function renderMatch() {
+    if (hasMatch) return <MatchDetail key={matchId} tournamentId={tournamentId} query={query} />;
+    return (
+      <PageScroll onRefresh={query.refetch}>
+        <EmptyState
+          icon="calendar-remove-outline"
+          title={t('tournament.match.goneTitle')}
+          message={t('tournament.match.goneMessage')}
+          action={{
+            label: t('tournament.match.viewFixtures'),
+            onPress: () => navigation.popTo('Tournament', { tournamentId }),
+          }}
+        />
+      </PageScroll>
+    );
+  }
+
+  return (
+    <Screen>
+      {hasMatch ? <MatchHeader {...query.data} /> : <Header />}
+      <QueryState query={query} hasStaleBanner={false}>
+        {renderMatch}
+      </QueryState>
+      {hasMatch && canManage && (
+        <Footer>
+          <Button
+            icon="whistle-outline"
+            label={t('tournament.match.manage')}
+            onPress={() => navigation.navigate('MatchManagement', { tournamentId, matchId })}
+          />
+        </Footer>
+      )}
+    </Screen>
+  );
+}

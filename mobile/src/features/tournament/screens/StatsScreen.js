@@ -1,0 +1,27 @@
+import { useIsFocused } from '@react-navigation/native';
+import { QueryState } from '../../../components/QueryState.js';
+import { combineQueries } from '../../../queries/core/combineQueries.js';
+import { usePlayerStatsQuery } from '../../../queries/tournament/statsQueries.js';
+import { useRosterByIdQuery, useTeamsByIdQuery } from '../../../queries/tournament/tournamentQueries.js';
+import { Leaderboard } from '../components/Leaderboard.js';
+
+export function StatsScreen({ navigation, route }) {
+  const { tournamentId } = route.params;
+  const query = combineQueries({
+    // Every goal rewrites the player stats, so a tab that stays mounted in the background must not listen to them.
+    playerRows: usePlayerStatsQuery(tournamentId, { enabled: useIsFocused() }),
+    rosterById: useRosterByIdQuery(tournamentId),
+    teamsById: useTeamsByIdQuery(tournamentId),
+  });
+  return (
+    <QueryState query={query}>
+      {(data) => (
+        <Leaderboard
+          {...data}
+          onPlayerPress={(playerId) => navigation.navigate('PlayerCard', { playerId, tournamentId })}
+          onRefresh={query.refetch}
+        />
+      )}
+    </QueryState>
+  );
+}
