@@ -16,13 +16,13 @@ const needsKickoff = (match) => match.status === 'scheduled' && match.kickoff ==
  */
 export function getSetupProgress({ tournament, venues, teams, matches }) {
   const hasFixtures = matches.length > 0;
-  const unscheduledCount = matches.filter(needsKickoff).length;
+  const unscheduledMatches = matches.filter(needsKickoff);
   const steps = [
     { name: 'details', progress: 1 },
     { name: 'venues', progress: venues.length > 0 ? 1 : 0 },
     { name: 'teams', progress: hasFixtures ? 1 : teams.length / tournament.maxTeams },
     { name: 'fixtures', progress: hasFixtures ? 1 : 0 },
-    { name: 'schedule', progress: hasFixtures ? 1 - unscheduledCount / matches.length : 0 },
+    { name: 'schedule', progress: hasFixtures ? 1 - unscheduledMatches.length / matches.length : 0 },
   ];
   const isUnderWay = matches.some((match) => match.status === 'live' || hasResult(match));
   // Venues are optional, so they stop being the next step once the organizer has moved on to teams.
@@ -31,6 +31,6 @@ export function getSetupProgress({ tournament, venues, teams, matches }) {
     steps,
     currentStepName: isUnderWay ? null : (currentStep?.name ?? null),
     canGenerateFixtures: !hasFixtures && teams.length >= MIN_TEAM_COUNT,
-    unscheduledCount,
+    unscheduledMatches,
   };
 }

@@ -1,0 +1,55 @@
+import { hasResult, isTournamentOpen } from '@cupside/domain';
+import { useTranslation } from 'react-i18next';
+import { formatDayAndTime } from '../../../i18n/formatDates.js';
+import { useUnsentEdits } from '../../../queries/queue/useUnsentEdits.js';
+
+/** What waits for the organizer, most urgent first: `{ key, icon, tone, title, caption, actionLabel, onPress }`. */
+export function useAttentionItems({ data: { tournament, matches }, requests, openRoute, onFinish }) {
+  const { t } = useTranslation();
+  const { heldEntries } = useUnsentEdits({ tournamentId: tournament.id });
+  const isOpen = isTournamentOpen(tournament);
+  const postponedMatches = matches.filter((match) => match.status === 'postponed');
+
+  return [
+    heldEntries.length > 0 && {
+      key: 'heldEdits',
+      icon: 'sync-alert',
+      tone: 'error',
+      title: t('organizer.attention.heldEdits', { count: heldEntries.length }),
+      caption: t('organizer.attention.heldEditsCaption'),
+      actionLabel: t('organizer.attention.resolve'),
+      onPress: () => openRoute('SyncQueue'),
+    },
+    isOpen &&
+      requests.length > 0 && {
+        key: 'requests',
+        icon: 'account-clock-outline',
+        tone: 'info',
+        title: t('organizer.attention.requests', { count: requests.length }),
+        caption: t('organizer.attention.requestsCaption', { time: formatDayAndTime(requests[0].requestedAt) }),
+        actionLabel: t('organizer.attention.review'),
+        onPress: () => openRoute('Requests'),
+      },
+    isOpen &&
+      postponedMatches.length > 0 && {
+        key: 'postponed',
+        icon: 'calendar-clock-outline',
+        tone: 'warning',
+        title: t('organizer.attention.postponed', { count: postponedMatches.length }),
+        caption: t('organizer.attention.postponedCaption'),
+        actionLabel: t('organizer.attention.reschedule'),
+        onPress: () => openRoute('MatchManagement', { matchId: postponedMatches[0].id }),
+      },
+    isOpen &&
+      matches.length > 0 &&
+      matches.every(hasResult) && {
+        key: 'finish',
+        icon: 'flag-checkered',
+        tone: 'success',
+        title: t('organizer.attention.allPlayed'),
+        caption: t('organizer.attention.allPlayedCaption'),
+        actionLabel: t('organizer.attention.finish'),
+        onPress: onFinish,
+      },
+  ].filter(Boolean);
+}

@@ -1,0 +1,46 @@
+import { hasResult } from '@cupside/domain';
+import { useTranslation } from 'react-i18next';
+
+/** The dashboard's tiles: `{ key, icon, title, count, caption, onPress }`. */
+export function useManageTiles({ data: { teams, rosterEntries, venues, matches }, requests, openRoute }) {
+  const { t } = useTranslation();
+  const playerCount = rosterEntries.filter((entry) => entry.teamId).length;
+  const resultCount = matches.filter(hasResult).length;
+
+  return [
+    {
+      key: 'requests',
+      icon: 'account-clock-outline',
+      title: t('organizer.tiles.requests'),
+      count: requests.length,
+      caption: t(requests.length > 0 ? 'organizer.tiles.requestsWaiting' : 'organizer.tiles.requestsEmpty'),
+      onPress: () => openRoute('Requests'),
+    },
+    {
+      key: 'teams',
+      icon: 'shield-outline',
+      title: t('organizer.tiles.teams'),
+      count: teams.length,
+      caption: t('organizer.tiles.playerCount', { count: playerCount }),
+      onPress: () => openRoute('Teams'),
+    },
+    {
+      key: 'venues',
+      icon: 'soccer-field',
+      title: t('organizer.venues.title'),
+      count: venues.length,
+      caption: venues.map(({ name }) => name).join(' · ') || t('organizer.venues.emptyTitle'),
+      onPress: () => openRoute('Venues'),
+    },
+    {
+      key: 'fixtures',
+      icon: 'calendar-month-outline',
+      title: t('organizer.tiles.fixtures'),
+      count: matches.length,
+      caption: t(matches.length > 0 ? 'organizer.tiles.resultCount' : 'organizer.tiles.noFixtures', {
+        count: resultCount,
+      }),
+      onPress: () => openRoute('GenerateFixtures'),
+    },
+  ];
+}

@@ -1,0 +1,40 @@
+import { DomainError, getStatusChanges, requireValidTournamentUpdate } from '@cupside/domain';
+import { getTournamentPath } from '../core/paths.js';
+import { useQueuedEdits } from '../queue/useQueuedEdits.js';
+import { useUnsentEdits } from '../queue/useUnsentEdits.js';
+
+/** Queued edits of `tournament`. Each resolves once storage holds it, and rejects with the code that the server would give. */
+export function useTournamentEdits({ tournament, teams, matches }) {
+  const tournamentId = tournament.id;
+  const path = getTournamentPath(tournamentId);
+  const { enqueueCommand } = useQueuedEdits();
+  const { waitingEntries, heldEntries } = useUnsentEdits({ tournamentId });
+
+  async function updateTournament(fields) {
+    requireValidTournamentUpdate({ tournament, fields, teamCount: teams.length, matchCount: matches.length });
+    await enqueueCommand({
+      commandName: 'updateTournament',
+      params: { tournamentId, ...fields },
+      label: { key: 'organizer.queueLabels.updateTournament', values: { name: fields.name } },
+      optimisticDocuments: [{ path, fields }],
+    });
+  }
+
+  /** A closed tournament refuses edits, so closing must never overtake an earlier edit that gets held. */
+  async function changeStatus(transition) {
+    const fields = getStatusChanges({ tournament, transition, matches });
+    const isClosing = transition !== 'reopen';
+    if (isClosing && heldEntries.length > 0) {
+      throw new DomainError('held-edits-remain', `tournamentId=${tournamentId} has ${heldEntries.length} held entries`);
+    }
+    await enqueueCommand({
+      commandName: 'setTournamentStatus',
+      params: { tournamentId, transition },
+      label: { key: `organizer.queueLabels.${transition}`, values: { name: tournament.name } },
+      optimisticDocuments: [{ path, fields }],
+      dependencyKeys: isClosing ? [...new Set(waitingEntries.flatMap((entry) => entry.resourceKeys))] : [],
+    });
+  }
+
+  return { updateTournament, changeStatus };
+}
