@@ -1,12 +1,26 @@
 import { registerAccount } from './accounts.js';
+import { seedDraft } from './demo/seedDraft.js';
+import { seedKnockout } from './demo/seedKnockout.js';
+import { seedLeague } from './demo/seedLeague.js';
+import { seedMembers } from './demo/seedMembers.js';
+import { seedNearbyTournaments } from './demo/seedNearbyTournaments.js';
 import { TEST_LOGINS } from './testLogins.js';
-import { createTournament } from './tournaments.js';
 
-/** Returns lines to print under the test logins. */
-export async function seedDemoData(environment) {
-  const clients = {};
-  for (const login of TEST_LOGINS) clients[login.key] = await registerAccount(environment, login);
-  await createTournament(clients.organizer, { teamCount: 9, playersPerTeam: 8 });
-  await Promise.all(Object.values(clients).map((client) => client.close()));
-  return [];
+// Each step receives the context, and the fields that it returns join the context of the later steps.
+const SEED_STEPS = [seedLeague, seedKnockout, seedDraft, seedNearbyTournaments, seedMembers];
+
+/** Resolves to the context's `notes`: lines that a step adds, to print under the test logins. */
+export async function seedDemoData(environment, services) {
+  const openClients = [];
+  async function registerUser({ firstName, lastName, email = `${firstName}.${lastName}@example.com`.toLowerCase() }) {
+    const client = await registerAccount(environment, { firstName, lastName, email });
+    openClients.push(client);
+    return client;
+  }
+
+  const context = { environment, services, registerUser, clients: {}, notes: [] };
+  for (const login of TEST_LOGINS) context.clients[login.key] = await registerUser(login);
+  for (const runStep of SEED_STEPS) Object.assign(context, await runStep(context));
+  await Promise.all(openClients.map((client) => client.close()));
+  return context.notes;
 }

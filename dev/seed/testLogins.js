@@ -1,6 +1,18 @@
 export const TEST_LOGINS = [
   { key: 'organizer', email: 'organizer@example.com', firstName: 'Martin', lastName: 'Hale', description: 'Organizer' },
-  { key: 'captain', email: 'captain@example.com', firstName: 'Daniel', lastName: 'Okafor', description: 'Captain' },
-  { key: 'player', email: 'player@example.com', firstName: 'Maya', lastName: 'Lindqvist', description: 'Player' },
-  { key: 'moderator', email: 'moderator@example.com', firstName: 'Ines', lastName: 'Duarte', description: 'Moderator' },
+  { key: 'captain', email: 'captain@example.com', firstName: 'Daniel', lastName: 'Okafor', description: 'Member' },
+  {
+    key: 'player',
+    email: 'player@example.com',
+    firstName: 'Maya',
+    lastName: 'Lindqvist',
+    description: 'Member with a waiting request',
+  },
+  {
+    key: 'moderator',
+    email: 'moderator@example.com',
+    firstName: 'Ines',
+    lastName: 'Duarte',
+    description: 'Member of the league only',
+  },
 ];
