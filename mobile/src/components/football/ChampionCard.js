@@ -13,7 +13,14 @@ export function ChampionCard({ team }) {
   const { colors } = useTheme();
   return (
     <ThemeScope scheme="dark">
-      <Row gap="lg" padding="lg" accessible style={styles.card}>
+      <Row
+        gap="lg"
+        padding="lg"
+        accessible
+        role="img"
+        aria-label={t('football.championsName', { teamName: team.name })}
+        style={styles.card}
+      >
         <Wedges color={colors.accent} opacity={0.16} />
         <Crest team={team} size={52} />
         <Column isFlexible>
