@@ -45,3 +45,24 @@ test('consecutive same-side pairs total n - 2 for even n and 0 for odd n', () =>
     assert.equal(repeatedSides.length, teamIds.length % 2 === 0 ? teamIds.length - 2 : 0);
   }
 });
+
+test('five teams play 5 rounds of 2 matches, each with both sides', () => {
+  const { fixtures } = generateLeague(5);
+
+  assert.deepEqual(
+    fixtures.map(({ round }) => round),
+    [1, 1, 2, 2, 3, 3, 4, 4, 5, 5],
+  );
+  assert.ok(fixtures.every(({ homeTeamId, awayTeamId }) => homeTeamId && awayTeamId));
+});
+
+test('no team plays twice in a round', () => {
+  for (const { fixtures } of TEAM_COUNTS.map(generateLeague)) {
+    const slots = fixtures.flatMap(({ round, homeTeamId, awayTeamId }) => [
+      `${round}/${homeTeamId}`,
+      `${round}/${awayTeamId}`,
+    ]);
+
+    assert.equal(new Set(slots).size, slots.length);
+  }
+});

@@ -50,9 +50,14 @@ export function addEvent(state) {
 
 export function updateEvent(state) {
   const { match, events, edit } = state;
-  const previousEvent = requireEvent(events, edit.event.id);
+  // Only `setAppearances` writes appearances, whose ids it derives from the player.
+  const previousEvent = requireEvent(
+    events.filter(({ type }) => type !== 'appearance'),
+    edit.event.id,
+  );
   const becomesGoal = edit.event.type === 'goal' && previousEvent.type !== 'goal';
-  if (becomesGoal) requireStatus(match, ['live', 'finished']);
+  const leavesIncident = previousEvent.type === 'incident' && edit.event.type !== 'incident';
+  if (becomesGoal || leavesIncident) requireStatus(match, ['live', 'finished']);
   const updatedEvent = { ...(becomesGoal ? {} : previousEvent), ...buildValidEvent(state) };
   return { events: events.map((event) => (event === previousEvent ? updatedEvent : event)) };
 }
