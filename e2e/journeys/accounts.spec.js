@@ -13,26 +13,40 @@ test('acceptance 6: registering without a last name is blocked with a field erro
   await expect(phone.getText('Enter your last name')).toBeVisible();
 });
 
-test('a registered session survives a restart', async ({ openPhone, backend }) => {
+test('a guest survives a restart, registers, and returns to an unlocked profile', async ({ openPhone, backend }) => {
   const email = `${randomUUID()}@example.com`;
   const phone = await openPhone();
-  await phone.tapButton('Sign in / Register');
+  await phone.tapButton('Continue as guest');
+  await phone.tapTab('Profile');
+  await phone.restartApp();
+  await phone.tapTab('Profile');
+  await phone.tapButton('Register to unlock');
   await phone.getField('First name').fill('Daniel');
   await phone.getField('Last name').fill('Okafor');
   await phone.getField('E-mail').fill(email);
   await phone.tapButton('Send my code');
+
   await phone.getField('Code').fill(await readSignInCode(backend.environment, email));
-  await expect(phone.page.getByRole('tab', { name: 'My tournaments' })).toBeVisible();
+
+  await expect(phone.getText('Daniel Okafor')).toBeVisible();
+});
+
+test('a sign-in lasts through a restart, until sign-out', async ({ openPhone, backend }) => {
+  const { email } = (await backend.createUserClient()).user;
+  const phone = await openPhone();
+  await phone.tapButton('Sign in / Register');
+  await phone.tapTab('Sign in');
+  await phone.getField('E-mail').fill(email);
+  await phone.tapButton('Send my code');
+  await phone.getField('Code').fill(await readSignInCode(backend.environment, email));
+  await phone.tapTab('Profile');
 
   await phone.restartApp();
 
-  await expect(phone.page.getByRole('tab', { name: 'My tournaments' })).toBeVisible();
-});
-
-test('a guest enters without an account', async ({ openPhone }) => {
-  const phone = await openPhone();
-
-  await phone.tapButton('Continue as guest');
-
-  await expect(phone.page.getByRole('tab', { name: 'My tournaments' })).toBeVisible();
+  await phone.tapTab('Profile');
+  await phone.tapButton('Settings');
+  await expect(phone.getText(email)).toBeVisible();
+  await phone.tapButton('Sign out');
+  await phone.page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(phone.getButton('Continue as guest')).toBeVisible();
 });

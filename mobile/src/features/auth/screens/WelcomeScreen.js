@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import stadiumImage from '../../../assets/artwork/stadium-welcome.svg';
 import { FocusedStatusBar } from '../../../components/FocusedStatusBar.js';
@@ -23,19 +23,15 @@ export function WelcomeScreen() {
     <ThemeScope scheme="dark">
       <Screen>
         <FocusedStatusBar isOnDark />
-        <ScrollView
-          contentContainerStyle={[
-            styles.content,
-            { paddingTop: insets.top + spacing.md, paddingBottom: insets.bottom },
-          ]}
-        >
-          <Image source={stadiumImage} alt="" style={styles.stadium} />
-          <Column align="center">
-            <Logo size={40} isTwoTone />
-          </Column>
-          <View style={styles.spacer} />
-          <Column gap="xxl" padding="xxl">
+        <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
+          <Column gap="xxl" justify="space-between" style={[styles.artwork, { paddingTop: insets.top + spacing.xl }]}>
+            <Image source={stadiumImage} alt="" style={styles.stadium} />
+            <Column align="center">
+              <Logo size={40} isTwoTone />
+            </Column>
             <ScoreArtwork />
+          </Column>
+          <Column gap="xxl" padding="xxl">
             <Column gap="md">
               <Text variant="hero" role="heading" align="center">
                 {t('auth.welcome.headline')}
@@ -58,6 +54,6 @@ export function WelcomeScreen() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  stadium: { position: 'absolute', top: 0, width: '100%', aspectRatio: 390 / 412 },
-  spacer: { flexGrow: 1 },
+  stadium: { position: 'absolute', top: 0, left: 0, right: 0, aspectRatio: 390 / 412 },
+  artwork: { flexGrow: 1, paddingHorizontal: spacing.xxl, overflow: 'hidden' },
 });
