@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/EmptyState.js';
 import { Header } from '../../../components/Header.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { useConfirmation } from '../../../components/overlay/Dialog.js';
 import { useToast } from '../../../components/overlay/Toast.js';
-import { PageScroll } from '../../../components/PageScroll.js';
 import { Screen } from '../../../components/Screen.js';
 import { useCreateTournament } from '../../../queries/organizer/useCreateTournament.js';
 import { useTournamentDraft } from '../../../queries/organizer/useTournamentDraft.js';
-import { useSession } from '../../../queries/session/SessionContext.js';
 import { ReviewStep } from '../components/wizard/ReviewStep.js';
 import { WizardProgress } from '../components/wizard/WizardProgress.js';
 import { WizardStep } from '../components/wizard/WizardStep.js';
@@ -70,37 +67,8 @@ function Wizard({ navigation, storedDraft, saveDraft, removeDraft }) {
   );
 }
 
-function RegistrationPrompt({ navigation }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <Header isModal title={t('organizer.wizard.title')} />
-      <PageScroll>
-        <EmptyState
-          icon="whistle-outline"
-          title={t('organizer.wizard.guestTitle')}
-          message={t('organizer.wizard.guestMessage')}
-          action={{
-            label: t('organizer.wizard.register'),
-            onPress: () => navigation.navigate('SignIn', { mode: 'register' }),
-          }}
-        />
-      </PageScroll>
-    </>
-  );
-}
-
 export function CreateTournamentScreen({ navigation }) {
-  const { user } = useSession();
   const draftStorage = useTournamentDraft();
   const isDraftLoaded = draftStorage.storedDraft !== undefined;
-  return (
-    <Screen>
-      {user.isGuest ? (
-        <RegistrationPrompt navigation={navigation} />
-      ) : (
-        isDraftLoaded && <Wizard navigation={navigation} {...draftStorage} />
-      )}
-    </Screen>
-  );
+  return <Screen>{isDraftLoaded && <Wizard navigation={navigation} {...draftStorage} />}</Screen>;
 }

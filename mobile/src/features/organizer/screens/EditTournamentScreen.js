@@ -18,7 +18,7 @@ import { MatchMinutesField } from '../components/fields/MatchMinutesField.js';
 import { MaxTeamsField } from '../components/fields/MaxTeamsField.js';
 import { NameField } from '../components/fields/NameField.js';
 import { TownFields } from '../components/fields/TownFields.js';
-import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation.js';
+import { useDiscardConfirmation } from '../../../components/useDiscardConfirmation.js';
 
 const tournamentSchema = createObjectSchema(tournamentFields);
 const getEditableFields = (tournament) =>
@@ -27,15 +27,16 @@ const getEditableFields = (tournament) =>
 function TournamentForm({ data, navigation }) {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const confirmDiscard = useDiscardConfirmation();
   const { updateTournament } = useTournamentEdits(data);
   const form = useSchemaForm(tournamentSchema, getEditableFields(data.tournament));
   const { control } = form;
   const { isDirty, dirtyFields, errors } = form.formState;
   const isSavedRef = useRef(false);
+  const confirmDiscard = useDiscardConfirmation(isDirty, navigation.dispatch);
 
-  usePreventRemove(isDirty, async (event) => {
-    if (isSavedRef.current || (await confirmDiscard())) navigation.dispatch(event.data.action);
+  usePreventRemove(isDirty, ({ data: { action } }) => {
+    if (isSavedRef.current) navigation.dispatch(action);
+    else confirmDiscard(action);
   });
 
   const handleSubmit = form.createSubmitHandler(async (values) => {

@@ -4,7 +4,7 @@ import { Button } from '../../../../components/Button.js';
 import { FormTextField } from '../../../../components/FormTextField.js';
 import { Sheet } from '../../../../components/overlay/Sheet.js';
 import { useSchemaForm } from '../../../../components/useSchemaForm.js';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation.js';
+import { useDiscardConfirmation } from '../../../../components/useDiscardConfirmation.js';
 import { PointField } from '../fields/PointField.js';
 
 const venueSchema = createObjectSchema(venueFields);
@@ -12,19 +12,14 @@ const venueSchema = createObjectSchema(venueFields);
 /** Edits `venue`, or without one adds a venue that starts at `townPoint`. */
 export function VenueSheet({ venue, townPoint, onSave, onClose }) {
   const { t } = useTranslation();
-  const confirmDiscard = useDiscardConfirmation();
   const { lat, lng } = venue ?? townPoint;
   const form = useSchemaForm(venueSchema, { name: venue?.name ?? '', lat, lng });
-  const { isDirty } = form.formState;
+  const handleClose = useDiscardConfirmation(form.formState.isDirty, onClose);
 
   const handleSubmit = form.createSubmitHandler(async (fields) => {
     await onSave(fields);
     onClose();
   });
-
-  async function handleClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
 
   return (
     <Sheet
