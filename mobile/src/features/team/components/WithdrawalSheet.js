@@ -37,7 +37,7 @@ export function WithdrawalSheet({ team, onConfirm, onClose }) {
   const { t } = useTranslation();
   const records = useMatchRecordsQuery(team.tournamentId).data;
   const teamsById = useTeamsByIdQuery(team.tournamentId).data;
-  const withdrawal = useMutation({ mutationFn: onConfirm, networkMode: 'always' });
+  const withdrawal = useMutation({ mutationFn: onConfirm });
   const { matches } = splitMatchRecords(records);
   const { keptResultCount, forfeitedMatches } = previewWithdrawal({ records, teamId: team.id });
   return (
