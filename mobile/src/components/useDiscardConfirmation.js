@@ -8,10 +8,10 @@ export function useDiscardConfirmation(isDirty, onDiscard) {
 
   return async function confirmDiscard(...args) {
     const dialog = {
-      title: t('team.discard.title'),
-      message: t('team.discard.message'),
-      confirmLabel: t('team.discard.confirm'),
-      cancelLabel: t('team.discard.cancel'),
+      title: t('common.discardDialog.title'),
+      message: t('common.discardDialog.message'),
+      confirmLabel: t('common.discardDialog.confirm'),
+      cancelLabel: t('common.discardDialog.cancel'),
     };
     if (!isDirty || (await confirmAction(dialog))) onDiscard(...args);
   };
