@@ -6,6 +6,9 @@ import { FormPill } from './FormPill.js';
 
 const RESULT_COUNT = 5;
 
+/** The first word that is longer than a prefix such as "FC" or "The". */
+const getShortName = ({ name }) => name.split(' ').find((word) => word.length > 3) ?? name;
+
 /** The last five of `results` (from `listTeamResults`), each above its opponent. */
 export function FormGuide({ results, teamsById }) {
   const { t } = useTranslation();
@@ -23,7 +26,7 @@ export function FormGuide({ results, teamsById }) {
           <FormPill result={result} />
           {teamsById.has(result.opponentId) && (
             <Text variant="caption" color="textSecondary" align="center" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-              {t('football.opponent', { teamName: teamsById.get(result.opponentId).name.split(' ')[0] })}
+              {t('football.opponent', { teamName: getShortName(teamsById.get(result.opponentId)) })}
             </Text>
           )}
         </Column>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState.js';
 import { PageScroll } from '../../../components/PageScroll.js';
-import { useCanManageMatches } from '../hooks/useOpenMatch.js';
+import { useCanManageMatches } from '../hooks/useCanManageMatches.js';
 
 /** A tab before fixtures exist. It leads an organizer to the dashboard. */
 export function NoFixturesState({ tournamentId, icon, title, message, onRefresh }) {

@@ -1,14 +1,7 @@
-import { hasResult, isTournamentOpen } from '@cupside/domain';
+import { hasResult } from '@cupside/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useIsOrganizer } from '../../../queries/tournament/membershipQueries.js';
-import { useTournamentQuery } from '../../../queries/tournament/tournamentQueries.js';
-
-export function useCanManageMatches(tournamentId) {
-  const isOrganizer = useIsOrganizer(tournamentId);
-  const tournament = useTournamentQuery(tournamentId).data;
-  return isOrganizer && Boolean(tournament) && isTournamentOpen(tournament);
-}
+import { useCanManageMatches } from './useCanManageMatches.js';
 
 /** A stable `openMatch(match)`. An organizer goes straight to scoring while the match has no result. */
 export function useOpenMatch(tournamentId) {

@@ -19,7 +19,7 @@ import {
 } from '../../../queries/tournament/tournamentQueries.js';
 import { MatchBackdrop } from '../components/MatchBackdrop.js';
 import { MatchDetail } from '../components/MatchDetail.js';
-import { useCanManageMatches } from '../hooks/useOpenMatch.js';
+import { useCanManageMatches } from '../hooks/useCanManageMatches.js';
 
 function MatchHeader({ tournament, record: { match }, matches }) {
   const kickoff = getEffectiveKickoff(match);
