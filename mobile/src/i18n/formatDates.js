@@ -7,6 +7,7 @@ const FORMAT_OPTIONS = {
   time: { timeStyle: 'short' },
   day: { weekday: 'short', day: 'numeric', month: 'short' },
   shortDate: { day: 'numeric', month: 'short' },
+  dayAndMonth: { day: 'numeric', month: 'long' },
   longDate: { day: 'numeric', month: 'long', year: 'numeric' },
 };
 const RELATIVE_DAY_KEYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
@@ -40,5 +41,6 @@ export const formatDate = (date, formatName = 'shortDate') => formatInstant(pars
 
 export function formatDateRange({ startDate, endDate }, endFormatName = 'shortDate') {
   const endText = formatDate(endDate, endFormatName);
-  return startDate === endDate ? endText : `${formatDate(startDate)} – ${endText}`;
+  const startText = formatDate(startDate, endFormatName === 'longDate' ? 'dayAndMonth' : 'shortDate');
+  return startDate === endDate ? endText : `${startText} – ${endText}`;
 }

@@ -14,20 +14,20 @@ import { useMyTeamSummary } from '../../../queries/discover/myTournamentQueries.
 import { usePendingRequestsQuery } from '../../../queries/discover/requestQueries.js';
 import { isOrganizer } from '../../../queries/tournament/membershipQueries.js';
 import { spacing } from '../../../theme/tokens.js';
-import { AccessBadge } from './AccessBadge.js';
 
 const ROLE_TONES = { organizer: 'strong', captain: 'accent', player: 'success', follower: 'neutral' };
 
+/** `badge` is the props of a `Badge`. */
 function TournamentRow({ tournament, badge, caption, isCaptionEmphasized, onPress }) {
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable aria-label={[tournament.name, badge.label, caption].join(', ')} onPress={onPress} style={styles.row}>
       <TournamentTile tournament={tournament} />
       <Column gap="xs" isFlexible>
         <Text variant="bodyStrong" weight={700} numberOfLines={2}>
           {tournament.name}
         </Text>
         <Row isWrapped style={styles.details}>
-          {badge}
+          <Badge {...badge} />
           <Text
             variant={isCaptionEmphasized ? 'label' : 'detail'}
             color={isCaptionEmphasized ? 'warning' : 'textSecondary'}
@@ -59,7 +59,7 @@ export function CurrentTournamentRow({ membership, tournament, onPress }) {
   return (
     <TournamentRow
       tournament={tournament}
-      badge={<Badge tone={ROLE_TONES[role]} label={t(`discover.myTournaments.role.${role}`)} />}
+      badge={{ tone: ROLE_TONES[role], label: t(`discover.myTournaments.role.${role}`) }}
       caption={formatCaption()}
       isCaptionEmphasized={requestCount > 0}
       onPress={onPress}
@@ -72,7 +72,7 @@ export function PastTournamentRow({ tournament, onPress }) {
   return (
     <TournamentRow
       tournament={tournament}
-      badge={<Badge label={t(`discover.myTournaments.status.${tournament.status}`)} />}
+      badge={{ label: t(`discover.myTournaments.status.${tournament.status}`) }}
       caption={formatDateRange(tournament, 'longDate')}
       onPress={onPress}
     />
@@ -100,7 +100,7 @@ export function PendingTournamentRow({ tournamentId, onPress }) {
   return (
     <TournamentRow
       tournament={tournament}
-      badge={<AccessBadge accessState="pending" />}
+      badge={{ tone: 'warning', icon: 'clock-outline', label: t('discover.access.pending') }}
       caption={tournament.town}
       onPress={onPress}
     />

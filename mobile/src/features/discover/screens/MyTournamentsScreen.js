@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button.js';
 import { RootHeader } from '../../../components/Header.js';
+import { IconButton } from '../../../components/IconButton.js';
 import { PageScroll } from '../../../components/PageScroll.js';
 import { QueryState, useIsQueryOffline } from '../../../components/QueryState.js';
 import { Screen } from '../../../components/Screen.js';
@@ -12,8 +13,19 @@ import { FeaturedMatches } from '../components/FeaturedMatches.js';
 import { MyTournamentSections } from '../components/MyTournamentSections.js';
 import { UnsentEditsBanner } from '../components/UnsentEditsBanner.js';
 
+const MIN_WIDTH_FOR_BUTTON_LABEL = 350;
+
 const listActiveTournaments = ({ currentEntries }) =>
   currentEntries.map(({ tournament }) => tournament).filter(({ status }) => status === 'active');
+
+/** On a narrow phone, or with large text, the label gives way to the title. */
+function CreateButton({ onPress }) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const buttonProps = { icon: 'plus', label: t('discover.myTournaments.create'), onPress };
+  if (width / fontScale < MIN_WIDTH_FOR_BUTTON_LABEL) return <IconButton variant="filled" {...buttonProps} />;
+  return <Button isCompact style={styles.createButton} {...buttonProps} />;
+}
 
 export function MyTournamentsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -25,15 +37,7 @@ export function MyTournamentsScreen({ navigation }) {
     <Screen>
       <RootHeader
         title={t('tabs.myTournaments')}
-        actions={
-          <Button
-            isCompact
-            icon="plus"
-            label={t('discover.myTournaments.create')}
-            onPress={() => requireRegistration(() => navigation.navigate('CreateTournament'))}
-            style={styles.createButton}
-          />
-        }
+        actions={<CreateButton onPress={() => requireRegistration(() => navigation.navigate('CreateTournament'))} />}
       />
       <QueryState query={query}>
         {(groups) => (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button.js';
 import { EmptyState } from '../../../components/EmptyState.js';
 import { Footer } from '../../../components/Footer.js';
@@ -12,6 +13,7 @@ import { Section } from '../../../components/Section.js';
 import { Text } from '../../../components/Text.js';
 import { useDecideRequestsMutation, usePendingRequestsQuery } from '../../../queries/discover/requestQueries.js';
 import { useTournamentQuery } from '../../../queries/tournament/tournamentQueries.js';
+import { spacing } from '../../../theme/tokens.js';
 import { RequestRow } from '../components/RequestRow.js';
 
 export function RequestsScreen({ route }) {
@@ -51,6 +53,7 @@ export function RequestsScreen({ route }) {
                 onDecide={(state) => decideRequests([item.userId], state)}
               />
             )}
+            ListHeaderComponentStyle={styles.listHeader}
             ListHeaderComponent={
               requests.length > 0 ? (
                 <Section title={t('discover.requests.count', { count: requests.length })}>
@@ -83,3 +86,5 @@ export function RequestsScreen({ route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ listHeader: { marginBottom: spacing.sm } });
