@@ -14,7 +14,13 @@ function SideName({ team, name, hasSeeds, align }) {
   const { t } = useTranslation();
   return (
     <Column isFlexible>
-      <Text variant="label" weight={team ? 600 : 400} color={team ? 'text' : 'textSecondary'} align={align}>
+      <Text
+        variant="label"
+        weight={team ? 600 : 400}
+        color={team ? 'text' : 'textSecondary'}
+        align={align}
+        numberOfLines={2}
+      >
         {name}
       </Text>
       {hasSeeds && team && (

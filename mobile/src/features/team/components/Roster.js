@@ -21,13 +21,14 @@ export function Roster({ team, players, playerStats, myPlayerId, onOpenPlayer, o
       </Section>
     );
   }
+  const captainFirstPlayers = [...players].sort((first, second) => isCaptain(second, team) - isCaptain(first, team));
   return (
     <Section
       title={t('team.roster.titleWithCount', { playerCount: players.length })}
       trailing={<RosterColumnTitles hasMenu={Boolean(onOpenMenu)} />}
     >
       <RowGroup>
-        {players.map((player) => (
+        {captainFirstPlayers.map((player) => (
           <RosterRow
             key={player.id}
             player={player}
