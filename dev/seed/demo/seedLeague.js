@@ -1,5 +1,5 @@
 import { roundToNearestMinutes } from 'date-fns';
-import { createTournament, editMatch, getDateFromToday } from '../tournaments.js';
+import { createTournament, DEMO_POSITION, editMatch, getDateFromToday } from '../tournaments.js';
 import { buildPlayEdits, buildScheduleEdit, getKickoff, MINUTE_MS } from './matchEdits.js';
 
 const CURRENT_ROUND = 4;
@@ -43,6 +43,7 @@ function buildOutcomeEdits({ match, teams, kickoff }, { status, events }) {
 export async function seedLeague({ clients: { organizer } }) {
   const league = await createTournament(organizer, {
     name: 'Ashcombe Community League',
+    lat: DEMO_POSITION.lat + 0.012,
     teamCount: 8,
     maxTeams: 8,
     playersPerTeam: 6,
