@@ -29,10 +29,13 @@ const DRAFT_VALUES = {
   venues: [],
 };
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const typeText = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const listCommandNames = (api) => api.sentCommands.map(({ commandName }) => commandName);
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 async function openWizard({ stepIndex, values, ...options } = {}) {
   const storage = createMemoryStorage();
@@ -64,7 +67,7 @@ describe('the wizard', () => {
 
     await pressButton('Next');
 
-    await expectText('Tap the map to place the point');
+    await expectText('Choose a point on the map');
   });
 
   test('an end before the start blocks Next', async () => {
@@ -161,6 +164,14 @@ describe('the dashboard', () => {
     );
   });
 
+  test('a team added after generation needs attention', async () => {
+    const team = { id: 'team-5', name: 'Elm Park', seed: 5, isWithdrawn: false };
+
+    await openScreen('Dashboard', { documents: { [`${TOURNAMENT_PATH}/teams/team-5`]: team } });
+
+    await expectText('1 team has no fixtures');
+  });
+
   test('a co-organizer is not offered cancellation', async () => {
     await openScreen('Dashboard', { tournament: { organizerId: 'user-2' } });
 
@@ -193,7 +204,7 @@ describe('the dashboard', () => {
 
     act(() => network.setIsOnline(true));
 
-    await expectText('2 edits weren’t sent');
+    expect(await screen.findByRole('button', { name: /2 edits weren’t sent/ })).toBeOnTheScreen();
     expect(listCommandNames(api)).toEqual(['saveVenue']);
   });
 });

@@ -1,14 +1,16 @@
-import { hasResult, isTournamentOpen } from '@cupside/domain';
+import { hasResult, hasStarted, isTournamentOpen, listTeamsWithoutFixtures } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { formatDayAndTime } from '../../../i18n/formatDates.js';
 import { useUnsentEdits } from '../../../queries/queue/useUnsentEdits.js';
 
 /** What waits for the organizer, most urgent first: `{ key, icon, tone, title, caption, actionLabel, onPress }`. */
-export function useAttentionItems({ data: { tournament, matches }, requests, openRoute, onFinish }) {
+export function useAttentionItems({ data: { tournament, teams, matches }, requests = [], openRoute, onFinish }) {
   const { t } = useTranslation();
   const { heldEntries } = useUnsentEdits({ tournamentId: tournament.id });
   const isOpen = isTournamentOpen(tournament);
   const postponedMatches = matches.filter((match) => match.status === 'postponed');
+  // Once a match has started, fixtures can no longer be regenerated.
+  const teamsWithoutFixtures = matches.some(hasStarted) ? [] : listTeamsWithoutFixtures({ teams, matches });
 
   return [
     heldEntries.length > 0 && {
@@ -29,6 +31,16 @@ export function useAttentionItems({ data: { tournament, matches }, requests, ope
         caption: t('organizer.attention.requestsCaption', { time: formatDayAndTime(requests[0].requestedAt) }),
         actionLabel: t('organizer.attention.review'),
         onPress: () => openRoute('Requests'),
+      },
+    isOpen &&
+      teamsWithoutFixtures.length > 0 && {
+        key: 'teamsWithoutFixtures',
+        icon: 'calendar-refresh-outline',
+        tone: 'warning',
+        title: t('organizer.attention.teamsWithoutFixtures', { count: teamsWithoutFixtures.length }),
+        caption: t('organizer.attention.teamsWithoutFixturesCaption'),
+        actionLabel: t('organizer.attention.regenerate'),
+        onPress: () => openRoute('GenerateFixtures'),
       },
     isOpen &&
       postponedMatches.length > 0 && {

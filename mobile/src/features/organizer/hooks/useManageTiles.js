@@ -1,7 +1,12 @@
 import { hasResult } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 
-/** The dashboard's tiles: `{ key, icon, title, count, caption, onPress }`. */
+function getRequestsCaptionKey(requests) {
+  if (!requests) return 'organizer.tiles.requestsUnknown';
+  return requests.length > 0 ? 'organizer.tiles.requestsWaiting' : 'organizer.tiles.requestsEmpty';
+}
+
+/** The dashboard's tiles: `{ key, icon, title, count, caption, onPress }`. `requests` is `undefined` until loaded. */
 export function useManageTiles({ data: { teams, rosterEntries, venues, matches }, requests, openRoute }) {
   const { t } = useTranslation();
   const playerCount = rosterEntries.filter((entry) => entry.teamId).length;
@@ -12,8 +17,8 @@ export function useManageTiles({ data: { teams, rosterEntries, venues, matches }
       key: 'requests',
       icon: 'account-clock-outline',
       title: t('organizer.tiles.requests'),
-      count: requests.length,
-      caption: t(requests.length > 0 ? 'organizer.tiles.requestsWaiting' : 'organizer.tiles.requestsEmpty'),
+      count: requests?.length ?? '–',
+      caption: t(getRequestsCaptionKey(requests)),
       onPress: () => openRoute('Requests'),
     },
     {

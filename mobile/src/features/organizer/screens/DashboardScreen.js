@@ -23,7 +23,7 @@ function DashboardContent({ data, openRoute, refetchData }) {
   const { tournament } = data;
   // Requests need a connection anyway, so the dashboard does not wait for them.
   const requestsQuery = usePendingRequestsQuery(tournament.id);
-  const requests = requestsQuery.data ?? [];
+  const requests = requestsQuery.data;
   const { transitions, requestTransition } = useStatusChange(data);
   const attentionItems = useAttentionItems({ data, requests, openRoute, onFinish: () => requestTransition('finish') });
   const tiles = useManageTiles({ data, requests, openRoute });
@@ -47,8 +47,9 @@ function DashboardContent({ data, openRoute, refetchData }) {
       )}
       <AttentionList items={attentionItems} />
       {isOpen && <SetupCard data={data} openRoute={openRoute} />}
-      {isOpen && <MatchDay data={data} openRoute={openRoute} />}
+      {isOpen && <MatchDay data={data} groupNames={['live', 'today', 'overdue']} openRoute={openRoute} />}
       <ManageTiles tiles={tiles} />
+      {isOpen && <MatchDay data={data} groupNames={['next']} openRoute={openRoute} />}
     </PageScroll>
   );
 }

@@ -10,7 +10,8 @@ import { OrganizerMatchCard } from '../OrganizerMatchCard.js';
 const MINUTE_MS = 60_000;
 const MAX_MATCH_COUNTS = { live: Infinity, today: 6, overdue: 3, next: 3 };
 
-export function MatchDay({ data, openRoute }) {
+/** `groupNames` selects and orders the groups of `groupMatchDay`. */
+export function MatchDay({ data, groupNames, openRoute }) {
   const { t } = useTranslation();
   const today = startOfDay(useNow(MINUTE_MS));
   const groups = groupMatchDay({
@@ -20,7 +21,8 @@ export function MatchDay({ data, openRoute }) {
   });
   const openMatch = (match) => openRoute('MatchManagement', { matchId: match.id });
 
-  return Object.entries(MAX_MATCH_COUNTS)
+  return groupNames
+    .map((groupName) => [groupName, MAX_MATCH_COUNTS[groupName]])
     .filter(([groupName]) => groups[groupName].length > 0)
     .map(([groupName, maxCount]) => (
       <Section key={groupName} title={t(`organizer.matchDay.${groupName}`)}>

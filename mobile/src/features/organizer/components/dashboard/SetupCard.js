@@ -16,7 +16,12 @@ function StepMark({ step: { name, progress }, isCurrent }) {
   const isDone = progress >= 1;
   const stepName = t(`organizer.setup.steps.${name}`);
   return (
-    <Column gap="xs" isFlexible accessible aria-label={isDone ? t('organizer.setup.stepDone', { stepName }) : stepName}>
+    <Column
+      gap="xs"
+      style={styles.step}
+      accessible
+      aria-label={isDone ? t('organizer.setup.stepDone', { stepName }) : stepName}
+    >
       <View style={styles.track}>
         <View style={[styles.fill, { width: `${progress * 100}%` }]} />
       </View>
@@ -121,6 +126,7 @@ const createStyles = ({ colors, radii }) =>
     },
     track: { height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: colors.outline },
     fill: { height: 6, backgroundColor: colors.accent },
+    step: { flexGrow: 1, flexShrink: 1 },
     stepName: { flexShrink: 1 },
     crests: { gap: 2 },
     action: { flexGrow: 1 },

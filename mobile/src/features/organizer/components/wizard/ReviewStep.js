@@ -20,7 +20,7 @@ function listSummaries(values, t) {
     publicRows: [
       { stepName: 'name', icon: 'trophy-outline', title: values.name },
       { stepName: 'town', icon: 'map-marker-outline', title: values.town },
-      { stepName: 'dates', icon: 'calendar-blank-outline', title: formatDateRange(values, 'longDate') },
+      { stepName: 'dates', icon: 'calendar-blank-outline', title: formatDateRange(values) },
     ],
     privateRows: [
       { stepName: 'format', icon: 'tournament', title: t(`organizer.formats.${values.format}.title`) },
