@@ -1,7 +1,8 @@
-import { getEffectiveKickoff, getElapsedMs, isWalkover } from '@cupside/domain';
+import { getEffectiveKickoff, getElapsedMs } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge.js';
+import { formatMatchStatus } from '../../../components/football/describeMatch.js';
 import { Scoreboard } from '../../../components/football/Scoreboard.js';
 import { Header } from '../../../components/Header.js';
 import { Icon } from '../../../components/Icon.js';
@@ -10,7 +11,7 @@ import { Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { useNow } from '../../../components/useNow.js';
 import { formatRelativeDay, formatTime } from '../../../i18n/formatDates.js';
-import { formatMatchName, formatScore, getMatchSides } from '../../../i18n/matchNames.js';
+import { formatMatchName, formatScore, getMatchSides, hasShootout } from '../../../i18n/matchNames.js';
 import { ThemeScope, useStyles } from '../../../theme/ThemeContext.js';
 
 function formatClock(elapsedMs) {
@@ -46,8 +47,8 @@ function MatchStatus({ match }) {
   if (match.status === 'scheduled')
     return <Badge label={kickoff === null ? t('football.noTime') : formatRelativeDay(kickoff)} />;
   if (match.status === 'postponed') return <Badge tone="warning" label={t('football.status.postponed')} />;
-  if (match.homeShootoutScore !== null) return <Badge tone="brand" label={formatScore(match)} />;
-  return <Badge tone="brand" label={t(`football.status.${isWalkover(match) ? 'walkover' : match.status}`)} />;
+  if (hasShootout(match)) return <Badge tone="brand" label={formatScore(match)} />;
+  return <Badge tone="brand" label={formatMatchStatus(match)} />;
 }
 
 export function ConsoleScoreboard({ matchData }) {
@@ -90,7 +91,7 @@ export function ConsoleHeader({ matchData: { match, matches, venuesById }, onOpe
 const createStyles = ({ colors, spacing, radii }) =>
   StyleSheet.create({
     panel: { backgroundColor: colors.panel },
-    scoreboard: { paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
+    scoreboard: { paddingTop: spacing.xs, paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
     clock: {
       minHeight: 28,
       paddingLeft: 6,

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button.js';
 import { Chip } from '../../../components/Chip.js';
 import { FormTextField } from '../../../components/FormTextField.js';
-import { useConfirmation } from '../../../components/overlay/Dialog.js';
 import { Row } from '../../../components/Stack.js';
+import { useDiscardConfirmation } from '../../../components/useDiscardConfirmation.js';
 import { useSchemaForm } from '../../../components/useSchemaForm.js';
 import { spacing } from '../../../theme/tokens.js';
 import { DeleteEventButton } from '../components/DeleteEventButton.js';
@@ -17,23 +17,12 @@ const PRESET_NAMES = ['injury', 'weather', 'crowd'];
 
 export function IncidentSheet({ matchData, editor, event, previousEvent }) {
   const { t } = useTranslation();
-  const confirmAction = useConfirmation();
   const form = useSchemaForm(incidentFormSchema, { minute: event.minute, note: event.note ?? '' });
-  const { dirtyFields } = form.formState;
   const note = form.watch('note');
   const handleSubmit = form.handleSubmit((fields) =>
     saveEvent({ editor, matchData, event: { ...event, ...fields }, previousEvent }),
   );
-
-  async function handleClose() {
-    const dialog = {
-      title: t('match.dialogs.discardNote.title'),
-      message: t('match.dialogs.discardNote.message'),
-      confirmLabel: t('match.dialogs.discardNote.confirm'),
-      cancelLabel: t('match.dialogs.discardNote.cancel'),
-    };
-    if (!dirtyFields.note || (await confirmAction(dialog))) editor.closeSheet();
-  }
+  const handleClose = useDiscardConfirmation(Boolean(form.formState.dirtyFields.note), editor.closeSheet);
 
   return (
     <EditorSheet
