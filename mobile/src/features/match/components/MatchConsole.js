@@ -31,16 +31,20 @@ export function MatchConsole({ matchData, query }) {
   const isEditable = lockReason !== 'tournamentClosed' && !hasHeldEdits;
   const actions = isEditable ? availableActions : {};
   const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
-  const scoreboard = <ConsoleScoreboard matchData={matchData} />;
+  const summary = (
+    <>
+      <ConsoleScoreboard matchData={matchData} />
+      <SyncStatus waitingCount={waitingEntries.length} hasHeldEdits={hasHeldEdits} query={query} />
+    </>
+  );
 
   return (
     <>
       <ConsoleHeader matchData={matchData} onOpenMenu={isEditable ? () => editor.openSheet('menu') : null} />
-      {!isCompact && scoreboard}
-      <SyncStatus waitingCount={waitingEntries.length} hasHeldEdits={hasHeldEdits} query={query} />
+      {!isCompact && summary}
       <DoubleTapGuard resetKey={editor.confirmation} style={styles.body}>
         <PageScroll onRefresh={query.refetch} gap={null} contentContainerStyle={styles.scrollContent}>
-          {isCompact && scoreboard}
+          {isCompact && summary}
           <Column gap="md" style={styles.sections}>
             {lockReason && (
               <Banner
