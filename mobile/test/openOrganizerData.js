@@ -19,7 +19,7 @@ export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(dur
 export const buildGoalEdit = (id, teamId = 'team-1') => ({ type: 'addEvent', event: { id, type: 'goal', teamId } });
 export const START_EDIT = { type: 'start', startedAt: 0 };
 
-/** An organizer's cache and queue, without screens. It needs fake timers. Passing the same `storage` again is a restart. */
+/** An organizer's cache and queue, without screens. Passing the same `storage` again is a restart. */
 export async function openOrganizerData({ api, network }, storage = createMemoryStorage()) {
   const onError = jest.fn();
   const userData = await openUserData({ api, storage, userId: USER_ID, onError });
@@ -29,7 +29,7 @@ export async function openOrganizerData({ api, network }, storage = createMemory
     new QueryObserver(queryClient, getLiveQueryOptions(api, { path })).subscribe(() => {}),
   );
   const getEntries = () => queue.getState().entries;
-  await advanceTime();
+  await Promise.all(ORGANIZER_PATHS.map((path) => queryClient.prefetchQuery(getLiveQueryOptions(api, { path }))));
 
   return {
     ...userData,
@@ -42,6 +42,7 @@ export async function openOrganizerData({ api, network }, storage = createMemory
       readLocalState({ queryClient, tournamentId: TOURNAMENT_ID, entries: getEntries() }).recordsById.get(matchId),
     enqueueEdit: (matchId, edit) => edits.enqueueMatchEdit({ tournamentId: TOURNAMENT_ID, matchId, edit }),
     closeScreens: () => unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe()),
+    /** Needs fake timers. */
     async reconnect() {
       network.setIsOnline(true);
       await api.reconnect();

@@ -24,12 +24,17 @@ export function useTournamentReload() {
 }
 
 /**
- * The `planReapplication` of `commandIds`, with the `match` and `teams` as they are without those edits.
+ * The `planReapplication` of `commandIds`, with the match's `record`, `teams` and `rosterEntries` as they are without those edits.
  * It follows the cache through the caller's `useUnsentEdits`.
  */
 export function useReapplicationPlan({ tournamentId, matchId, commandIds }) {
   const { queryClient } = useSession();
   const { entries } = useQueueState();
-  const { recordsById, teams } = readLocalState({ queryClient, tournamentId, entries });
-  return { ...planReapplication({ queryClient, entries }, commandIds), match: recordsById.get(matchId)?.match, teams };
+  const { recordsById, teams, rosterEntries } = readLocalState({ queryClient, tournamentId, entries });
+  return {
+    ...planReapplication({ queryClient, entries }, commandIds),
+    record: recordsById.get(matchId),
+    teams,
+    rosterEntries,
+  };
 }

@@ -241,7 +241,7 @@ describe('failures', () => {
   test.each([
     ['truncated', '{"schemaVersion":1,"val'],
     ['incomplete', '{"schemaVersion":1,"value":{}}'],
-  ])('a %s stored entry is reported, and the others are kept', async (_name, storedText) => {
+  ])('a stored entry that is %s is reported, and the others are kept', async (_name, storedText) => {
     const server = createLiveServer();
     const phone = await openOffline(server);
     await phone.enqueueEdit(MATCH_ID, buildGoalEdit('goal-1'));

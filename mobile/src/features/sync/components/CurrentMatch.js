@@ -5,8 +5,19 @@ import { Crest } from '../../../components/football/Crest.js';
 import { Column, Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 
-/** The match as everyone else sees it, without the held edits. */
-export function CurrentMatch({ match, teams }) {
+function formatEvent(t, event, { teams, rosterEntries }) {
+  const author = rosterEntries.find(({ id }) => id === event.playerId) ?? teams.find(({ id }) => id === event.teamId);
+  return [
+    event.minute !== null && t('football.minute', { minute: event.minute }),
+    t(`sync.edits.addEvent.${event.isOwnGoal ? 'ownGoal' : event.type}`),
+    author?.name,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** The match as everyone else sees it, with its events, so that a duplicate among the held edits can be spotted. */
+export function CurrentMatch({ record: { match, events }, teams, rosterEntries }) {
   const { t } = useTranslation();
   return (
     <Card variant="inset" padding="md" gap="sm">
@@ -25,6 +36,13 @@ export function CurrentMatch({ match, teams }) {
           </Row>
         );
       })}
+      {events
+        .filter(({ type }) => type !== 'appearance')
+        .map((event) => (
+          <Text key={event.id} variant="detail" color="textSecondary">
+            {formatEvent(t, event, { teams, rosterEntries })}
+          </Text>
+        ))}
     </Card>
   );
 }

@@ -18,12 +18,14 @@ const PROBLEM_ICONS = {
 
 function buildBanner(t, { problem, entries }, needsReload) {
   const { error } = entries.find(({ status }) => status === 'refused');
+  const isClosed = error.code === 'tournament-closed';
+  const reason = isClosed ? t('sync.problems.refused.closedMessage') : getErrorMessage(error);
   const wordingKey = `sync.problems.${problem === 'conflict' && !needsReload ? 'reloaded' : problem}`;
   return {
     tone: problem === 'conflict' ? 'warning' : 'error',
     icon: PROBLEM_ICONS[problem],
     title: t(`${wordingKey}.title`),
-    message: problem === 'refused' ? getErrorMessage(error) : t(`${wordingKey}.message`),
+    message: problem === 'refused' ? reason : t(`${wordingKey}.message`),
   };
 }
 
@@ -44,9 +46,9 @@ export function RefusedGroup({ group }) {
 
   return (
     <GroupCard group={group} banner={buildBanner(t, group, needsReload)}>
-      {problem === 'conflict' && isPlanShown && plan.match && (
+      {problem === 'conflict' && isPlanShown && plan.record && (
         <Column padding="md" gap="sm">
-          <CurrentMatch match={plan.match} teams={plan.teams} />
+          <CurrentMatch record={plan.record} teams={plan.teams} rosterEntries={plan.rosterEntries} />
           {plan.hasTeamChange && (
             <Banner
               tone="error"
