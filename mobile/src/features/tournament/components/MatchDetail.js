@@ -1,4 +1,4 @@
-import { buildTimeline, hasStarted, isAwarded, isPlayed } from '@cupside/domain';
+import { buildTimeline, isAwarded, isPlayed } from '@cupside/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -49,7 +49,7 @@ export function MatchDetail({ tournamentId, query }) {
             )}
           </Section>
         )}
-        {!hasStarted(match) && (
+        {!isPlayed(match) && (
           <MatchPreview
             {...{ match, sides, matches, teamsById }}
             onMatchPress={({ id }) => navigation.push('Match', { tournamentId, matchId: id })}

@@ -11,14 +11,18 @@ import { Column, Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { formatMatchName, getMatchSides } from '../../../i18n/matchNames.js';
 
-/** What there is to know before kickoff: each team's form, and their earlier meetings. */
+/** What there is to know about a match that has not been played: each team's form, and their earlier meetings. */
 export function MatchPreview({ match, sides, matches, teamsById, onMatchPress }) {
   const { t } = useTranslation();
   const teams = [sides.homeTeam, sides.awayTeam].filter(Boolean);
-  const meetings = matches.filter((other) => hasResult(other) && teams.every((team) => hasTeam(other, team.id)));
+  const meetings = matches.filter(
+    (other) => other.id !== match.id && hasResult(other) && teams.every((team) => hasTeam(other, team.id)),
+  );
   return (
     <>
-      {!hasBothTeams(match) && <Banner icon="tournament" title={t('tournament.match.notice.undecided')} />}
+      {!hasBothTeams(match) && !hasResult(match) && (
+        <Banner icon="tournament" title={t('tournament.match.notice.undecided')} />
+      )}
       {teams.length > 0 && (
         <Section title={t('tournament.match.form')}>
           <RowGroup>

@@ -32,6 +32,8 @@ function TeamEvent({ event, teamName, rosterEntry, onPlayerPress }) {
   const styles = useStyles(createStyles);
   const isHome = event.side === 'home';
   const isGoal = event.type === 'goal';
+  // Without a minute the order of the goals is unknown, and so is the score that this one made.
+  const hasRunningScore = isGoal && event.minute !== null;
   const align = isHome ? 'right' : 'left';
   const minuteText = formatMinute(t, event);
   const name = event.playerId ? formatPlayerName(rosterEntry) : teamName;
@@ -50,8 +52,8 @@ function TeamEvent({ event, teamName, rosterEntry, onPlayerPress }) {
             {name}
           </Text>
           <Text variant="caption" color="textSecondary" align={align} maxFontSizeMultiplier={1.5}>
-            {isGoal ? `${typeName} · ` : typeName}
-            {isGoal && (
+            {hasRunningScore ? `${typeName} · ` : typeName}
+            {hasRunningScore && (
               <Text variant="captionStrong" color="accentText" maxFontSizeMultiplier={1.5}>
                 {t('football.score', event.score)}
               </Text>
@@ -122,8 +124,9 @@ const createStyles = ({ colors, spacing, radii, isDark }) =>
       position: 'absolute',
       top: spacing.xxl,
       bottom: spacing.xxl,
-      alignSelf: 'center',
+      left: '50%',
       width: 2,
+      marginLeft: -1,
       backgroundColor: colors.outline,
     },
     event: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -72,7 +72,7 @@ function Step({ leader, category, onPress }) {
       {isFirst && <Spotlight gradientId={`spotlight-${leader.playerId}`} />}
       {isFirst && <Icon name="crown" size={22} color="accent" />}
       <Medallist leader={leader} />
-      <Text variant="label" weight={700} {...TEXT_PROPS}>
+      <Text variant="label" weight={700} {...TEXT_PROPS} numberOfLines={2}>
         {leader.name}
       </Text>
       <Text variant="caption" color="textSecondary" {...TEXT_PROPS}>

@@ -66,7 +66,7 @@ export function TournamentHeader({ tournamentId, actions, menuActions = [] }) {
             {
               icon: 'calendar-month-outline',
               tone: 'neutral',
-              title: formatDateRange(tournament, 'longDate'),
+              title: formatDateRange(tournament),
               caption: t('tournament.header.organizer', { name: tournament.organizerName }),
             },
             myTeamId && {
