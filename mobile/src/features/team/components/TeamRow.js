@@ -8,12 +8,14 @@ import { Row } from '../../../components/Stack.js';
 
 export function TeamRow({ team, playerCount, onPress, onOpenMenu }) {
   const { t } = useTranslation();
+  const caption = t(team.isWaiting ? 'team.list.playerCountWaiting' : 'team.list.playerCount', { count: playerCount });
   return (
     <Row>
       <ListRow
         leading={<Crest team={team} size={34} />}
         title={team.name}
-        caption={t(team.isWaiting ? 'team.list.playerCountWaiting' : 'team.list.playerCount', { count: playerCount })}
+        caption={caption}
+        aria-label={[team.name, caption, team.isWithdrawn && t('football.withdrawn')].filter(Boolean).join(', ')}
         trailing={team.isWithdrawn ? <Badge tone="error" label={t('football.withdrawn')} /> : null}
         onPress={onPress}
         style={styles.main}
