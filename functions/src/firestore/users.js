@@ -10,6 +10,7 @@ export function buildUser({ id, playerId, now, ...fields }) {
     isGuest: true,
     isModerator: false,
     photoUrl: null,
+    photoSubmission: null,
     createdAt: now,
     suspendedAt: null,
     deletedAt: null,

@@ -1,2 +1,4 @@
+export { moderateMedia } from './moderateMedia.js';
 export { recomputeStats } from './recomputeStats.js';
+export { removeMediaFiles } from './removeMediaFiles.js';
 export { syncProfileCopies } from './syncProfileCopies.js';
