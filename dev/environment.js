@@ -19,12 +19,14 @@ const PORT_NAMES = [
 export function getEnvironment(basePort) {
   const ports = Object.fromEntries(PORT_NAMES.map((name, index) => [name, basePort + index]));
   const projectId = `demo-cupside-${basePort}`;
+  const httpFunctionUrl = `http://${HOST}:${ports.functions}/${projectId}/us-central1/handleHttpRequest`;
   return {
     basePort,
     ports,
     projectId,
     appUrl: `http://${HOST}:${ports.app}`,
     devServerUrl: `http://${HOST}:${ports.devServer}`,
-    httpFunctionUrl: `http://${HOST}:${ports.functions}/${projectId}/us-central1/handleHttpRequest`,
+    httpFunctionUrl,
+    joinUrl: `${httpFunctionUrl}/join`,
   };
 }

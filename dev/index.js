@@ -9,6 +9,6 @@ import { getEnvironment } from './environment.js';
 
 const environment = getEnvironment(Number(process.env.EXPO_PUBLIC_CUPSIDE_PORT));
 const firebase = connectToEmulators({ environment, persistence: getReactNativePersistence(AsyncStorage) });
-const adapters = { ...createDeviceAdapters(), api: createApi(firebase) };
+const adapters = { ...createDeviceAdapters(), joinUrl: environment.joinUrl, api: createApi(firebase) };
 
 registerRootComponent(() => <App adapters={adapters} />);

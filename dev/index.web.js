@@ -11,7 +11,7 @@ import { createFixedLocation } from './web/adapters/createFixedLocation.js';
 
 const environment = getEnvironment(Number(window.location.port));
 const api = createApi(connectToEmulators({ environment, persistence: browserLocalPersistence }));
-const adapters = { ...createBrowserAdapters(environment), api };
+const adapters = { ...createBrowserAdapters(environment), joinUrl: environment.joinUrl, api };
 const searchParams = new URLSearchParams(window.location.search);
 
 // The preview frame places the phone among the demo tournaments, wherever the developer is.

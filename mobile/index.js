@@ -21,6 +21,7 @@ const app = initializeApp({
 const auth = initializeAuth(app, { persistence: getReactNativePersistence(AsyncStorage) });
 const adapters = {
   ...createDeviceAdapters(),
+  joinUrl: `https://${requireSetting('EXPO_PUBLIC_LINK_DOMAIN', process.env.EXPO_PUBLIC_LINK_DOMAIN)}/join`,
   api: createApi({ auth, firestore: getFirestore(app), functions: getFunctions(app) }),
 };
 

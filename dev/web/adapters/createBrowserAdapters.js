@@ -3,6 +3,8 @@ import { clearImageCaches } from '../../../mobile/src/adapters/clearImageCaches.
 import { browserNetwork } from './browserNetwork.js';
 import { BrowserShimmer } from './BrowserShimmer.js';
 import { browserDateTimePicker } from './browserDateTimePicker.js';
+import { browserDeepLinks } from './browserDeepLinks.js';
+import { browserShareSheet } from './browserShareSheet.js';
 import { browserLocation } from './browserLocation.js';
 import { BrowserMap } from './BrowserMap.js';
 import { setBrowserAppearance } from './setBrowserAppearance.js';
@@ -11,6 +13,8 @@ import { setBrowserAppearance } from './setBrowserAppearance.js';
 export function createBrowserAdapters() {
   return {
     dateTimePicker: browserDateTimePicker,
+    deepLinks: browserDeepLinks,
+    shareSheet: browserShareSheet,
     storage: AsyncStorage,
     network: browserNetwork,
     Shimmer: BrowserShimmer,

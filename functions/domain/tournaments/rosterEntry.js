@@ -21,6 +21,7 @@ export function createRosterEntry({
     shirtNumber,
     userId,
     photoUrl,
+    captaincyClaim: null,
     mergedIntoPlayerId: null,
     isDeleted: false,
   };

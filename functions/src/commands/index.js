@@ -1,6 +1,7 @@
 import * as accountCommands from './accounts/index.js';
 import * as discoveryCommands from './discovery/index.js';
 import * as fixtureCommands from './fixtures/index.js';
+import * as linkCommands from './links/index.js';
 import * as matchCommands from './matches/index.js';
 import * as memberCommands from './members/index.js';
 import * as teamCommands from './teams/index.js';
@@ -12,6 +13,7 @@ export const commandsByName = new Map(
     accountCommands,
     discoveryCommands,
     fixtureCommands,
+    linkCommands,
     matchCommands,
     memberCommands,
     teamCommands,

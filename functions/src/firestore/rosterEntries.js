@@ -18,7 +18,8 @@ export async function releasePlayers({ firestore, transaction, reader, params },
     entries.filter((entry) => entry.userId).map((entry) => membershipsRef.doc(entry.userId)),
   );
 
-  for (const entry of entries) transaction.update(getRosterRef(firestore, params).doc(entry.id), { teamId: null });
+  for (const entry of entries)
+    transaction.update(getRosterRef(firestore, params).doc(entry.id), { teamId: null, captaincyClaim: null });
   for (const membership of memberships) {
     if (membership?.role === 'player') transaction.update(membershipsRef.doc(membership.id), { role: 'follower' });
   }

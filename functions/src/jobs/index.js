@@ -1,3 +1,4 @@
+export { activateCaptaincyClaims } from './activateCaptaincyClaims.js';
 export { moderateMedia } from './moderateMedia.js';
 export { recomputeStats } from './recomputeStats.js';
 export { removeMediaFiles } from './removeMediaFiles.js';

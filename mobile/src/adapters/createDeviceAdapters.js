@@ -3,14 +3,18 @@ import { clearImageCaches } from './clearImageCaches.js';
 import { createNetwork } from './createNetwork.js';
 import { Shimmer } from './Shimmer.js';
 import { dateTimePicker } from './dateTimePicker.js';
+import { deepLinks } from './deepLinks.js';
 import { deviceLocation } from './deviceLocation.js';
 import { GoogleMap } from './GoogleMap.js';
 import { setNativeAppearance } from './setNativeAppearance.js';
+import { shareSheet } from './shareSheet.js';
 
 /** The real device libraries. The release and the debug entry points both pass these in. */
 export function createDeviceAdapters() {
   return {
     dateTimePicker,
+    deepLinks,
+    shareSheet,
     storage: AsyncStorage,
     network: createNetwork(),
     Shimmer,

@@ -1,11 +1,15 @@
 import { View } from 'react-native';
 import { fakeDateTimePicker } from './fakeDateTimePicker.js';
+import { createFakeDeepLinks } from './createFakeDeepLinks.js';
 import { createFakeLocation } from './createFakeLocation.js';
 import { FakeMap } from './FakeMap.js';
 
 export function createFakeAdapters() {
   return {
     dateTimePicker: fakeDateTimePicker,
+    deepLinks: createFakeDeepLinks(),
+    joinUrl: 'https://cupside.example/join',
+    shareSheet: { shareText: jest.fn().mockResolvedValue(), shareFile: jest.fn().mockResolvedValue() },
     Shimmer: View,
     location: createFakeLocation(),
     MapView: FakeMap,

@@ -11,6 +11,7 @@ import { getUserRef } from '../../firestore/refs.js';
 import { runInTransaction } from '../../firestore/runInTransaction.js';
 import { updateUserProfile } from '../../firestore/updateUserProfile.js';
 import { buildUser, createUser } from '../../firestore/users.js';
+import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { checkSignInCode, consumeSignInCode } from '../../signIn/signInCodes.js';
 import { allowAnyCaller, requireActiveUser } from '../authorization.js';
 
@@ -22,6 +23,7 @@ async function registerUser(context) {
   if (caller?.isGuest) {
     requireActiveUser({ userId, user: caller });
     updateUserProfile(context, userId, account);
+    enqueueJob(context, 'activateCaptaincyClaims', { userId });
     return { ...caller, ...account };
   }
   const user = buildUser({ id: randomUUID(), playerId: randomUUID(), now, ...account });

@@ -1,4 +1,5 @@
 import { createObjectSchema, idSchema, planTeamDeletion, requireOpenTournament } from '@cupside/domain';
+import { listActiveLinks, revokeLinks } from '../../firestore/links.js';
 import { deleteMatchRecord } from '../../firestore/matchRecords.js';
 import { getMatchesRef, getRosterRef, getTeamsRef, getTournamentRef } from '../../firestore/refs.js';
 import { releasePlayers } from '../../firestore/rosterEntries.js';
@@ -19,8 +20,10 @@ export const deleteTeam = {
     const matches = await reader.listDocuments(getMatchesRef(firestore, params));
     const { deletedMatches } = planTeamDeletion({ teamId, matches });
     const rosterEntries = await reader.listDocuments(getRosterRef(firestore, params).where('teamId', '==', teamId));
+    const teamLinks = (await listActiveLinks(context, params)).filter((link) => link.teamId === teamId);
 
     await releasePlayers(context, rosterEntries);
+    revokeLinks(context, teamLinks);
     transaction.delete(teamRef);
     for (const match of deletedMatches) deleteMatchRecord(context, match);
     if (deletedMatches.length > 0) transaction.update(getTournamentRef(firestore, params), { status: 'draft' });

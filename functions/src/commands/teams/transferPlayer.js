@@ -26,7 +26,7 @@ export const transferPlayer = {
     const playerCount = await reader.countDocuments(rosterRef.where('teamId', '==', teamId));
     requireWithinLimit('playersPerTeam', playerCount + 1);
 
-    transaction.update(rosterRef.doc(playerId), { teamId });
+    transaction.update(rosterRef.doc(playerId), { teamId, captaincyClaim: null });
     clearCaptaincy(context, entry, previousTeam);
   },
 };

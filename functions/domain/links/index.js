@@ -1,0 +1,4 @@
+export * from './captaincyClaims.js';
+export * from './linkRules.js';
+export * from './linkUrls.js';
+export * from './planRedemption.js';
