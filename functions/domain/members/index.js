@@ -1,0 +1,3 @@
+export * from './memberRules.js';
+export * from './memberSearch.js';
+export * from './playerMerge.js';
