@@ -17,6 +17,13 @@ export function requireRegisteredUser(context) {
   if (context.user.isGuest) throw new DomainError('registration-required', `userId=${context.userId} is a guest`);
 }
 
+export function requireAcceptedRules(context) {
+  requireRegisteredUser(context);
+  if (!context.user.rulesAcceptedAt) {
+    throw new DomainError('rules-not-accepted', `userId=${context.userId} has no rulesAcceptedAt`);
+  }
+}
+
 export function requireMember(context) {
   requireActiveUser(context);
   if (context.membership?.state !== 'approved') {

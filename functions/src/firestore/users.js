@@ -12,6 +12,7 @@ export function buildUser({ id, playerId, now, ...fields }) {
     photoUrl: null,
     photoSubmission: null,
     createdAt: now,
+    rulesAcceptedAt: null,
     suspendedAt: null,
     deletedAt: null,
     ...fields,

@@ -2,12 +2,13 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import express from 'express';
 import { logger } from 'firebase-functions';
+import { createSessionRouter } from './createSessionRouter.js';
 import { renderPage } from './renderPage.js';
 
 const FONT_DIRECTORY = path.dirname(createRequire(import.meta.url).resolve('@expo-google-fonts/outfit/package.json'));
 
 // Each takes `services` and returns an Express router.
-const ROUTER_FACTORIES = [];
+const ROUTER_FACTORIES = [createSessionRouter];
 
 function setSecurityHeaders(_request, response, next) {
   response.set({

@@ -2,11 +2,11 @@ import { computeMatchScore, isAwarded } from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
+import { ChoiceRow } from '../../../components/ChoiceRow.js';
 import { RowGroup } from '../../../components/Card.js';
 import { Crest } from '../../../components/football/Crest.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { Text } from '../../../components/Text.js';
-import { ChoiceRow } from '../components/ChoiceRow.js';
 import { ResultPreview } from '../components/ResultPreview.js';
 import { EditorSheet } from './EditorSheet.js';
 

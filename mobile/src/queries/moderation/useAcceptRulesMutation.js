@@ -1,0 +1,3 @@
+import { useCommandMutation } from '../core/useCommandMutation.js';
+
+export const useAcceptRulesMutation = () => useCommandMutation('acceptCommunityRules');
