@@ -4,6 +4,7 @@ import * as fixtureCommands from './fixtures/index.js';
 import * as linkCommands from './links/index.js';
 import * as matchCommands from './matches/index.js';
 import * as memberCommands from './members/index.js';
+import * as moderationCommands from './moderation/index.js';
 import * as teamCommands from './teams/index.js';
 import * as tournamentCommands from './tournaments/index.js';
 import * as venueCommands from './venues/index.js';
@@ -16,6 +17,7 @@ export const commandsByName = new Map(
     linkCommands,
     matchCommands,
     memberCommands,
+    moderationCommands,
     teamCommands,
     tournamentCommands,
     venueCommands,

@@ -1,0 +1,16 @@
+import { MEMBERS_ONLY, REGISTERED_USERS_ONLY } from '../roles.js';
+
+export const acceptCommunityRules = { buildParams: () => ({}), refusedRoles: REGISTERED_USERS_ONLY };
+
+export const createReport = {
+  buildParams: ({ tournamentId }) => ({
+    target: { targetType: 'tournament', targetId: tournamentId },
+    reason: 'spam',
+    note: '',
+  }),
+  refusedRoles: REGISTERED_USERS_ONLY,
+};
+
+export const listBlockedUsers = { buildParams: () => ({}), refusedRoles: REGISTERED_USERS_ONLY };
+
+export const listRosterPhotos = { buildParams: ({ tournamentId }) => ({ tournamentId }), refusedRoles: MEMBERS_ONLY };
