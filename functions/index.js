@@ -1,15 +1,20 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
 import { createSmtpMailer } from './src/adapters/createSmtpMailer.js';
 import { createFunctions } from './src/createFunctions.js';
+import { readSettings } from './src/readSettings.js';
 
-const smtpUrl = defineSecret('SMTP_URL');
-const signInCodeSecret = defineSecret('SIGN_IN_CODE_SECRET');
-const mailFrom = defineString('MAIL_FROM');
+const secrets = {
+  smtpUrl: defineSecret('SMTP_URL'),
+  signInCodeSecret: defineSecret('SIGN_IN_CODE_SECRET'),
+};
+const params = {
+  mailFrom: defineString('MAIL_FROM'),
+};
 
 export const { runCommand, runJob, runScheduledTasks, handleHttpRequest } = createFunctions({
-  secrets: [smtpUrl, signInCodeSecret],
-  createAdapters: () => ({
-    mailer: createSmtpMailer({ smtpUrl: smtpUrl.value(), from: mailFrom.value() }),
-    settings: { signInCodeSecret: signInCodeSecret.value() },
-  }),
+  secrets: Object.values(secrets),
+  createAdapters() {
+    const { smtpUrl, mailFrom, ...settings } = readSettings({ ...secrets, ...params });
+    return { mailer: createSmtpMailer({ smtpUrl, from: mailFrom }), settings };
+  },
 });

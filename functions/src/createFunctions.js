@@ -7,6 +7,7 @@ import { onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { handleCommandRequest } from './commands/handleCommandRequest.js';
 import { executeJob } from './jobs/executeJob.js';
+import { withErrorLogging } from './logError.js';
 import { executeScheduledTasks } from './scheduled/executeScheduledTasks.js';
 import { createWebApp } from './web/createWebApp.js';
 
@@ -29,10 +30,11 @@ export function createFunctions({ createAdapters, secrets = [] }) {
     runCommand: onCall({ secrets }, (request) => handleCommandRequest(services, request)),
     runJob: onDocumentCreated(
       { document: 'jobs/{jobId}', retry: true, timeoutSeconds: JOB_TIMEOUT_SECONDS, secrets },
-      (event) => executeJob(services, event.data),
+      withErrorLogging('runJob', (event) => executeJob(services, event.data)),
     ),
-    runScheduledTasks: onSchedule({ schedule: 'every 5 minutes', timeoutSeconds: JOB_TIMEOUT_SECONDS, secrets }, () =>
-      executeScheduledTasks(services, Date.now()),
+    runScheduledTasks: onSchedule(
+      { schedule: 'every 5 minutes', timeoutSeconds: JOB_TIMEOUT_SECONDS, secrets },
+      withErrorLogging('runScheduledTasks', () => executeScheduledTasks(services, Date.now())),
     ),
     handleHttpRequest: onRequest({ secrets }, (request, response) => webApp(request, response)),
   };

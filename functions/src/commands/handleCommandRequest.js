@@ -1,14 +1,14 @@
 import { DomainError } from '@cupside/domain';
-import { logger } from 'firebase-functions';
 import { HttpsError } from 'firebase-functions/https';
 import { isTransientError } from '../firestore/grpcStatus.js';
+import { logError } from '../logError.js';
 import { dispatchCommand } from './dispatchCommand.js';
 
 function convertToHttpsError(error, commandName) {
   if (error instanceof DomainError) {
     return new HttpsError('failed-precondition', error.message, { code: error.code, values: error.values });
   }
-  logger.error('Command failed', { commandName, errorCode: error.code, stack: error.stack });
+  logError('Command failed', error, { commandName });
   const code = isTransientError(error) ? 'unavailable' : 'internal';
   return new HttpsError(code, `commandName=${commandName} failed`, { code, values: {} });
 }

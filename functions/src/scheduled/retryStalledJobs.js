@@ -1,8 +1,8 @@
-import { logger } from 'firebase-functions';
 import pMap from 'p-map';
 import { DAY_MS } from '../firestore/rateLimits.js';
 import { STALLED_JOB_AGE_MS } from '../jobs/enqueueJob.js';
 import { executeJob } from '../jobs/executeJob.js';
+import { logError } from '../logError.js';
 
 const MAX_JOB_COUNT = 100;
 const CONCURRENCY = 5;
@@ -15,13 +15,7 @@ async function retryJob(services, jobSnapshot, now) {
     await jobSnapshot.ref.update({ retryAt: now + delayMs, retryCount: retryCount + 1 });
     await executeJob(services, jobSnapshot);
   } catch (error) {
-    logger.error('Stalled job failed', {
-      jobId: jobSnapshot.id,
-      jobName,
-      retryCount,
-      errorCode: error.code,
-      stack: error.stack,
-    });
+    logError('Stalled job failed', error, { jobId: jobSnapshot.id, jobName, retryCount });
   }
 }
 
