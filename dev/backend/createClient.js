@@ -4,6 +4,7 @@ import { inMemoryPersistence } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
 import { createApi } from '../../mobile/src/api/createApi.js';
 import { connectToEmulators } from '../connectToEmulators.js';
+import { createAppMediaStore } from '../fakes/mediaAdapters.js';
 
 // The SDK logs every refused write, which tests provoke on purpose.
 setLogLevel('silent');
@@ -16,6 +17,7 @@ export function createClient(environment) {
   return {
     api,
     firebase,
+    mediaStore: createAppMediaStore(environment, firebase),
     runCommand: (commandName, params, commandId = randomUUID()) => api.runCommand({ commandId, commandName, params }),
     close: () => deleteApp(firebase.app),
   };

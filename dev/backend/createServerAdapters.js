@@ -1,9 +1,13 @@
 import { createSmtpMailer } from '../../functions/src/adapters/createSmtpMailer.js';
 import { HOST } from '../environment.js';
+import { createFakeModerator, createServerMediaStore } from '../fakes/mediaAdapters.js';
 
-export function createServerAdapters({ ports }) {
+export function createServerAdapters(environment) {
+  const { ports } = environment;
   return {
     mailer: createSmtpMailer({ smtpUrl: `smtp://${HOST}:${ports.smtp}`, from: 'Cupside <no-reply@cupside.example>' }),
+    mediaStore: createServerMediaStore(environment),
+    moderator: createFakeModerator(environment),
     settings: { signInCodeSecret: 'emulator-only' },
   };
 }

@@ -1,7 +1,9 @@
 import { once } from 'node:events';
 import express from 'express';
 import { HOST } from '../environment.js';
+import { createMediaRouter } from '../fakes/createMediaRouter.js';
 import { startSmtpInbox } from '../fakes/smtpInbox.js';
+import { SAMPLES_DIRECTORY } from '../scripts/directories.js';
 import { createPreviewRouter } from '../web/createPreviewRouter.js';
 
 function allowCrossOrigin(request, response, next) {
@@ -20,6 +22,8 @@ export async function startDevServer(environment, services) {
   const app = express();
   app.use(allowCrossOrigin);
   app.use('/inbox', inbox.router);
+  app.use('/media', createMediaRouter(environment, services));
+  app.use('/samples', express.static(SAMPLES_DIRECTORY));
   app.use(createPreviewRouter(environment, services));
   const server = app.listen(environment.ports.devServer, HOST);
   await once(server, 'listening');
