@@ -74,6 +74,16 @@ describe('goals and cards', () => {
     assert.equal(league.getEvents(MATCH_ID)[0].playerId, 'A2');
   });
 
+  test('a goal by a player who was merged into another team keeps its team', () => {
+    const league = createLiveMatch();
+    league.rosterEntries[0].mergedIntoPlayerId = 'B1';
+
+    league.addEvent(MATCH_ID, { teamId: 'A', playerId: 'A1' });
+
+    const [{ playerId, teamId }] = league.getEvents(MATCH_ID);
+    assert.deepEqual({ playerId, teamId }, { playerId: 'B1', teamId: 'A' });
+  });
+
   test('a goal by a player who is gone lands without a scorer', () => {
     const league = createLiveMatch();
 

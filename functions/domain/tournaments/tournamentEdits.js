@@ -1,7 +1,20 @@
 import { DomainError } from '../DomainError.js';
+import { createObjectSchema, parseParams } from '../schemas/index.js';
+import { tournamentFields } from './tournamentSchemas.js';
 import { isTournamentOpen, requireOpenTournament } from './tournamentStatus.js';
 
 export const STATUS_TRANSITIONS = ['finish', 'reopen', 'cancel'];
+
+const tournamentSchema = createObjectSchema(tournamentFields);
+
+export function getEditableFields(tournament) {
+  return Object.fromEntries(Object.keys(tournamentFields).map((name) => [name, tournament[name]]));
+}
+
+/** The editable fields of `tournament` with `changes` applied. They are validated together, as `endDate` needs `startDate`. */
+export function applyTournamentChanges(tournament, changes) {
+  return parseParams(tournamentSchema, { ...getEditableFields(tournament), ...changes });
+}
 
 export function requireValidTournamentUpdate({ tournament, fields, teamCount, matchCount }) {
   requireOpenTournament(tournament);

@@ -25,3 +25,13 @@ export function requireSavableVenue({ tournament, venueId, venues }) {
   if (existingVenue?.isDeleted) throw new DomainError('venue-not-found', `venueId=${venueId} is deleted`);
   if (!existingVenue) requireWithinLimit('venues', venues.filter((venue) => !venue.isDeleted).length + 1);
 }
+
+/**
+ * A match that is still to be played, as after a reset, has no deleted venue. `scheduleVersion` stays, because the
+ * phone that queued the edit does not expect a change.
+ */
+export function clearDeletedVenue(match, venues) {
+  const isUnplayed = ['scheduled', 'postponed'].includes(match.status);
+  const isVenueDeleted = venues.some((venue) => venue.id === match.venueId && venue.isDeleted);
+  return isUnplayed && isVenueDeleted ? { ...match, venueId: null } : match;
+}

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { LIMITS, requireDeletableVenue, requireSavableVenue } from '../index.js';
+import { clearDeletedVenue, LIMITS, requireDeletableVenue, requireSavableVenue } from '../index.js';
 
 const tournament = { id: 'tournament-1', status: 'active' };
 const buildMatch = (status, venueId = 'venue-1') => ({ id: `${status}-match`, status, venueId });
@@ -47,4 +47,15 @@ test('a deleted venue cannot be edited', () => {
   const venues = [{ id: 'venue-1', isDeleted: true }];
 
   assert.throws(() => requireSavableVenue({ tournament, venueId: 'venue-1', venues }), { code: 'venue-not-found' });
+});
+
+test('only a match that is still to be played loses a deleted venue', () => {
+  const venues = [{ id: 'venue-1', isDeleted: true }];
+
+  const matches = ['scheduled', 'postponed', 'finished'].map((status) => clearDeletedVenue(buildMatch(status), venues));
+
+  assert.deepEqual(
+    matches.map(({ venueId }) => venueId),
+    [null, null, 'venue-1'],
+  );
 });

@@ -1,10 +1,20 @@
-import { listNextMatchIds } from '@cupside/domain';
-import { getMatchesRef, getMatchRecordsRef } from './refs.js';
+import { clearDeletedVenue, hasStarted, listNextMatchIds } from '@cupside/domain';
+import { getMatchesRef, getMatchRecordsRef, getVenuesRef } from './refs.js';
 
 /** The only writer of a match: the fixture list's copy and the record always change together. */
 export function writeMatchRecord({ firestore, transaction }, record) {
   transaction.set(getMatchesRef(firestore, record.match).doc(record.id), record.match);
   transaction.set(getMatchRecordsRef(firestore, record.match).doc(record.id), record);
+}
+
+/** Writes `records` that an edit may have made playable again. It reads first, so call it before any other write. */
+export async function writeEditedRecords(context, records) {
+  const venueRefs = records
+    .filter(({ match }) => match.venueId && !hasStarted(match))
+    .map(({ match }) => getVenuesRef(context.firestore, match).doc(match.venueId));
+  const venues = (await context.reader.findDocuments(venueRefs)).filter(Boolean);
+  for (const record of records)
+    writeMatchRecord(context, { ...record, match: clearDeletedVenue(record.match, venues) });
 }
 
 export function deleteMatchRecord({ firestore, transaction }, match) {

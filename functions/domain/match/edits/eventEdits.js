@@ -18,6 +18,8 @@ function resolvePlayerId({ match, events, rosterEntries }, playerId, teamId) {
   const isRecorded = (id) => events.some((event) => event.playerId === id && getPlayerTeamId(match, event) === teamId);
   const entry = playerId && findRosterEntry(rosterEntries, playerId);
   if (!entry) return playerId && isRecorded(playerId) ? playerId : null;
+  // A merge can change the player's team after the edit was queued.
+  if (entry.playerId !== playerId) return entry.playerId;
   if (entry.teamId && entry.teamId !== teamId && !isRecorded(entry.playerId)) {
     throw new DomainError('player-not-in-team', `playerId=${playerId} is not on the roster of teamId=${teamId}`);
   }

@@ -6,7 +6,7 @@ import {
   listEditPlayerIds,
   requireOpenTournament,
 } from '@cupside/domain';
-import { listLaterRecords, writeMatchRecord } from '../../firestore/matchRecords.js';
+import { listLaterRecords, writeEditedRecords } from '../../firestore/matchRecords.js';
 import { getMatchRecordsRef, getRosterRef, getVenuesRef } from '../../firestore/refs.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { requireOrganizer } from '../authorization.js';
@@ -49,7 +49,7 @@ export const editMatch = {
 
     const recordsById = new Map(records.map((candidate) => [candidate.id, candidate]));
     const changedRecords = applyEditCommand({ recordsById, rosterEntries, commandId, params });
-    for (const changedRecord of changedRecords) writeMatchRecord(context, changedRecord);
+    await writeEditedRecords(context, changedRecords);
     if (!isScheduleOnlyEdit(params.edit)) enqueueJob(context, 'recomputeStats', { tournamentId: params.tournamentId });
   },
 };

@@ -1,6 +1,6 @@
 import { applyWithdrawal, booleanSchema, createObjectSchema, idSchema, requireOpenTournament } from '@cupside/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import { writeMatchRecord } from '../../firestore/matchRecords.js';
+import { writeEditedRecords } from '../../firestore/matchRecords.js';
 import { getMatchRecordsRef, getTeamsRef } from '../../firestore/refs.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { requireOrganizer } from '../authorization.js';
@@ -17,7 +17,7 @@ export const setTeamWithdrawal = {
     const records = await reader.listDocuments(getMatchRecordsRef(firestore, params));
 
     const recordsById = new Map(records.map((record) => [record.id, record]));
-    for (const record of applyWithdrawal({ recordsById, commandId, params })) writeMatchRecord(context, record);
+    await writeEditedRecords(context, applyWithdrawal({ recordsById, commandId, params }));
     transaction.update(teamRef, {
       isWithdrawn: params.isWithdrawn,
       appliedCommandIds: FieldValue.arrayUnion(commandId),

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { tournamentFields } from '@cupside/domain';
 import { addFollower, buildTournamentParams, createTournament, editMatch } from '../../../../dev/seed/tournaments.js';
 import { assertRefused, backend } from '../backend.js';
 
@@ -10,12 +9,7 @@ async function setUpTournament(fields) {
   const { tournamentId } = created;
   const readDocument = (...segments) => backend.readDocument(['tournaments', tournamentId, ...segments].join('/'));
   const runCommand = (commandName, params) => organizer.runCommand(commandName, { tournamentId, ...params });
-
-  async function updateTournament(changes) {
-    const tournament = await readDocument();
-    const currentFields = Object.fromEntries(Object.keys(tournamentFields).map((name) => [name, tournament[name]]));
-    return runCommand('updateTournament', { ...currentFields, ...changes });
-  }
+  const updateTournament = (changes) => runCommand('updateTournament', { changes });
 
   return { ...created, organizer, readDocument, runCommand, updateTournament };
 }
@@ -113,4 +107,35 @@ test('a deleted venue keeps its name', async () => {
   await runCommand('deleteVenue', { venueId: venues[0].id });
 
   assert.deepEqual(await readDocument('venues', venues[0].id), { ...venues[0], isDeleted: true });
+});
+
+test('an edit keeps an earlier edit of another field', async () => {
+  const { readDocument, updateTournament } = await setUpTournament();
+  await updateTournament({ name: 'Ashcombe Cup' });
+
+  await updateTournament({ town: 'Welbury' });
+
+  const { name, town } = await readDocument();
+  assert.deepEqual({ name, town }, { name: 'Ashcombe Cup', town: 'Welbury' });
+});
+
+test('an edit of a field that is not editable is refused', async () => {
+  const { updateTournament } = await setUpTournament();
+
+  await assertRefused(updateTournament({ organizerId: 'another-user' }), 'invalid-params');
+});
+
+test('a reset match loses its deleted venue', async () => {
+  const { organizer, matches, venues, runCommand } = await setUpFixtures();
+  await editMatch(
+    organizer,
+    matches[0],
+    { type: 'setSchedule', kickoff: null, venueId: venues[0].id },
+    { type: 'enterFinalScore', homeScore: 1, awayScore: 0 },
+  );
+  await runCommand('deleteVenue', { venueId: venues[0].id });
+
+  const { match } = await editMatch(organizer, matches[0], { type: 'reset' });
+
+  assert.equal(match.venueId, null);
 });

@@ -121,6 +121,22 @@ describe('the wizard', () => {
     expect(storage.values.get(DRAFT_KEY)).toContain('Welbury Sevens');
   });
 
+  test('a retry after a lost reply and a restart has the same commandId', async () => {
+    const commands = {
+      createTournament: () => Promise.reject(new ApiError('network-unavailable', 'the reply is lost')),
+    };
+    const { api, storage } = await openWizard({ stepIndex: REVIEW_INDEX, commands });
+    await pressButton('Create tournament');
+    await expectText(/needs a connection/);
+    screen.unmount();
+    const { api: restartedApi } = await renderApp({ storage, commands, route: ['CreateTournament'] });
+
+    await pressButton('Create tournament');
+
+    await expectText(/needs a connection/);
+    expect(restartedApi.sentCommands[0].commandId).toBe(api.sentCommands[0].commandId);
+  });
+
   test('creating replaces the wizard and its draft with the dashboard', async () => {
     const { storage } = await openWizard({
       stepIndex: REVIEW_INDEX,
@@ -265,7 +281,7 @@ describe('editing a tournament', () => {
     expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
   });
 
-  test('saving keeps a change made meanwhile to another field', async () => {
+  test('saving sends only the edited field', async () => {
     const { api } = await openScreen('EditTournament', { commands: { updateTournament: () => null } });
     await typeText('Town', 'Welbury');
     act(() => api.setDocuments({ [TOURNAMENT_PATH]: { ...api.getDocument(TOURNAMENT_PATH), name: 'Ashcombe Cup' } }));
@@ -273,6 +289,8 @@ describe('editing a tournament', () => {
 
     await pressButton('Save changes');
 
-    await waitFor(() => expect(api.sentCommands[0]?.params).toMatchObject({ name: 'Ashcombe Cup', town: 'Welbury' }));
+    await waitFor(() =>
+      expect(api.sentCommands[0]?.params).toEqual({ tournamentId: TOURNAMENT_ID, changes: { town: 'Welbury' } }),
+    );
   });
 });

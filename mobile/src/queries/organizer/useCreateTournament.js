@@ -1,8 +1,14 @@
 import { getCalendars } from 'expo-localization';
-import { useCommandRunner } from '../core/useCommandMutation.js';
+import { useAdapters } from '../../adapters/AdaptersContext.js';
 
-/** Returns `createTournament(fields)`, which needs a connection and resolves to `{ tournamentId }`. */
+/**
+ * Returns `createTournament({ commandId, values })`, which needs a connection and resolves to `{ tournamentId }`.
+ * The `commandId` is stored with the draft, so a retry after a lost reply and a restart creates no second tournament.
+ */
 export function useCreateTournament() {
-  const runCommand = useCommandRunner('createTournament');
-  return (fields) => runCommand({ ...fields, timeZone: getCalendars()[0].timeZone ?? 'UTC' });
+  const { api } = useAdapters();
+  return function createTournament({ commandId, values }) {
+    const params = { ...values, timeZone: getCalendars()[0].timeZone ?? 'UTC' };
+    return api.runCommand({ commandId, commandName: 'createTournament', params });
+  };
 }

@@ -1,4 +1,4 @@
-import { DomainError, getStatusChanges, requireValidTournamentUpdate } from '@cupside/domain';
+import { applyTournamentChanges, DomainError, getStatusChanges, requireValidTournamentUpdate } from '@cupside/domain';
 import { getTournamentPath } from '../core/paths.js';
 import { useQueuedEdits } from '../queue/useQueuedEdits.js';
 import { useUnsentEdits } from '../queue/useUnsentEdits.js';
@@ -10,13 +10,15 @@ export function useTournamentEdits({ tournament, teams, matches }) {
   const { enqueueCommand } = useQueuedEdits();
   const { waitingEntries, heldEntries } = useUnsentEdits({ tournamentId });
 
-  async function updateTournament(fields) {
+  /** `changes` holds only the fields that the user edited. */
+  async function updateTournament(changes) {
+    const fields = applyTournamentChanges(tournament, changes);
     requireValidTournamentUpdate({ tournament, fields, teamCount: teams.length, matchCount: matches.length });
     await enqueueCommand({
       commandName: 'updateTournament',
-      params: { tournamentId, ...fields },
+      params: { tournamentId, changes },
       label: { key: 'organizer.queueLabels.updateTournament', values: { name: fields.name } },
-      optimisticDocuments: [{ path, fields }],
+      optimisticDocuments: [{ path, fields: changes }],
     });
   }
 

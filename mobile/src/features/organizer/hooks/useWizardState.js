@@ -1,12 +1,15 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { BackHandler } from 'react-native';
+import { createId } from '../../../queries/core/createId.js';
 import { EMPTY_DRAFT, mergeDraftValues } from '../components/wizard/wizardDraft.js';
 import { getNextStepIndex, REVIEW_INDEX } from '../components/wizard/wizardSteps.js';
 
+const createDraft = () => ({ ...EMPTY_DRAFT, commandId: createId() });
+
 /** The wizard's draft and its transitions. Every change is passed to `saveDraft`. */
 export function useWizardState({ storedDraft, saveDraft }) {
-  const [draft, setDraft] = useState(storedDraft ?? EMPTY_DRAFT);
+  const [draft, setDraft] = useState(() => ({ ...createDraft(), ...storedDraft }));
   const [resetCount, setResetCount] = useState(0);
   const { stepIndex } = draft;
 
@@ -35,11 +38,16 @@ export function useWizardState({ storedDraft, saveDraft }) {
   function completeStep(changes) {
     const values = mergeDraftValues(draft.values, changes);
     const nextIndex = getNextStepIndex({ ...draft, values });
-    setDraft({ values, stepIndex: nextIndex, hasReachedReview: draft.hasReachedReview || nextIndex === REVIEW_INDEX });
+    setDraft({
+      ...draft,
+      values,
+      stepIndex: nextIndex,
+      hasReachedReview: draft.hasReachedReview || nextIndex === REVIEW_INDEX,
+    });
   }
 
   function resetDraft() {
-    setDraft(EMPTY_DRAFT);
+    setDraft(createDraft());
     setResetCount(resetCount + 1);
   }
 

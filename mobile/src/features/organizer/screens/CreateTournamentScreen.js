@@ -23,7 +23,7 @@ function Wizard({ navigation, storedDraft, saveDraft, removeDraft }) {
   const handleBack = stepIndex > 0 ? () => wizard.openStep(stepIndex - 1) : undefined;
 
   async function handleCreate() {
-    const { tournamentId } = await createTournament(values);
+    const { tournamentId } = await createTournament(wizard.draft);
     await removeDraft();
     showToast(t('organizer.wizard.created'));
     if (navigation.isFocused()) navigation.replace('Dashboard', { tournamentId });

@@ -1,4 +1,4 @@
-import { createObjectSchema, parseParams, tournamentFields } from '@cupside/domain';
+import { createObjectSchema, getEditableFields, tournamentFields } from '@cupside/domain';
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,8 +21,6 @@ import { TownFields } from '../components/fields/TownFields.js';
 import { useDiscardConfirmation } from '../../../components/useDiscardConfirmation.js';
 
 const tournamentSchema = createObjectSchema(tournamentFields);
-const getEditableFields = (tournament) =>
-  Object.fromEntries(Object.keys(tournamentFields).map((name) => [name, tournament[name]]));
 
 function TournamentForm({ data, navigation }) {
   const { t } = useTranslation();
@@ -40,10 +38,8 @@ function TournamentForm({ data, navigation }) {
   });
 
   const handleSubmit = form.createSubmitHandler(async (values) => {
-    // Untouched fields take their latest values, which a co-organizer may have changed since the form opened.
     const changedEntries = Object.entries(values).filter(([name]) => dirtyFields[name]);
-    const fields = { ...getEditableFields(data.tournament), ...Object.fromEntries(changedEntries) };
-    await updateTournament(parseParams(tournamentSchema, fields));
+    await updateTournament(Object.fromEntries(changedEntries));
     isSavedRef.current = true;
     showToast(t('organizer.edit.saved'));
     navigation.goBack();
