@@ -28,19 +28,24 @@ export function replaceRecordPlayer(record, { sourcePlayerId, targetPlayerId, tr
   return createMatchRecord({ ...record, events });
 }
 
-/** The roster entry of `user` after `sourceEntry` is merged into it. If both are on a team, the user's team stays. */
-export function buildMergedEntry({ sourceEntry, targetEntry, user }) {
-  const { teamId, shirtNumber } = targetEntry?.teamId ? targetEntry : sourceEntry;
-  const isSameTeam = teamId === sourceEntry.teamId;
-  return createRosterEntry({
+/**
+ * The roster entry of `user` after `sourceEntry` is merged into it. If both are on a team, the user's team stays.
+ * The source's shirt number and captaincy claim apply to its own team only. `sourceTeam` may be `null`.
+ */
+export function buildMergedEntry({ sourceEntry, sourceTeam, targetEntry, user }) {
+  const keptEntry = targetEntry?.teamId ? targetEntry : sourceEntry;
+  const { teamId } = keptEntry;
+  const getTeamField = (name) => keptEntry[name] ?? (teamId === sourceEntry.teamId ? sourceEntry[name] : null) ?? null;
+  const entry = createRosterEntry({
     tournamentId: sourceEntry.tournamentId,
     playerId: user.playerId,
     userId: user.id,
     name: getDisplayName(user),
     photoUrl: user.photoUrl,
     teamId,
-    shirtNumber: shirtNumber ?? (isSameTeam ? sourceEntry.shirtNumber : null),
+    shirtNumber: getTeamField('shirtNumber'),
   });
+  return { ...entry, captaincyClaim: sourceTeam?.captainId === user.id ? null : getTeamField('captaincyClaim') };
 }
 
 /**

@@ -1,7 +1,7 @@
 import { buildMergedEntry, replaceRecordPlayer } from '@cupside/domain';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { writeMatchRecord } from './matchRecords.js';
-import { getMatchRecordsRef, getRosterRef } from './refs.js';
+import { getMatchRecordsRef, getRosterRef, getTeamsRef } from './refs.js';
 import { runInTransaction } from './runInTransaction.js';
 
 /**
@@ -10,11 +10,12 @@ import { runInTransaction } from './runInTransaction.js';
  */
 export async function prepareRosterMerge(context, { sourceEntry, user }) {
   const { firestore, transaction, reader } = context;
-  const { tournamentId, playerId } = sourceEntry;
+  const { tournamentId, playerId, teamId } = sourceEntry;
   const rosterRef = getRosterRef(firestore, sourceEntry);
   const targetEntry = await reader.findDocument(rosterRef.doc(user.playerId));
   const earlierSources = await reader.listDocuments(rosterRef.where('mergedIntoPlayerId', '==', playerId));
-  const entry = buildMergedEntry({ sourceEntry, targetEntry, user });
+  const sourceTeam = teamId && (await reader.findDocument(getTeamsRef(firestore, sourceEntry).doc(teamId)));
+  const entry = buildMergedEntry({ sourceEntry, sourceTeam, targetEntry, user });
 
   function writeMerge(changes = {}) {
     transaction.set(rosterRef.doc(entry.id), { ...entry, ...changes });
@@ -22,9 +23,17 @@ export async function prepareRosterMerge(context, { sourceEntry, user }) {
     // copy of the name follows the profile.
     const { userId, name, photoUrl } = entry;
     for (const { id } of [sourceEntry, ...earlierSources].filter((source) => source.id !== entry.id)) {
-      transaction.update(rosterRef.doc(id), { mergedIntoPlayerId: entry.id, teamId: null, userId, name, photoUrl });
+      transaction.update(rosterRef.doc(id), {
+        mergedIntoPlayerId: entry.id,
+        teamId: null,
+        captaincyClaim: null,
+        userId,
+        name,
+        photoUrl,
+      });
     }
     enqueueJob(context, 'mergePlayerEvents', { tournamentId, sourcePlayerId: playerId });
+    if (entry.captaincyClaim && !user.isGuest) enqueueJob(context, 'activateCaptaincyClaims', { userId });
   }
 
   return { entry, writeMerge };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  booleanSchema,
   createObjectSchema,
   DomainError,
   emailSchema,
@@ -14,6 +15,7 @@ import { buildUser, createUser } from '../../firestore/users.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { checkSignInCode, consumeSignInCode } from '../../signIn/signInCodes.js';
 import { allowAnyCaller, requireActiveUser } from '../authorization.js';
+import { mergeCallingGuest } from './mergeCallingGuest.js';
 
 /** A guest registers in place, keeping the uid and the player ID. */
 async function registerUser(context) {
@@ -41,6 +43,8 @@ async function resolveAccount(context) {
   );
   if (!existingUser && !params.names)
     return { refusal: new DomainError('names-required', 'a new address needs params.names') };
+  const mergeRefusal = existingUser && (await mergeCallingGuest(context, existingUser));
+  if (mergeRefusal) return { refusal: mergeRefusal };
   const user = existingUser ?? (await registerUser(context));
   consumeSignInCode(context, params.email);
   return { user };
@@ -51,6 +55,7 @@ export const verifySignInCode = {
     email: emailSchema,
     code: signInCodeSchema,
     names: makeNullable(createObjectSchema(personNameFields)),
+    mergesGuest: booleanSchema.optional(),
   }),
   authorizeCaller: allowAnyCaller,
   runsWithoutTransaction: true,

@@ -1,3 +1,10 @@
 export { decideAccessRequests } from './decideAccessRequests.js';
+export { demoteMember } from './demoteMember.js';
+export { leaveTournament } from './leaveTournament.js';
+export { mergePlayer } from './mergePlayer.js';
+export { promoteMember } from './promoteMember.js';
+export { removeMember } from './removeMember.js';
 export { requestAccess } from './requestAccess.js';
+export { restoreMember } from './restoreMember.js';
+export { transferOwnership } from './transferOwnership.js';
 export { withdrawAccessRequest } from './withdrawAccessRequest.js';

@@ -1,4 +1,4 @@
-import { ACTIVE_USERS_ONLY, ORGANIZERS_ONLY } from '../roles.js';
+import { ACTIVE_USERS_ONLY, MEMBERS_ONLY, ORGANIZERS_ONLY, OWNER_ONLY } from '../roles.js';
 
 export const requestAccess = {
   buildParams: ({ tournamentId }) => ({ tournamentId }),
@@ -13,4 +13,32 @@ export const decideAccessRequests = {
 export const withdrawAccessRequest = {
   buildParams: ({ tournamentId }) => ({ tournamentId }),
   refusedRoles: ACTIVE_USERS_ONLY,
+};
+
+const buildTargetParams = (role) => (fixture) => ({
+  tournamentId: fixture.tournamentId,
+  userId: fixture.clients[role].userId,
+});
+
+export const promoteMember = { buildParams: buildTargetParams('member'), refusedRoles: OWNER_ONLY };
+
+export const demoteMember = { buildParams: buildTargetParams('coOrganizer'), refusedRoles: OWNER_ONLY };
+
+export const transferOwnership = { buildParams: buildTargetParams('coOrganizer'), refusedRoles: OWNER_ONLY };
+
+export const restoreMember = { buildParams: buildTargetParams('removed'), refusedRoles: ORGANIZERS_ONLY };
+
+export const removeMember = {
+  buildParams: (fixture) => ({ ...buildTargetParams('member')(fixture), revokesUsedLink: false }),
+  refusedRoles: ORGANIZERS_ONLY,
+};
+
+export const mergePlayer = {
+  buildParams: (fixture) => ({ ...buildTargetParams('member')(fixture), playerId: fixture.playerId }),
+  refusedRoles: ORGANIZERS_ONLY,
+};
+
+export const leaveTournament = {
+  buildParams: ({ tournamentId }) => ({ tournamentId }),
+  refusedRoles: { ...MEMBERS_ONLY, organizer: 'transfer-required' },
 };
