@@ -6,7 +6,12 @@ const { parseEnv } = require('node:util');
 const ENV_FILE = path.join(__dirname, '../.env');
 const XCCONFIG_FILE = path.join(__dirname, '../ios/Settings.xcconfig');
 
-const SHARED_NAMES = ['EXPO_PUBLIC_FIREBASE_PROJECT_ID', 'EXPO_PUBLIC_FIREBASE_API_KEY', 'EXPO_PUBLIC_LINK_DOMAIN'];
+const SHARED_NAMES = [
+  'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
+  'EXPO_PUBLIC_FIREBASE_API_KEY',
+  'EXPO_PUBLIC_LINK_DOMAIN',
+  'UPDATES_CERTIFICATE_FILE',
+];
 const NAMES_BY_PLATFORM = {
   android: [
     ...SHARED_NAMES,

@@ -1,4 +1,6 @@
 const {
+  AndroidConfig,
+  withAndroidManifest,
   withAppBuildGradle,
   withAppDelegate,
   withPlugins,
@@ -12,6 +14,17 @@ const CHECK_SCRIPT = [
   '  . "$SRCROOT/.xcode.env"',
   '  if [ -f "$SRCROOT/.xcode.env.local" ]; then . "$SRCROOT/.xcode.env.local"; fi',
   '  "$NODE_BINARY" "$SRCROOT/../plugins/buildSettings.cjs" check-xcode',
+  'fi',
+].join('\\n');
+
+// Xcode expands no build setting in Expo.plist, so this edits the copy in the built app, before it is signed.
+const UPDATES_SCRIPT = [
+  'if [ "$CONFIGURATION" = Release ]; then',
+  '  set -e',
+  '  PLIST="$TARGET_BUILD_DIR/$UNLOCALIZED_RESOURCES_FOLDER_PATH/Expo.plist"',
+  '  CERTIFICATE=$(cat "$UPDATES_CERTIFICATE_FILE")',
+  '  plutil -replace EXUpdatesURL -string "https://$EXPO_PUBLIC_LINK_DOMAIN/updates/manifest" "$PLIST"',
+  '  plutil -replace EXUpdatesCodeSigningCertificate -string "$CERTIFICATE" "$PLIST"',
   'fi',
 ].join('\\n');
 
@@ -44,15 +57,39 @@ function addXcconfig(modConfig) {
   return modConfig;
 }
 
-function addCheckPhase(modConfig) {
-  const project = modConfig.modResults;
-  const { uuid, firstTarget } = project.getFirstTarget();
-  const { buildPhase } = project.addBuildPhase([], 'PBXShellScriptBuildPhase', 'Check release settings', uuid, {
+function appendScriptPhase(project, name, options) {
+  const { uuid } = project.getFirstTarget();
+  const { buildPhase } = project.addBuildPhase([], 'PBXShellScriptBuildPhase', name, uuid, {
     shellPath: '/bin/sh',
-    shellScript: CHECK_SCRIPT,
+    ...options,
   });
   buildPhase.alwaysOutOfDate = 1;
-  firstTarget.buildPhases.unshift(firstTarget.buildPhases.pop());
+}
+
+function addCheckPhase(modConfig) {
+  const project = modConfig.modResults;
+  appendScriptPhase(project, 'Check release settings', { shellScript: CHECK_SCRIPT });
+  const { buildPhases } = project.getFirstTarget().firstTarget;
+  buildPhases.unshift(buildPhases.pop());
+  return modConfig;
+}
+
+function addUpdatesPhase(modConfig) {
+  appendScriptPhase(modConfig.modResults, 'Configure updates', {
+    shellScript: UPDATES_SCRIPT,
+    inputPaths: ['"$(TARGET_BUILD_DIR)/$(UNLOCALIZED_RESOURCES_FOLDER_PATH)/Expo.plist"'],
+  });
+  return modConfig;
+}
+
+/** buildSettings.gradle defines the resource. */
+function addUpdatesCertificate(modConfig) {
+  const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+  addMetaDataItemToMainApplication(
+    getMainApplicationOrThrow(modConfig.modResults),
+    AndroidConfig.Updates.Config.CODE_SIGNING_CERTIFICATE,
+    '@string/updates_certificate',
+  );
   return modConfig;
 }
 
@@ -65,9 +102,11 @@ module.exports = function withBuildSettings(config) {
     [withAndroidFile, { fileName: 'buildSettings.gradle', outputDirectory: 'app' }],
     [withAppBuildGradle, removeDebugSigning],
     [withAppBuildGradle, applyGradleSettings],
+    [withAndroidManifest, addUpdatesCertificate],
     [withPodfile, writeXcconfigOnPodInstall],
     [withAppDelegate, readMapsKeyFromInfoPlist],
     [withXcodeProject, addXcconfig],
     [withXcodeProject, addCheckPhase],
+    [withXcodeProject, addUpdatesPhase],
   ]);
 };

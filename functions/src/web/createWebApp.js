@@ -1,14 +1,15 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import express from 'express';
-import { logger } from 'firebase-functions';
+import { logError } from '../logError.js';
+import { createUpdatesRouter } from '../updates/createUpdatesRouter.js';
 import { createSessionRouter } from './createSessionRouter.js';
 import { renderPage } from './renderPage.js';
 
 const FONT_DIRECTORY = path.dirname(createRequire(import.meta.url).resolve('@expo-google-fonts/outfit/package.json'));
 
 // Each takes `services` and returns an Express router.
-const ROUTER_FACTORIES = [createSessionRouter];
+const ROUTER_FACTORIES = [createUpdatesRouter, createSessionRouter];
 
 function setSecurityHeaders(_request, response, next) {
   response.set({
@@ -25,7 +26,7 @@ function sendNotFound(_request, response) {
 
 function sendFailure(error, _request, response, _next) {
   const status = error.status ?? 500;
-  if (status >= 500) logger.error('Web request failed', { errorCode: error.code, stack: error.stack });
+  if (status >= 500) logError('Web request failed', error);
   response.sendStatus(status);
 }
 
