@@ -7,6 +7,7 @@ export * from './links/index.js';
 export * from './match/index.js';
 export * from './members/index.js';
 export * from './moderation/index.js';
+export * from './notifications/index.js';
 export * from './schemas/index.js';
 export * from './teams/index.js';
 export * from './tournaments/index.js';

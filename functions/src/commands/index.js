@@ -5,6 +5,7 @@ import * as linkCommands from './links/index.js';
 import * as matchCommands from './matches/index.js';
 import * as memberCommands from './members/index.js';
 import * as moderationCommands from './moderation/index.js';
+import * as notificationCommands from './notifications/index.js';
 import * as teamCommands from './teams/index.js';
 import * as tournamentCommands from './tournaments/index.js';
 import * as venueCommands from './venues/index.js';
@@ -18,6 +19,7 @@ export const commandsByName = new Map(
     matchCommands,
     memberCommands,
     moderationCommands,
+    notificationCommands,
     teamCommands,
     tournamentCommands,
     venueCommands,

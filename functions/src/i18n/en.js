@@ -1,4 +1,7 @@
+import { enNotificationTexts } from '@cupside/domain';
+
 export const en = {
+  ...enNotificationTexts,
   appName: 'Cupside',
   signInMail: {
     subject: '{{code}} is your Cupside code',

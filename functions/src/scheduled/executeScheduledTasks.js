@@ -1,7 +1,8 @@
 import pMap from 'p-map';
+import { enqueueDueReminders } from './enqueueDueReminders.js';
 import { retryStalledJobs } from './retryStalledJobs.js';
 
-const TASKS = [retryStalledJobs];
+const TASKS = [enqueueDueReminders, retryStalledJobs];
 
 /** One task's failure does not stop the others. */
 export async function executeScheduledTasks(services, now) {

@@ -9,6 +9,7 @@ import {
 import { listLaterRecords, writeEditedRecords } from '../../firestore/matchRecords.js';
 import { getMatchRecordsRef, getRosterRef, getVenuesRef } from '../../firestore/refs.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
+import { enqueueEditNotification } from '../../notifications/enqueueNotifications.js';
 import { requireOrganizer } from '../authorization.js';
 
 const getRecordRef = ({ firestore, params }) => getMatchRecordsRef(firestore, params).doc(params.matchId);
@@ -50,6 +51,7 @@ export const editMatch = {
     const recordsById = new Map(records.map((candidate) => [candidate.id, candidate]));
     const changedRecords = applyEditCommand({ recordsById, rosterEntries, commandId, params });
     await writeEditedRecords(context, changedRecords);
+    enqueueEditNotification(context, { previousMatch: record.match, match: changedRecords[0].match });
     if (!isScheduleOnlyEdit(params.edit)) enqueueJob(context, 'recomputeStats', { tournamentId: params.tournamentId });
   },
 };

@@ -7,6 +7,7 @@ import {
   requireWithinLimit,
 } from '@cupside/domain';
 import { getMembershipsRef } from '../../firestore/refs.js';
+import { writeInboxEntries } from '../../notifications/inbox.js';
 import { requireOrganizer } from '../authorization.js';
 
 /** A request that was withdrawn or already decided is skipped. */
@@ -17,7 +18,8 @@ export const decideAccessRequests = {
     state: createEnumSchema(['approved', 'denied']),
   }),
   authorizeCaller: requireOrganizer,
-  async executeCommand({ firestore, transaction, reader, params, now }) {
+  async executeCommand(context) {
+    const { firestore, transaction, reader, params, now } = context;
     const membershipsRef = getMembershipsRef(firestore, params);
     const memberships = await reader.findDocuments(
       [...new Set(params.userIds)].map((userId) => membershipsRef.doc(userId)),
@@ -29,6 +31,8 @@ export const decideAccessRequests = {
     }
     for (const { userId } of requests)
       transaction.update(membershipsRef.doc(userId), { state: params.state, decidedAt: now });
+    const requesterIds = requests.map(({ userId }) => userId);
+    writeInboxEntries(context, requesterIds, { type: params.state === 'approved' ? 'accessApproved' : 'accessDenied' });
     return { decidedCount: requests.length };
   },
 };

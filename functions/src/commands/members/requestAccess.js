@@ -2,6 +2,7 @@ import { createObjectSchema, DomainError, getRequestRetryAt, idSchema, LIMITS } 
 import { buildMembership } from '../../firestore/memberships.js';
 import { checkRateLimit, DAY_MS } from '../../firestore/rateLimits.js';
 import { getMembershipsRef } from '../../firestore/refs.js';
+import { listOrganizerIds, writeInboxEntries } from '../../notifications/inbox.js';
 import { requireActiveUser } from '../authorization.js';
 import { requireListedTournament } from '../discovery/publicTournament.js';
 
@@ -21,7 +22,9 @@ export const requestAccess = {
     }
 
     const recordRequest = await checkRateLimit(context, { ...REQUESTS_PER_USER, subject: user.id });
+    const organizerIds = await listOrganizerIds(context);
     recordRequest();
+    writeInboxEntries(context, organizerIds, { type: 'accessRequested', requesterId: user.id });
     transaction.set(
       getMembershipsRef(firestore, params).doc(user.id),
       buildMembership({ tournamentId: params.tournamentId, user, role: 'follower', state: 'pending', now }),

@@ -1,0 +1,19 @@
+import { getEditTopic } from '@cupside/domain';
+import { enqueueJob } from '../jobs/enqueueJob.js';
+
+const getJobScope = ({ params, userId }) => ({ tournamentId: params.tournamentId, actorId: userId });
+
+/** Tells each follower of the new schedule of `matchIds` in one message. It only writes, so it can follow other writes. */
+export function enqueueScheduleNotification(context, matchIds) {
+  if (matchIds.length > 0) enqueueJob(context, 'notifyScheduleChange', { ...getJobScope(context), matchIds });
+}
+
+/** Tells followers of the `editMatch` command that turned `previousMatch` into `match`, if it is news. */
+export function enqueueEditNotification(context, { previousMatch, match }) {
+  const { edit, editedAt } = context.params;
+  const topic = getEditTopic({ previousMatch, match, edit, editedAt, now: context.now });
+  const jobParams = { ...getJobScope(context), matchId: match.id };
+  if (topic === 'goal') enqueueJob(context, 'notifyGoal', { ...jobParams, eventId: edit.event.id, editedAt });
+  if (topic === 'result') enqueueJob(context, 'notifyResult', jobParams);
+  if (topic === 'schedule') enqueueScheduleNotification(context, [match.id]);
+}

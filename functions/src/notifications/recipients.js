@@ -1,0 +1,48 @@
+import { FieldPath } from 'firebase-admin/firestore';
+import { createReader } from '../firestore/createReader.js';
+import { getMembershipsRef, getPreferencesRef, getRosterRef, getUserRef } from '../firestore/refs.js';
+
+export const RECIPIENT_PAGE_SIZE = 200;
+
+async function* readPages(query) {
+  const firstPageQuery = query.orderBy(FieldPath.documentId()).limit(RECIPIENT_PAGE_SIZE);
+  let { docs } = await firstPageQuery.get();
+  while (docs.length > 0) {
+    yield docs.map((snapshot) => snapshot.data());
+    docs = docs.length < RECIPIENT_PAGE_SIZE ? [] : (await firstPageQuery.startAfter(docs.at(-1)).get()).docs;
+  }
+}
+
+/** `documents` each name a `userId`. Access is read now, because it may have ended since the job was written. */
+async function loadRecipients({ firestore, params }, documents) {
+  const reader = createReader(firestore);
+  const [users, memberships] = await Promise.all([
+    reader.findDocuments(documents.map(({ userId }) => getUserRef(firestore, userId))),
+    reader.findDocuments(documents.map(({ userId }) => getMembershipsRef(firestore, params).doc(userId))),
+  ]);
+  const recipients = documents
+    .map(({ onlyMyTeam }, index) => ({ user: users[index], membership: memberships[index], onlyMyTeam }))
+    .filter(({ user, membership }) => membership?.state === 'approved' && user && !user.deletedAt && !user.suspendedAt)
+    .filter(({ user }) => user.id !== params.actorId);
+
+  const getRosterEntryRef = ({ user }) => getRosterRef(firestore, params).doc(user.playerId);
+  await reader.prefetchDocuments(recipients.filter(({ onlyMyTeam }) => onlyMyTeam).map(getRosterEntryRef));
+  return Promise.all(
+    recipients.map(async (recipient) => {
+      const rosterEntry = recipient.onlyMyTeam ? await reader.findDocument(getRosterEntryRef(recipient)) : null;
+      return { user: recipient.user, onlyTeamId: rosterEntry?.teamId ?? null };
+    }),
+  );
+}
+
+/**
+ * Yields pages of `{ user, onlyTeamId }`: the members who switched `category` on, or all members if it is `null`.
+ * `params.actorId`, who caused the notification, is left out.
+ */
+export async function* readRecipientPages(context, category) {
+  const { firestore, params } = context;
+  const query = category
+    ? getPreferencesRef(firestore, params).where(category, '==', true)
+    : getMembershipsRef(firestore, params).where('state', '==', 'approved').select('userId');
+  for await (const documents of readPages(query)) yield loadRecipients(context, documents);
+}
