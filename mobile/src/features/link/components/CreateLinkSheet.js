@@ -1,0 +1,94 @@
+import { createObjectSchema, getLinkExpiry, LINK_KINDS, LINK_VALIDITY_DAYS, linkFields } from '@cupside/domain';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button.js';
+import { Card } from '../../../components/Card.js';
+import { Chip } from '../../../components/Chip.js';
+import { ListRow } from '../../../components/ListRow.js';
+import { Sheet } from '../../../components/overlay/Sheet.js';
+import { SegmentedControl } from '../../../components/SegmentedControl.js';
+import { Column, Row } from '../../../components/Stack.js';
+import { Stepper } from '../../../components/Stepper.js';
+import { Text } from '../../../components/Text.js';
+import { FieldError } from '../../../components/TextField.js';
+import { useNow } from '../../../components/useNow.js';
+import { useSchemaForm } from '../../../components/useSchemaForm.js';
+import { formatDay } from '../../../i18n/formatDates.js';
+import { useCreateLinkMutation } from '../../../queries/link/linkQueries.js';
+
+const linkSchema = createObjectSchema(linkFields);
+
+function TeamField({ control, teams }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'teamId' });
+  return (
+    <Column gap="xs">
+      <Text variant="label">{t('link.create.team')}</Text>
+      <FieldError message={fieldState.error && t('link.create.teamRequired')} />
+      <Row role="radiogroup" gap="xs" isWrapped>
+        {teams.map(({ id, name }) => (
+          <Chip key={id} label={name} isSelected={id === field.value} onPress={() => field.onChange(id)} />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+function ValidityField({ control }) {
+  const { t } = useTranslation();
+  const now = useNow(60_000);
+  const { value, onChange } = useController({ control, name: 'validityDays' }).field;
+  const { min, max } = LINK_VALIDITY_DAYS;
+  return (
+    <Card variant="inset">
+      <ListRow
+        title={t('link.create.validity')}
+        caption={t('link.list.validity.active', { day: formatDay(getLinkExpiry(value, now)) })}
+        trailing={<Stepper label={t('link.create.validity')} {...{ value, min, max, onChange }} />}
+      />
+    </Card>
+  );
+}
+
+/** With a `teamId`, it offers only that team's two kinds. `onCreated` receives the new link's id. */
+export function CreateLinkSheet({ tournamentId, teamId, teams, onCreated, onClose }) {
+  const { t } = useTranslation();
+  const creation = useCreateLinkMutation();
+  const kinds = LINK_KINDS.filter((kind) => (kind === 'access' ? !teamId : teams.length > 0));
+  const form = useSchemaForm(linkSchema, {
+    kind: kinds[0],
+    teamId: teamId ?? null,
+    validityDays: LINK_VALIDITY_DAYS.default,
+  });
+  const kindField = useController({ control: form.control, name: 'kind' }).field;
+
+  function handleKindChange(kind) {
+    if (kind === 'access') form.setValue('teamId', null);
+    kindField.onChange(kind);
+  }
+
+  const handleSubmit = form.createSubmitHandler(async (values) => {
+    const { linkId } = await creation.mutateAsync({ tournamentId, ...values });
+    onCreated(linkId);
+  });
+
+  return (
+    <Sheet
+      title={t('link.create.title')}
+      errorMessage={form.submitErrorMessage}
+      onClose={onClose}
+      footer={<Button label={t('link.create.submit')} isLoading={form.isSubmitting} onPress={handleSubmit} />}
+    >
+      {kinds.length > 1 && (
+        <SegmentedControl
+          options={kinds.map((kind) => ({ value: kind, label: t(`link.kinds.${kind}.shortName`) }))}
+          value={kindField.value}
+          onChange={handleKindChange}
+        />
+      )}
+      <Text color="textSecondary">{t(`link.kinds.${kindField.value}.explanation`)}</Text>
+      {kindField.value !== 'access' && !teamId && <TeamField control={form.control} teams={teams} />}
+      <ValidityField control={form.control} />
+    </Sheet>
+  );
+}
