@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { compareMatchOrder, getExpectedState } from '@cupside/domain';
+import { compareMatchOrder, DEFAULT_FIXTURE_OPTIONS, getExpectedState } from '@cupside/domain';
 import { addDays, format } from 'date-fns';
 import { getPlayerName, TEAM_NAMES } from './names.js';
 
@@ -51,11 +51,21 @@ export async function listMatches(client, tournamentId) {
 /** Builds a tournament through the real commands. Returns `{ tournamentId, teams: [{ id, name, players }], venues, matches }`. */
 export async function createTournament(
   organizer,
-  { teamCount = 4, teamNames = TEAM_NAMES.slice(0, teamCount), playersPerTeam = 0, hasFixtures = true, ...fields } = {},
+  {
+    teamCount = 4,
+    teamNames = TEAM_NAMES.slice(0, teamCount),
+    playersPerTeam = 0,
+    hasFixtures = true,
+    fixtureOptions,
+    ...fields
+  } = {},
 ) {
   const { tournamentId } = await organizer.runCommand('createTournament', buildTournamentParams(fields));
   const teams = await addTeams(organizer, tournamentId, { teamNames, playersPerTeam });
-  if (hasFixtures) await organizer.runCommand('generateFixtures', { tournamentId, teamIds: teams.map(({ id }) => id) });
+  if (hasFixtures) {
+    const options = { ...DEFAULT_FIXTURE_OPTIONS, ...fixtureOptions };
+    await organizer.runCommand('generateFixtures', { tournamentId, teamIds: teams.map(({ id }) => id), options });
+  }
   const venues = await organizer.api.readSource({ path: `tournaments/${tournamentId}/venues` });
   return { tournamentId, teams, venues, matches: await listMatches(organizer, tournamentId) };
 }

@@ -2,6 +2,9 @@ import { DomainError } from './DomainError.js';
 
 export const LIMITS = {
   teams: 32,
+  groups: 8,
+  playOffTeams: 16,
+  matches: 512,
   playersPerTeam: 60,
   venues: 32,
   eventsPerMatch: 300,

@@ -1,8 +1,11 @@
 import { DomainError } from '../DomainError.js';
+import { requireWithinLimit } from '../limits.js';
 import { hasStarted } from '../match/index.js';
 import { isTournamentOpen } from '../tournaments/index.js';
-import { generateKnockoutFixtures } from './generateKnockoutFixtures.js';
-import { generateLeagueFixtures } from './generateLeagueFixtures.js';
+import { DEFAULT_FIXTURE_OPTIONS, requireValidFixtureOptions } from './fixtureOptions.js';
+import { addThirdPlaceFixture, generateKnockoutFixtures } from './generateKnockoutFixtures.js';
+import { generateLeagueStage } from './generateLeagueStage.js';
+import { generatePlayOffFixtures } from './generatePlayOffFixtures.js';
 
 /** The reason that fixtures for `teamIds` cannot replace `matches`, or `null`. */
 export function findGenerationError({ tournament, teamIds, matches }) {
@@ -19,9 +22,22 @@ export function findGenerationError({ tournament, teamIds, matches }) {
   return null;
 }
 
-/** The fixtures that would replace `matches`, for the preview and for the server. `teamIds` are in seed order. */
-export function planFixtures({ tournament, teamIds, matches }) {
+/** Every fixture of a competition, in round order, whatever their count. `teamIds` are in seed order. */
+export function generateCompetitionFixtures({ format, teamIds, options = DEFAULT_FIXTURE_OPTIONS }) {
+  requireValidFixtureOptions({ format, teamCount: teamIds.length, options });
+  const completeBracket = (bracket) => (options.hasThirdPlaceMatch ? addThirdPlaceFixture(bracket) : bracket);
+  if (format === 'knockout') return completeBracket(generateKnockoutFixtures({ teamIds }));
+  const leagueFixtures = generateLeagueStage({ teamIds, ...options });
+  if (options.qualifierCount === 0) return leagueFixtures;
+  const playOffFixtures = generatePlayOffFixtures({ ...options, leagueRoundCount: leagueFixtures.at(-1).round });
+  return [...leagueFixtures, ...completeBracket(playOffFixtures)];
+}
+
+/** The fixtures that would replace `matches`. One commit writes them all, which `LIMITS.matches` keeps possible. */
+export function planFixtures({ tournament, teamIds, matches, options }) {
   const error = findGenerationError({ tournament, teamIds, matches });
   if (error) throw error;
-  return tournament.format === 'league' ? generateLeagueFixtures({ teamIds }) : generateKnockoutFixtures({ teamIds });
+  const fixtures = generateCompetitionFixtures({ format: tournament.format, teamIds, options });
+  requireWithinLimit('matches', fixtures.length);
+  return fixtures;
 }

@@ -1,6 +1,11 @@
 import { getWinnerId, hasResult, hasStarted, hasTeam } from '../match/index.js';
+import { listMatchTeamIds, splitByGroup } from './groups.js';
 
 export const isKnockoutMatch = (match) => match.stage === 'knockout';
+export const listLeagueMatches = (matches) => matches.filter((match) => !isKnockoutMatch(match));
+
+/** Whether the table decides a team of `match`, which therefore follows every league match. */
+export const dependsOnLeagueStage = (match) => Boolean(match.homeQualifier || match.awayQualifier);
 
 /** The distinct round numbers, ascending. */
 export function listRounds(matches) {
@@ -9,10 +14,12 @@ export function listRounds(matches) {
 
 /**
  * The earliest round with a live match, else with a scheduled one, else the last round; `null` without matches.
- * A postponed match does not hold a league back, but a knockout cannot go on without it.
+ * A postponed match does not hold a league back, but a knockout or play-off cannot go on without it.
  */
 export function getCurrentRound(matches) {
-  const isPending = (match) => match.status === 'scheduled' || (isKnockoutMatch(match) && !hasStarted(match));
+  const isLeagueComplete = listLeagueMatches(matches).every(hasResult);
+  const isPending = (match) =>
+    isKnockoutMatch(match) ? isLeagueComplete && !hasStarted(match) : match.status === 'scheduled';
   const findFirstRound = (predicate) => listRounds(matches.filter(predicate))[0];
   return (
     findFirstRound((match) => match.status === 'live') ??
@@ -23,19 +30,27 @@ export function getCurrentRound(matches) {
   );
 }
 
-/** The teams that sit out `round`. In a knockout, those are the teams that enter after its first round. */
+/**
+ * The teams that sit out `round`, except those of a group that has played all its rounds.
+ * In a knockout, those are the teams that enter after its first round.
+ */
 export function listByeTeamIds({ matches, round }) {
   const roundMatches = matches.filter((match) => match.round === round);
   const isKnockout = roundMatches.some(isKnockoutMatch);
   const stageMatches = matches.filter((match) => isKnockoutMatch(match) === isKnockout);
   if (roundMatches.length === 0 || (isKnockout && round !== listRounds(stageMatches)[0])) return [];
-  const teamIds = new Set(stageMatches.flatMap((match) => [match.homeTeamId, match.awayTeamId]).filter(Boolean));
-  return [...teamIds].filter((teamId) => !roundMatches.some((match) => hasTeam(match, teamId)));
+  return splitByGroup(stageMatches)
+    .filter(({ items }) => items.some((match) => match.round === round))
+    .flatMap(({ items }) => listMatchTeamIds(items))
+    .filter((teamId) => !roundMatches.some((match) => hasTeam(match, teamId)));
 }
 
 export function isThirdPlaceMatch(match, matches) {
   return matches.some((candidate) => candidate.thirdPlaceMatchId === match.id);
 }
+
+export const findThirdPlaceMatch = (matches) =>
+  matches.find((match) => isKnockoutMatch(match) && isThirdPlaceMatch(match, matches));
 
 export function findFinal(matches) {
   return matches.find((match) => isKnockoutMatch(match) && !match.nextMatchId && !isThirdPlaceMatch(match, matches));

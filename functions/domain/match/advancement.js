@@ -27,11 +27,11 @@ function listEntrants(match) {
     }));
 }
 
-function hasEntrant(match, { side, teamId, isVacant }) {
+export function hasEntrant(match, { side, teamId, isVacant }) {
   return match[`${side}TeamId`] === teamId && match.vacantSides.includes(side) === isVacant;
 }
 
-function setEntrant(match, { side, teamId, isVacant, isWithdrawn }) {
+export function setEntrant(match, { side, teamId, isVacant, isWithdrawn }) {
   const vacantSides = (match.vacantSides ?? []).filter((vacantSide) => vacantSide !== side);
   const withdrawnTeamIds = (match.withdrawnTeamIds ?? []).filter((id) => id !== match[`${side}TeamId`]);
   return {
@@ -42,7 +42,8 @@ function setEntrant(match, { side, teamId, isVacant, isWithdrawn }) {
   };
 }
 
-function isLocked(match) {
+/** A started match keeps its teams. A walkover does not, unless it interrupted the match. */
+export function hasLockedTeams(match) {
   return isWalkover(match) ? match.statusBeforeWalkover === 'live' : hasStarted(match);
 }
 
@@ -54,7 +55,7 @@ export function propagateResult(match, matchesById) {
   return listEntrants(match).flatMap((entrant) => {
     const nextMatch = matchesById.get(entrant.matchId);
     if (!nextMatch || hasEntrant(nextMatch, entrant)) return [];
-    if (isLocked(nextMatch)) {
+    if (hasLockedTeams(nextMatch)) {
       const message = `matchId=${match.id} is locked by nextMatchId=${nextMatch.id}`;
       throw new DomainError('next-match-started', message, { matchId: nextMatch.id });
     }

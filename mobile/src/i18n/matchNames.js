@@ -1,4 +1,4 @@
-import { findFeederMatch, findFinal, isKnockoutMatch, isThirdPlaceMatch } from '@cupside/domain';
+import { findFeederMatch, findFinal, getGroupIndex, isKnockoutMatch, isThirdPlaceMatch } from '@cupside/domain';
 import { i18n } from './i18n.js';
 
 // `matches` is always every match of the tournament: a knockout round is named by its distance from the final.
@@ -23,8 +23,23 @@ export function formatShortRoundName(round, matches) {
     : i18n.t('football.shortRound', { round });
 }
 
-/** "Round 6", "Semi-final 2" or "Final". */
+const getGroupLetter = (groupIndex) => String.fromCharCode('A'.charCodeAt(0) + groupIndex);
+
+/** "Group A". */
+export const formatGroupName = (groupIndex) => i18n.t('football.group', { letter: getGroupLetter(groupIndex) });
+
+/** "1st in Group A" or "4th in the league". */
+export function formatQualifierName({ groupIndex, rank }) {
+  const values = { count: rank, ordinal: true };
+  if (groupIndex === null) return i18n.t('football.leagueRank', values);
+  return i18n.t('football.groupRank', { ...values, letter: getGroupLetter(groupIndex) });
+}
+
+/** "Round 6", "Group A · Round 2", "Semi-final 2" or "Final". */
 export function formatMatchName(match, matches) {
+  if (getGroupIndex(match) !== null) {
+    return i18n.t('football.groupRound', { letter: getGroupLetter(match.groupIndex), round: match.round });
+  }
   const roundKey = findKnockoutRoundKey(match.round, matches);
   if (!roundKey) return i18n.t('football.round', { round: match.round });
   if (isThirdPlaceMatch(match, matches)) return i18n.t('football.thirdPlace');
@@ -33,6 +48,8 @@ export function formatMatchName(match, matches) {
 
 function formatUndecidedSide(match, side, matches) {
   if (match.vacantSides?.includes(side)) return i18n.t('football.noOpponent');
+  const qualifier = match[`${side}Qualifier`];
+  if (qualifier) return formatQualifierName(qualifier);
   const feeder = findFeederMatch(match, side, matches);
   if (!feeder) return i18n.t('football.undecided');
   const roundKey = findKnockoutRoundKey(feeder.round, matches);
