@@ -3,12 +3,21 @@ import { seedDraft } from './demo/seedDraft.js';
 import { seedKnockout } from './demo/seedKnockout.js';
 import { seedLeague } from './demo/seedLeague.js';
 import { seedMembers } from './demo/seedMembers.js';
+import { seedModeration } from './demo/seedModeration.js';
 import { seedNearbyTournaments } from './demo/seedNearbyTournaments.js';
 import { seedStories } from './demo/seedStories.js';
 import { TEST_LOGINS } from './testLogins.js';
 
 // Each step receives the context, and the fields that it returns join the context of the later steps.
-const SEED_STEPS = [seedLeague, seedKnockout, seedDraft, seedNearbyTournaments, seedMembers, seedStories];
+const SEED_STEPS = [
+  seedLeague,
+  seedKnockout,
+  seedDraft,
+  seedNearbyTournaments,
+  seedMembers,
+  seedStories,
+  seedModeration,
+];
 
 /** Resolves to the context's `notes`: lines that a step adds, to print under the test logins. */
 export async function seedDemoData(environment, services) {

@@ -13,6 +13,6 @@ export const TEST_LOGINS = [
     email: 'moderator@example.com',
     firstName: 'Ines',
     lastName: 'Duarte',
-    description: 'Member of the league only',
+    description: 'Moderator, and member of the league',
   },
 ];

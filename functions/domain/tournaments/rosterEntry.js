@@ -1,7 +1,7 @@
 /**
  * The roster is also the tournament's directory of names: an entry outlives its player's leaving
  * (`teamId: null`), merging (`mergedIntoPlayerId`) and deletion (`isDeleted`), so that events stay readable.
- * `userId` is `null` for a name-only player.
+ * `userId` is `null` for a name-only player. The photo's URL is not stored, because a block must be able to hide it.
  */
 export function createRosterEntry({
   tournamentId,
@@ -20,7 +20,7 @@ export function createRosterEntry({
     name,
     shirtNumber,
     userId,
-    photoUrl,
+    hasPhoto: Boolean(photoUrl),
     captaincyClaim: null,
     mergedIntoPlayerId: null,
     isDeleted: false,

@@ -21,7 +21,7 @@ export async function prepareRosterMerge(context, { sourceEntry, user }) {
     transaction.set(rosterRef.doc(entry.id), { ...entry, ...changes });
     // Earlier sources are redirected too, so no chain or cycle of merges exists. With the user's id, a source's
     // copy of the name follows the profile.
-    const { userId, name, photoUrl } = entry;
+    const { userId, name, hasPhoto } = entry;
     for (const { id } of [sourceEntry, ...earlierSources].filter((source) => source.id !== entry.id)) {
       transaction.update(rosterRef.doc(id), {
         mergedIntoPlayerId: entry.id,
@@ -29,7 +29,7 @@ export async function prepareRosterMerge(context, { sourceEntry, user }) {
         captaincyClaim: null,
         userId,
         name,
-        photoUrl,
+        hasPhoto,
       });
     }
     enqueueJob(context, 'mergePlayerEvents', { tournamentId, sourcePlayerId: playerId });

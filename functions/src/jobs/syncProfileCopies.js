@@ -12,7 +12,7 @@ const PROFILE_COPIES = [
   {
     getCollection: (firestore) => firestore.collectionGroup('roster'),
     userIdField: 'userId',
-    buildFields: (user) => ({ name: getDisplayName(user), photoUrl: user.photoUrl }),
+    buildFields: (user) => ({ name: getDisplayName(user), hasPhoto: Boolean(user.photoUrl) }),
   },
   {
     getCollection: (firestore) => firestore.collection('tournaments'),

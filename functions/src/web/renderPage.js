@@ -1,10 +1,10 @@
 import escapeHtml from 'escape-html';
 
 /**
- * The shell of every web page. `bodyHtml` must hold no user text; `scriptName` is a module in `public/`.
+ * The shell of every web page. `bodyHtml` must hold no user text; `scriptName` and `stylesheetName` are files in `public/`.
  * Pages sit at top-level paths and use relative addresses, so they work under any path prefix.
  */
-export function renderPage({ title, bodyHtml, scriptName, isWide = false }) {
+export function renderPage({ title, bodyHtml, scriptName, stylesheetName, isWide = false }) {
   return `<!doctype html>
 <html lang="en">
 <head>
@@ -14,6 +14,7 @@ export function renderPage({ title, bodyHtml, scriptName, isWide = false }) {
 <title>${escapeHtml(title)} · Cupside</title>
 <link rel="icon" href="assets/logo.svg">
 <link rel="stylesheet" href="assets/base.css">
+${stylesheetName ? `<link rel="stylesheet" href="assets/${stylesheetName}">` : ''}
 ${scriptName ? `<script type="module" src="assets/${scriptName}"></script>` : ''}
 </head>
 <body>

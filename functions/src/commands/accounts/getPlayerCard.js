@@ -1,4 +1,5 @@
 import { createObjectSchema, getDisplayName, idSchema, sumPlayerTotals } from '@cupside/domain';
+import { listHiddenUserIds } from '../../firestore/blocks.js';
 import { getMembershipsRef, getPlayerRef, getRosterRef, getUserRef } from '../../firestore/refs.js';
 import { requireActiveUser, requireRegisteredUser } from '../authorization.js';
 import { listPlayerTournaments, listVisibleRosterEntries } from './listPlayerTournaments.js';
@@ -35,8 +36,8 @@ function buildIdentity(playerUser, entries) {
 }
 
 /**
- * Returns `null` for an unknown, deleted, suspended or unrelated player alike. The card shows the team of
- * `params.tournamentId`, or else the latest team. A guest may read only their own totals.
+ * Returns `null` for an unknown, deleted, suspended, blocked, blocking or unrelated player alike. The card shows the
+ * team of `params.tournamentId`, or else the latest team. A guest may read only their own totals.
  */
 export const getPlayerCard = {
   paramsSchema: createObjectSchema({ playerId: idSchema, tournamentId: idSchema.optional() }),
@@ -45,11 +46,12 @@ export const getPlayerCard = {
   runsWithoutTransaction: true,
   async executeCommand(context) {
     const playerId = await resolvePlayerId(context);
-    const [playerUser, entries] = await Promise.all([
+    const [playerUser, entries, hiddenUserIds] = await Promise.all([
       findPlayerUser(context, playerId),
       listVisibleRosterEntries(context, playerId),
+      listHiddenUserIds(context),
     ]);
-    if (playerUser?.deletedAt || playerUser?.suspendedAt) return null;
+    if (playerUser?.deletedAt || playerUser?.suspendedAt || hiddenUserIds.has(playerUser?.id)) return null;
     if (entries.length === 0 && !(await isSelfOrFellowMember(context, playerUser))) return null;
 
     const tournaments = await listPlayerTournaments(context, entries);

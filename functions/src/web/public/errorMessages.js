@@ -1,9 +1,11 @@
 const MESSAGES_BY_CODE = {
   'account-suspended': 'This account is suspended.',
+  'already-handled': 'This was already handled, so nothing was changed.',
   'code-expired': 'That code has expired. Get a new one.',
   'code-locked': 'Too many wrong tries. Get a new code.',
   'code-wrong': 'That code isn’t right. Check the e-mail and try again.',
   'mail-unavailable': 'We couldn’t send the e-mail. Please try again.',
+  'moderator-required': 'Only a moderator can do that.',
   'names-required': 'No Cupside account uses this address.',
   'network-unavailable': 'Cupside can’t be reached. Check your connection and try again.',
   'rate-limited': 'Too many tries. Please try again later.',

@@ -1,4 +1,4 @@
-import { MEMBERS_ONLY, REGISTERED_USERS_ONLY } from '../roles.js';
+import { MEMBERS_ONLY, MODERATORS_ONLY, REGISTERED_USERS_ONLY } from '../roles.js';
 
 export const acceptCommunityRules = { buildParams: () => ({}), refusedRoles: REGISTERED_USERS_ONLY };
 
@@ -14,3 +14,13 @@ export const createReport = {
 export const listBlockedUsers = { buildParams: () => ({}), refusedRoles: REGISTERED_USERS_ONLY };
 
 export const listRosterPhotos = { buildParams: ({ tournamentId }) => ({ tournamentId }), refusedRoles: MEMBERS_ONLY };
+
+export const getModerationQueues = { buildParams: () => ({}), refusedRoles: MODERATORS_ONLY };
+
+export const applyModerationAction = {
+  buildParams: ({ tournamentId }) => ({
+    actionName: 'hideTournament',
+    target: { targetType: 'tournament', targetId: tournamentId },
+  }),
+  refusedRoles: MODERATORS_ONLY,
+};

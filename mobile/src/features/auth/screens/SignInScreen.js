@@ -16,6 +16,7 @@ import { useOwnPlayerCardQuery } from '../../../queries/player/playerQueries.js'
 import { useSession } from '../../../queries/session/SessionContext.js';
 import { useSendSignInCodeMutation } from '../../../queries/session/useAuthMutations.js';
 import { FormHeading } from '../components/FormHeading.js';
+import { PolicyLinks } from '../components/PolicyLinks.js';
 
 const SCHEMAS_BY_MODE = {
   signIn: object({ email: emailSchema }),
@@ -81,6 +82,7 @@ export function SignInScreen({ navigation, route }) {
           onSubmitEditing={handleSubmit}
         />
         {isRegistering && user?.isGuest && <OwnGuestStats />}
+        {isRegistering && <PolicyLinks />}
       </FormLayout>
     </Screen>
   );

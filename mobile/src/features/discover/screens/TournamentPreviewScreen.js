@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../../components/EmptyState.js';
 import { Header } from '../../../components/Header.js';
+import { IconButton } from '../../../components/IconButton.js';
 import { PageScroll } from '../../../components/PageScroll.js';
 import { QueryState, StaleDataBanner } from '../../../components/QueryState.js';
 import { Screen } from '../../../components/Screen.js';
 import { useNow } from '../../../components/useNow.js';
 import { formatDayAndTime } from '../../../i18n/formatDates.js';
 import { useTournamentPreviewQuery } from '../../../queries/discover/accessQueries.js';
+import { useOpenReport } from '../../../queries/moderation/reportQueries.js';
 import { useMembershipQuery } from '../../../queries/tournament/membershipQueries.js';
 import { useStyles } from '../../../theme/ThemeContext.js';
 import { LockedContentCard } from '../components/LockedContentCard.js';
@@ -45,6 +47,7 @@ export function TournamentPreviewScreen({ tournamentId, membership }) {
   const insets = useSafeAreaInsets();
   const query = useTournamentPreviewQuery(tournamentId);
   const membershipQuery = useMembershipQuery(tournamentId);
+  const openReport = useOpenReport();
   const retryAt = getRequestRetryAt(membership, useNow(60_000));
   const accessState = membership?.state ?? 'none';
   const isUnavailable = query.error?.code === 'tournament-unavailable';
@@ -80,7 +83,17 @@ export function TournamentPreviewScreen({ tournamentId, membership }) {
       </PageScroll>
       <View style={styles.header}>
         <View style={[styles.statusBarBackground, { height: insets.top }]} />
-        <Header variant="onImage" />
+        <Header
+          variant="onImage"
+          actions={
+            <IconButton
+              icon="flag-outline"
+              variant="onImage"
+              label={t('moderation.report.titles.tournament')}
+              onPress={() => openReport({ targetType: 'tournament', targetId: tournamentId, name: query.data.name })}
+            />
+          }
+        />
       </View>
       <StaleDataBanner query={query} />
       {accessState !== 'removed' && (

@@ -7,6 +7,8 @@ import { IconButton } from '../../../components/IconButton.js';
 import { ActionSheet } from '../../../components/overlay/ActionSheet.js';
 import { formatDate, formatDateRange } from '../../../i18n/formatDates.js';
 import { formatRoundName } from '../../../i18n/matchNames.js';
+import { useOpenReport } from '../../../queries/moderation/reportQueries.js';
+import { useSession } from '../../../queries/session/SessionContext.js';
 import { useMatchesQuery } from '../../../queries/tournament/matchQueries.js';
 import { useIsOrganizer } from '../../../queries/tournament/membershipQueries.js';
 import { useMyTeamId, useTournamentQuery } from '../../../queries/tournament/tournamentQueries.js';
@@ -29,6 +31,8 @@ export function TournamentHeader({ tournamentId, actions, menuActions = [] }) {
   const matches = useMatchesQuery(tournamentId).data;
   const isOrganizer = useIsOrganizer(tournamentId);
   const myTeamId = useMyTeamId(tournamentId);
+  const { isGuest } = useSession().user;
+  const openReport = useOpenReport();
   if (!tournament) return <Header variant="band" />;
 
   return (
@@ -75,6 +79,13 @@ export function TournamentHeader({ tournamentId, actions, menuActions = [] }) {
               onPress: () => navigation.navigate('Team', { tournamentId, teamId: myTeamId }),
             },
             ...menuActions,
+            !isOrganizer && {
+              icon: isGuest ? 'lock-outline' : 'flag-outline',
+              tone: 'neutral',
+              title: t('moderation.report.titles.tournament'),
+              caption: isGuest && t('moderation.registerToUse'),
+              onPress: () => openReport({ targetType: 'tournament', targetId: tournamentId, name: tournament.name }),
+            },
           ]}
         />
       )}

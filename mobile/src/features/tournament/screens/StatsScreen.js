@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { QueryState } from '../../../components/QueryState.js';
 import { combineQueries } from '../../../queries/core/combineQueries.js';
+import { useRosterWithPhotosByIdQuery } from '../../../queries/moderation/rosterPhotoQueries.js';
 import { usePlayerStatsQuery } from '../../../queries/tournament/statsQueries.js';
-import { useRosterByIdQuery, useTeamsByIdQuery } from '../../../queries/tournament/tournamentQueries.js';
+import { useTeamsByIdQuery } from '../../../queries/tournament/tournamentQueries.js';
 import { Leaderboard } from '../components/Leaderboard.js';
 
 export function StatsScreen({ navigation, route }) {
@@ -10,7 +11,7 @@ export function StatsScreen({ navigation, route }) {
   const query = combineQueries({
     // Every goal rewrites the player stats, so a tab that stays mounted in the background must not listen to them.
     playerRows: usePlayerStatsQuery(tournamentId, { enabled: useIsFocused() }),
-    rosterById: useRosterByIdQuery(tournamentId),
+    rosterById: useRosterWithPhotosByIdQuery(tournamentId),
     teamsById: useTeamsByIdQuery(tournamentId),
   });
   return (

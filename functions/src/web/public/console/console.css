@@ -1,0 +1,194 @@
+main:has(#sign-in:not([hidden])) {
+  max-width: 440px;
+}
+main,
+#content {
+  grid-template-columns: minmax(0, 1fr);
+}
+#content[inert] {
+  opacity: 0.6;
+}
+.title-bar,
+.button-row,
+.badges {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+}
+.title-bar {
+  justify-content: space-between;
+}
+.button-row button {
+  padding: 0 16px;
+  font-size: 14px;
+}
+.secondary.error {
+  color: var(--error);
+}
+
+nav {
+  display: flex;
+  overflow-x: auto;
+  border-bottom: 1px solid var(--outline);
+}
+nav a {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  min-height: 48px;
+  padding: 0 16px;
+  border-bottom: 3px solid transparent;
+  color: var(--text-secondary);
+  font-weight: 600;
+  text-decoration: none;
+  white-space: nowrap;
+}
+nav a:hover,
+nav a[aria-current] {
+  color: var(--text);
+}
+nav a[aria-current] {
+  border-bottom-color: var(--accent);
+}
+
+.badge {
+  padding: 2px 8px;
+  border-radius: 6px;
+  font-size: 12px;
+  font-weight: 600;
+}
+.badge-neutral {
+  outline: 1px solid var(--outline);
+  outline-offset: -1px;
+  color: var(--text-secondary);
+}
+.badge-accent {
+  background: var(--accent);
+  color: #000;
+}
+.badge-error {
+  background: #d32f2f;
+  color: #fff;
+}
+
+.item {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: flex-start;
+  gap: 16px;
+}
+.item-body {
+  display: grid;
+  flex: 1 1 260px;
+  gap: 12px;
+}
+.preview,
+.initial {
+  display: grid;
+  place-items: center;
+  width: 160px;
+  overflow: hidden;
+  border-radius: 10px;
+}
+.preview {
+  height: 220px;
+  background: var(--inset);
+}
+.preview img {
+  width: 160px;
+  height: 220px;
+  object-fit: contain;
+}
+.initial {
+  height: 160px;
+  background: #ffcc0033;
+  font-size: 40px;
+  font-weight: 800;
+  text-transform: uppercase;
+}
+.reports {
+  max-height: 320px;
+  margin: 0;
+  padding: 0 12px;
+  overflow-y: auto;
+  border-radius: 10px;
+  background: var(--inset);
+  font-size: 14px;
+  list-style: none;
+}
+.reports li {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 2px 16px;
+  padding: 10px 0;
+}
+.reports li + li,
+td {
+  border-top: 1px solid var(--outline);
+}
+.reports p {
+  flex-basis: 100%;
+}
+strong,
+th,
+td:nth-child(2) {
+  font-weight: 600;
+}
+
+.message {
+  display: grid;
+  justify-items: center;
+  gap: 8px;
+  padding: 48px 16px;
+  text-align: center;
+}
+
+.table-frame {
+  padding: 0;
+  overflow-x: auto;
+}
+table {
+  width: 100%;
+  min-width: 640px;
+  border-collapse: collapse;
+  font-size: 14px;
+}
+th,
+td {
+  padding: 12px 16px;
+  text-align: left;
+}
+th,
+td:first-child {
+  color: var(--text-secondary);
+  white-space: nowrap;
+}
+
+.notice {
+  position: fixed;
+  bottom: 24px;
+  left: 50%;
+  padding: 12px 20px;
+  transform: translateX(-50%);
+  border-radius: 14px;
+  background: var(--text);
+  color: var(--page);
+  font-weight: 600;
+}
+.notice:empty {
+  padding: 0;
+}
+dialog.card {
+  width: min(420px, 100% - 32px);
+  padding: 24px;
+  border-radius: 20px;
+  color: inherit;
+}
+dialog .button-row {
+  justify-content: flex-end;
+}
+dialog::backdrop {
+  background: #0009;
+}

@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+import { mapQuery, useDerivedQuery } from '../core/combineQueries.js';
+import { useCommandQuery } from '../core/useCommandQuery.js';
+import { useRosterQuery } from '../tournament/tournamentQueries.js';
+import { useBlockedUserIds } from './blockQueries.js';
+
+const indexById = (entries) => new Map(entries.map((entry) => [entry.id, entry]));
+
+/** The roster, with a `photoUrl` on each entry whose photo no block hides. The names never wait for the photos. */
+export function useRosterWithPhotosQuery(tournamentId) {
+  const rosterQuery = useRosterQuery(tournamentId);
+  const entries = rosterQuery.data;
+  const hasPhotos = Boolean(entries?.some((entry) => entry.hasPhoto));
+  const photosQuery = useCommandQuery('listRosterPhotos', { tournamentId }, { enabled: hasPhotos });
+  const photos = photosQuery.data;
+  const blockedUserIds = useBlockedUserIds();
+
+  const entriesWithPhotos = useMemo(() => {
+    const photoUrlsByUserId = new Map(photos?.map(({ userId, photoUrl }) => [userId, photoUrl]));
+    return entries?.map((entry) =>
+      entry.hasPhoto && !blockedUserIds.has(entry.userId)
+        ? { ...entry, photoUrl: photoUrlsByUserId.get(entry.userId) }
+        : entry,
+    );
+  }, [entries, photos, blockedUserIds]);
+
+  const refetch = () => Promise.all([rosterQuery.refetch(), hasPhotos && photosQuery.refetch()]);
+  return mapQuery({ ...rosterQuery, refetch }, entriesWithPhotos);
+}
+
+export const useRosterWithPhotosByIdQuery = (tournamentId) =>
+  useDerivedQuery(useRosterWithPhotosQuery(tournamentId), indexById);
