@@ -8,10 +8,16 @@ function getOutcome(match, teamId) {
 
 const getPlayedAt = (match) => match.startedAt ?? match.kickoff;
 
-/** A team's results, oldest first: by time if all of them have one, and otherwise by round. */
+/** `matches`, oldest first: by time if all of them have one, and otherwise by round. */
+export function sortByPlayingOrder(matches) {
+  const sortedMatches = [...matches].sort(compareMatchOrder);
+  if (sortedMatches.every(getPlayedAt)) sortedMatches.sort((first, second) => getPlayedAt(first) - getPlayedAt(second));
+  return sortedMatches;
+}
+
+/** A team's results, in playing order. */
 export function listTeamResults({ matches, teamId }) {
-  const playedMatches = matches.filter((match) => hasResult(match) && hasTeam(match, teamId)).sort(compareMatchOrder);
-  if (playedMatches.every(getPlayedAt)) playedMatches.sort((first, second) => getPlayedAt(first) - getPlayedAt(second));
+  const playedMatches = sortByPlayingOrder(matches.filter((match) => hasResult(match) && hasTeam(match, teamId)));
   return playedMatches.map((match) => {
     const isHome = match.homeTeamId === teamId;
     return {

@@ -1,6 +1,7 @@
 export * from './advancement.js';
 export * from './applyEditCommand.js';
 export * from './applyMatchEdit.js';
+export * from './applyQualifiers.js';
 export * from './applyWithdrawal.js';
 export * from './matchClock.js';
 export * from './matchEditSchema.js';

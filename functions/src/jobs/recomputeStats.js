@@ -1,17 +1,19 @@
-import { computePlayerStats, computeStandings, splitMatchRecords } from '@cupside/domain';
+import { computeBans, computePlayerStats, computeStandings, getBanRules, splitMatchRecords } from '@cupside/domain';
 import { GRPC_STATUS } from '../firestore/grpcStatus.js';
-import { getMatchRecordsRef, getStatsRef, getTeamsRef } from '../firestore/refs.js';
+import { getMatchRecordsRef, getStatsRef, getTeamsRef, getTournamentRef } from '../firestore/refs.js';
 
 const LOST_RACE_STATUSES = [GRPC_STATUS.ALREADY_EXISTS, GRPC_STATUS.FAILED_PRECONDITION];
 
 function readCompetition(firestore, params) {
   return firestore.runTransaction(
     async (transaction) => {
-      const [teams, records] = await Promise.all([
+      const [tournament, teams, records] = await Promise.all([
+        transaction.get(getTournamentRef(firestore, params)),
         transaction.get(getTeamsRef(firestore, params)),
         transaction.get(getMatchRecordsRef(firestore, params).select('match', 'events')),
       ]);
       return {
+        rules: getBanRules(tournament.data() ?? {}),
         teams: teams.docs.map((snapshot) => snapshot.data()),
         ...splitMatchRecords(records.docs.map((snapshot) => snapshot.data())),
         readTime: records.readTime,
@@ -21,7 +23,7 @@ function readCompetition(firestore, params) {
   );
 }
 
-/** Recomputes the table and the player totals from events. The precondition keeps an older result from replacing a newer one. */
+/** Recomputes the table, the player totals and the bans from events. The precondition keeps an older result from replacing a newer one. */
 export async function recomputeStats(context) {
   const { firestore, params, jobCreateTime } = context;
   const standingsRef = getStatsRef(firestore, params).doc('standings');
@@ -34,6 +36,7 @@ export async function recomputeStats(context) {
   if (stored.exists) batch.update(standingsRef, standings, { lastUpdateTime: stored.updateTime });
   else batch.create(standingsRef, standings);
   batch.set(getStatsRef(firestore, params).doc('players'), { rows: computePlayerStats(competition), readTime });
+  batch.set(getStatsRef(firestore, params).doc('bans'), { rows: computeBans(competition), readTime });
   try {
     await batch.commit();
   } catch (error) {

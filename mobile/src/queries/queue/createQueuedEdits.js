@@ -1,7 +1,7 @@
 import { createId } from '../core/createId.js';
 import { buildCommandEntry, buildWriteEntry } from './documentEntries.js';
 import { discardEntries, reapplyEntries } from './heldEntryResolution.js';
-import { buildMatchEditEntry, buildWithdrawalEntry } from './matchEntries.js';
+import { buildMatchEditEntry, buildQualifiersEntry, buildWithdrawalEntry } from './matchEntries.js';
 import { readLocalState } from './readLocalState.js';
 
 /**
@@ -21,6 +21,8 @@ export function createQueuedEdits({ queryClient, saveEntry, saveEntries }) {
       saveMatchEntry(buildMatchEditEntry, { tournamentId, matchId, edit, editedAt: Date.now() }),
     enqueueWithdrawal: ({ tournamentId, teamId, isWithdrawn }) =>
       saveMatchEntry(buildWithdrawalEntry, { tournamentId, teamId, isWithdrawn }),
+    enqueueQualifiers: ({ tournamentId, teamIds, expectedRanks }) =>
+      saveMatchEntry(buildQualifiersEntry, { tournamentId, teamIds, expectedRanks }),
     /**
      * Takes `{ commandName, params, label, optimisticDocuments, dependencyKeys }`.
      * `optimisticDocuments` is `[{ path, fields }]`, shown at once; `fields: null` hides the document.

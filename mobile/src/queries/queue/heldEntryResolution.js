@@ -2,11 +2,22 @@ import { DomainError, isScheduleOnlyEdit } from '@cupside/domain';
 import { listHeldEntries } from '../../offline/listHeldEntries.js';
 import { createId } from '../core/createId.js';
 import { getMatchKey } from './entryKeys.js';
-import { buildMatchEditEntry, buildWithdrawalEntry, requireNoHeldDependency } from './matchEntries.js';
+import {
+  buildMatchEditEntry,
+  buildQualifiersEntry,
+  buildWithdrawalEntry,
+  requireNoHeldDependency,
+} from './matchEntries.js';
 import { changesMatchRecords, isListedInRecords } from './matchOverlay.js';
 import { readLocalState } from './readLocalState.js';
 
 export const EARLIER_EDIT_CHANGED_CODE = 'earlier-edit-changed';
+
+const ENTRY_BUILDERS = {
+  confirmQualifiers: buildQualifiersEntry,
+  editMatch: buildMatchEditEntry,
+  setTeamWithdrawal: buildWithdrawalEntry,
+};
 
 /**
  * Only an entry that the server refused, or that waits behind one, can be resolved.
@@ -58,7 +69,7 @@ function rebaseEntry({ queryClient, earlierEntries }, { error: _error, ...entry 
   if (isListedInRecords([...localState.recordsById.values()], entry)) {
     throw new DomainError('duplicate-id', `commandId=${entry.commandId} is already applied`);
   }
-  const buildEntry = entry.commandName === 'editMatch' ? buildMatchEditEntry : buildWithdrawalEntry;
+  const buildEntry = ENTRY_BUILDERS[entry.commandName];
   return { ...renewedEntry, ...buildEntry(localState, { ...entry.params, commandId: renewedEntry.commandId }) };
 }
 

@@ -1,20 +1,24 @@
 import { hasTeam } from '@cupside/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { getSourceKey, getTournamentPath } from '../core/paths.js';
+import { getMatchKey } from './entryKeys.js';
 import { changesMatchRecords, isListedInRecords } from './matchOverlay.js';
 import { splitDocumentPath } from './optimisticDocuments.js';
 
 /** How long a sent edit of a plain document stays on screen while the cache disagrees, as after another phone's edit. */
 export const CONFIRMATION_TIMEOUT_MS = 10_000;
 
+function isChangedByEntry(match, entry) {
+  const { matchId, teamId } = entry.params;
+  if (matchId) return match.id === matchId;
+  return teamId ? hasTeam(match, teamId) : entry.resourceKeys.includes(getMatchKey(entry.tournamentId, match.id));
+}
+
 function isMatchEntryConfirmed(entry, readPersisted) {
   const records = readPersisted(getTournamentPath(entry.tournamentId, 'events'));
   if (records && isListedInRecords(records, entry)) return true;
   // A sent edit whose matches have left the cache has nothing more to wait for.
-  const { matchId, teamId } = entry.params;
-  return (
-    entry.status === 'sent' && !records?.some(({ match }) => (matchId ? match.id === matchId : hasTeam(match, teamId)))
-  );
+  return entry.status === 'sent' && !records?.some(({ match }) => isChangedByEntry(match, entry));
 }
 
 function isChangePersisted({ path, fields }, readPersisted) {

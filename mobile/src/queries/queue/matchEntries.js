@@ -1,11 +1,16 @@
 import {
+  computeStandings,
+  confirmQualifiersParamsSchema,
   DomainError,
   editMatchParamsSchema,
   getExpectedState,
   listEditPlayerIds,
+  listLeagueMatches,
   listNextMatchIds,
   parseParams,
   requireOpenTournament,
+  requireValidQualifiers,
+  splitMatchRecords,
 } from '@cupside/domain';
 import { getTournamentPath } from '../core/paths.js';
 import { getContentKey, getMatchKey, getReopeningKey } from './entryKeys.js';
@@ -76,5 +81,32 @@ export function buildWithdrawalEntry(localState, { commandId, tournamentId, team
   };
   requireNoHeldDependency(localState.heldEntries, entry);
   if (localState.tournament) requireOpenTournament(localState.tournament);
+  return entry;
+}
+
+/** The entry depends on everything that the table is computed from. */
+export function buildQualifiersEntry(localState, { commandId, tournamentId, teamIds, expectedRanks }) {
+  const { tournament, teams, recordsById, heldEntries } = localState;
+  const params = parseParams(confirmQualifiersParamsSchema, { tournamentId, teamIds, expectedRanks });
+  const command = { commandId, commandName: 'confirmQualifiers', params };
+  const { matches, events } = splitMatchRecords([...recordsById.values()]);
+  requireValidQualifiers({ matches, standingsRows: computeStandings({ teams, matches, events }), params });
+  const getKey = ({ id }) => getMatchKey(tournamentId, id);
+  const playOffKeys = applyEntry(localState, command).map(getKey);
+  const entry = {
+    ...command,
+    tournamentId,
+    label: { key: 'competition.queueLabels.confirmQualifiers' },
+    names: buildNames(localState, { teamIds: [] }),
+    resourceKeys: [getContentKey(tournamentId), ...playOffKeys],
+    dependencyKeys: [
+      getReopeningKey(tournamentId),
+      ...playOffKeys,
+      ...listLeagueMatches(matches).map(getKey),
+      ...teams.map(({ id }) => getTournamentPath(tournamentId, 'teams', id)),
+    ],
+  };
+  requireNoHeldDependency(heldEntries, entry);
+  if (tournament) requireOpenTournament(tournament);
   return entry;
 }

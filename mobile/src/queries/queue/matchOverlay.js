@@ -1,7 +1,11 @@
-import { applyEditCommand, applyWithdrawal, DomainError } from '@cupside/domain';
+import { applyEditCommand, applyQualifiers, applyWithdrawal, DomainError } from '@cupside/domain';
 import { listHeldEntries } from '../../offline/listHeldEntries.js';
 
-const RECORD_APPLIERS = { editMatch: applyEditCommand, setTeamWithdrawal: applyWithdrawal };
+const RECORD_APPLIERS = {
+  confirmQualifiers: applyQualifiers,
+  editMatch: applyEditCommand,
+  setTeamWithdrawal: applyWithdrawal,
+};
 
 export const changesMatchRecords = (entry) => entry.commandName in RECORD_APPLIERS;
 
