@@ -5,6 +5,8 @@ import { OverlayProvider } from '../components/overlay/Overlay.js';
 import { ToastProvider } from '../components/overlay/Toast.js';
 import { Screen } from '../components/Screen.js';
 import { GuestNamePromptProvider } from '../features/auth/components/GuestNamePromptProvider.js';
+import { LinkProvider } from '../features/link/components/LinkProvider.js';
+import { useIncomingLinks } from '../features/link/hooks/useIncomingLinks.js';
 import { useSession } from '../queries/session/SessionContext.js';
 import { useTheme } from '../theme/ThemeContext.js';
 import { navigationRef } from './navigationRef.js';
@@ -15,6 +17,7 @@ export function AppNavigation() {
   const { colors, isDark } = useTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
+  useIncomingLinks();
   if (status === 'loading') return <Screen />;
 
   return (
@@ -28,7 +31,9 @@ export function AppNavigation() {
         <OverlayProvider>
           <DialogProvider>
             <GuestNamePromptProvider>
-              <RootNavigator />
+              <LinkProvider navigation={navigationRef}>
+                <RootNavigator />
+              </LinkProvider>
             </GuestNamePromptProvider>
           </DialogProvider>
         </OverlayProvider>

@@ -49,7 +49,7 @@ export function useRosterEdits(tournamentId) {
       params: { tournamentId, playerId: player.id },
       label: { key: 'team.queueLabels.removePlayer', values: { name: player.name, teamName: team.name } },
       optimisticDocuments: [
-        { path: getEntryPath(player.id), fields: { teamId: null } },
+        { path: getEntryPath(player.id), fields: { teamId: null, captaincyClaim: null } },
         ...listCaptaincyChanges(player, team),
       ],
     });
@@ -62,7 +62,7 @@ export function useRosterEdits(tournamentId) {
       params: { tournamentId, playerId: player.id, teamId: toTeam.id },
       label: { key: 'team.queueLabels.transferPlayer', values: { name: player.name, teamName: toTeam.name } },
       optimisticDocuments: [
-        { path: getEntryPath(player.id), fields: { teamId: toTeam.id } },
+        { path: getEntryPath(player.id), fields: { teamId: toTeam.id, captaincyClaim: null } },
         ...listCaptaincyChanges(player, fromTeam),
       ],
       dependencyKeys: [getTeamPath(toTeam.id)],

@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../adapters/useIsOnline.js';
 import { Banner } from '../../../components/Banner.js';
 import { Button } from '../../../components/Button.js';
+import { PasteLinkButton } from '../../../components/PasteLinkButton.js';
 import { getErrorMessage } from '../../../i18n/errorMessages.js';
+import { usePendingLink } from '../../../queries/link/usePendingLink.js';
 import { useSession } from '../../../queries/session/SessionContext.js';
 import { useGuestEntryMutation } from '../../../queries/session/useAuthMutations.js';
+import { InvitationNotice } from './InvitationNotice.js';
 
 function EntryNotice({ error, hasSessionEnded }) {
   const { t } = useTranslation();
@@ -27,9 +30,11 @@ export function EntryActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasSessionEnded = useSession().status === 'ended';
+  const { pendingLink } = usePendingLink();
   const guestEntry = useGuestEntryMutation();
   return (
     <>
+      {pendingLink && <InvitationNotice />}
       <EntryNotice error={guestEntry.error} hasSessionEnded={hasSessionEnded} />
       <Button label={t('auth.welcome.guest')} isLoading={guestEntry.isPending} onPress={() => guestEntry.mutate()} />
       <Button
@@ -38,6 +43,7 @@ export function EntryActions() {
         disabled={guestEntry.isPending}
         onPress={() => navigation.navigate('SignIn', { mode: hasSessionEnded ? 'signIn' : 'register' })}
       />
+      {!pendingLink && <PasteLinkButton />}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { Footer } from '../../../components/Footer.js';
 import { Icon } from '../../../components/Icon.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { PageScroll } from '../../../components/PageScroll.js';
+import { PasteLinkButton } from '../../../components/PasteLinkButton.js';
 
 const ACTION_ICONS = {
   requestable: 'crosshairs-gps',
@@ -44,6 +45,7 @@ export function LocationPrompt({ devicePosition }) {
           isLoading={isLocating}
           onPress={status === 'denied' ? openSettings : requestPosition}
         />
+        <PasteLinkButton />
       </Footer>
     </>
   );

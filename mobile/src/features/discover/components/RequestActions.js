@@ -3,6 +3,8 @@ import { Banner } from '../../../components/Banner.js';
 import { Button } from '../../../components/Button.js';
 import { Footer } from '../../../components/Footer.js';
 import { useToast } from '../../../components/overlay/Toast.js';
+import { PasteLinkButton } from '../../../components/PasteLinkButton.js';
+import { Row } from '../../../components/Stack.js';
 import { getErrorMessage } from '../../../i18n/errorMessages.js';
 import { useRequestAccessMutation, useWithdrawRequestMutation } from '../../../queries/discover/accessQueries.js';
 import { useGuestNamePrompt } from '../../../queries/session/useGuestNamePrompt.js';
@@ -31,7 +33,10 @@ export function RequestActions({ tournamentId, accessState, isCoolingDown }) {
     return (
       <Footer>
         <Button disabled icon="clock-outline" label={t('discover.preview.pending')} />
-        <WithdrawRequestButton tournamentId={tournamentId} />
+        <Row justify="space-evenly" isWrapped>
+          <WithdrawRequestButton tournamentId={tournamentId} />
+          <PasteLinkButton />
+        </Row>
       </Footer>
     );
   }
@@ -44,6 +49,7 @@ export function RequestActions({ tournamentId, accessState, isCoolingDown }) {
         isLoading={request.isPending}
         onPress={() => request.mutate({ tournamentId }, { onSuccess: () => promptGuestName() })}
       />
+      <PasteLinkButton />
     </Footer>
   );
 }

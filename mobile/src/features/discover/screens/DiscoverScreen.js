@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { RootHeader } from '../../../components/Header.js';
+import { IconButton } from '../../../components/IconButton.js';
 import { Screen } from '../../../components/Screen.js';
 import { useDevicePosition } from '../../../queries/discover/useDevicePosition.js';
 import { useRequireRegistration } from '../../../queries/session/useRequireRegistration.js';
@@ -27,7 +28,16 @@ export function DiscoverScreen({ navigation }) {
 
   return (
     <Screen>
-      <RootHeader title={t('tabs.discover')} />
+      <RootHeader
+        title={t('tabs.discover')}
+        actions={
+          <IconButton
+            icon="link-variant"
+            label={t('link.paste.open')}
+            onPress={() => navigation.navigate('PasteLink')}
+          />
+        }
+      />
       {renderContent()}
     </Screen>
   );

@@ -1,13 +1,19 @@
-import { hasResult, hasStarted, isTournamentOpen, listTeamsWithoutFixtures } from '@cupside/domain';
+import { groupClaimsByTeam, hasResult, hasStarted, isTournamentOpen, listTeamsWithoutFixtures } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { formatDayAndTime } from '../../../i18n/formatDates.js';
 import { useUnsentEdits } from '../../../queries/queue/useUnsentEdits.js';
 
 /** What waits for the organizer, most urgent first: `{ key, icon, tone, title, caption, actionLabel, onPress }`. */
-export function useAttentionItems({ data: { tournament, teams, matches }, requests = [], openRoute, onFinish }) {
+export function useAttentionItems({
+  data: { tournament, teams, rosterEntries, matches },
+  requests = [],
+  openRoute,
+  onFinish,
+}) {
   const { t } = useTranslation();
   const { heldEntries } = useUnsentEdits({ tournamentId: tournament.id });
   const isOpen = isTournamentOpen(tournament);
+  const teamClaims = isOpen ? groupClaimsByTeam({ teams, rosterEntries }) : [];
   const postponedMatches = matches.filter((match) => match.status === 'postponed');
   // Once a match has started, fixtures can no longer be regenerated.
   const teamsWithoutFixtures = matches.some(hasStarted) ? [] : listTeamsWithoutFixtures({ teams, matches });
@@ -32,6 +38,15 @@ export function useAttentionItems({ data: { tournament, teams, matches }, reques
         actionLabel: t('organizer.attention.review'),
         onPress: () => openRoute('Requests'),
       },
+    ...teamClaims.map(({ team, claimants }) => ({
+      key: `claims-${team.id}`,
+      icon: 'star-outline',
+      tone: 'info',
+      title: t('link.dashboard.claims', { count: claimants.length }),
+      caption: team.name,
+      actionLabel: t('organizer.attention.review'),
+      onPress: () => openRoute('Team', { teamId: team.id }),
+    })),
     isOpen &&
       teamsWithoutFixtures.length > 0 && {
         key: 'teamsWithoutFixtures',

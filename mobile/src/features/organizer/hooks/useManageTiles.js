@@ -1,5 +1,7 @@
-import { hasResult } from '@cupside/domain';
+import { hasResult, isLinkActive } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
+import { useNow } from '../../../components/useNow.js';
+import { useLinksQuery } from '../../../queries/link/linkQueries.js';
 
 function getRequestsCaptionKey(requests) {
   if (!requests) return 'organizer.tiles.requestsUnknown';
@@ -7,8 +9,11 @@ function getRequestsCaptionKey(requests) {
 }
 
 /** The dashboard's tiles: `{ key, icon, title, count, caption, onPress }`. `requests` is `undefined` until loaded. */
-export function useManageTiles({ data: { teams, rosterEntries, venues, matches }, requests, openRoute }) {
+export function useManageTiles({ data: { tournament, teams, rosterEntries, venues, matches }, requests, openRoute }) {
   const { t } = useTranslation();
+  const now = useNow(60_000);
+  const links = useLinksQuery({ tournamentId: tournament.id }).data;
+  const activeLinkCount = links?.filter((link) => isLinkActive(link, now)).length;
   const playerCount = rosterEntries.filter((entry) => entry.teamId).length;
   const resultCount = matches.filter(hasResult).length;
 
@@ -20,6 +25,14 @@ export function useManageTiles({ data: { teams, rosterEntries, venues, matches }
       count: requests?.length ?? '–',
       caption: t(getRequestsCaptionKey(requests)),
       onPress: () => openRoute('Requests'),
+    },
+    {
+      key: 'links',
+      icon: 'link-variant',
+      title: t('link.list.title'),
+      count: activeLinkCount ?? '–',
+      caption: t('link.dashboard.tileCaption', { count: activeLinkCount ?? 0 }),
+      onPress: () => openRoute('Links'),
     },
     {
       key: 'teams',

@@ -10,13 +10,15 @@ import { Section } from '../../../components/Section.js';
 import { formatMatchName, getMatchSides } from '../../../i18n/matchNames.js';
 import { useSession } from '../../../queries/session/SessionContext.js';
 import { useIsOrganizer } from '../../../queries/tournament/membershipQueries.js';
-import { AddPlayerFooter } from './AddPlayerFooter.js';
 import { buildSummaryTiles } from './buildSummaryTiles.js';
+import { CaptaincyStatus } from './CaptaincyStatus.js';
 import { PlayerActions } from './PlayerActions.js';
 import { RecentResults } from './RecentResults.js';
 import { Roster } from './Roster.js';
+import { RosterFooter } from './RosterFooter.js';
 import { TeamActions } from './TeamActions.js';
 import { TeamBar, TeamHeader } from './TeamHeader.js';
+import { TeamOptions } from './TeamOptions.js';
 
 /** The scroll offset past which the header's name has left the screen. */
 const BAR_TITLE_OFFSET = 56;
@@ -35,8 +37,9 @@ export function TeamDetails({ team, query }) {
   const [playerSheetName, setPlayerSheetName] = useState(null);
   const [selectedPlayerId, setSelectedPlayerId] = useState(null);
 
-  const canEditTeam = isTournamentOpen(tournament) && isOrganizer;
-  const canEditRoster = isTournamentOpen(tournament) && (isOrganizer || team.captainId === user.id);
+  const isOpen = isTournamentOpen(tournament);
+  const canEditTeam = isOpen && isOrganizer;
+  const canEditRoster = isOpen && (isOrganizer || team.captainId === user.id);
   const players = listTeamPlayers(rosterEntries, teamId);
   const selectedPlayer = players.find((player) => player.id === selectedPlayerId);
   const otherTeams = [...teamsById.values()].filter((other) => other.id !== teamId && !other.isWithdrawn);
@@ -77,6 +80,7 @@ export function TeamDetails({ team, query }) {
           tournamentName={tournament.name}
           tiles={buildSummaryTiles({ tournament, standingsRow, results })}
         />
+        {isOpen && <CaptaincyStatus team={team} players={players} isOrganizer={isOrganizer} />}
         {results.length > 0 && <RecentResults results={results} teamsById={teamsById} onOpenMatch={openMatch} />}
         {nextMatch && (
           <Section
@@ -100,8 +104,15 @@ export function TeamDetails({ team, query }) {
           onOpenPlayer={(player) => navigation.push('PlayerCard', { playerId: player.id, tournamentId })}
           onOpenMenu={canEditRoster ? openPlayerMenu : undefined}
         />
+        {isOpen && (
+          <TeamOptions
+            team={team}
+            isManager={canEditRoster}
+            isPlayer={players.some((player) => player.id === user.playerId)}
+          />
+        )}
       </PageScroll>
-      {canEditRoster && <AddPlayerFooter team={team} />}
+      {canEditRoster && <RosterFooter team={team} />}
       {canEditRoster && selectedPlayer && (
         <PlayerActions
           player={selectedPlayer}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
@@ -6,8 +7,9 @@ import { Footer } from '../../../components/Footer.js';
 import { useToast } from '../../../components/overlay/Toast.js';
 import { useRosterEdits } from '../../../queries/team/useRosterEdits.js';
 
-export function AddPlayerFooter({ team }) {
+export function RosterFooter({ team }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { showToast } = useToast();
   const { addPlayer } = useRosterEdits(team.tournamentId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -20,7 +22,19 @@ export function AddPlayerFooter({ team }) {
 
   return (
     <Footer>
-      <Button icon="account-plus" label={t('team.playerForm.addTitle')} onPress={() => setIsSheetOpen(true)} />
+      <Button
+        icon="share-variant"
+        label={t('link.team.inviteTeammates')}
+        onPress={() =>
+          navigation.navigate('Invite', { tournamentId: team.tournamentId, teamId: team.id, kind: 'team' })
+        }
+      />
+      <Button
+        variant="text"
+        icon="account-plus"
+        label={t('team.playerForm.addTitle')}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && <PlayerFormSheet team={team} onSubmit={handleSubmit} onClose={() => setIsSheetOpen(false)} />}
     </Footer>
   );
