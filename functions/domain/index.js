@@ -3,6 +3,7 @@ export * from './limits.js';
 export * from './accounts/index.js';
 export * from './competition/index.js';
 export * from './discovery/index.js';
+export * from './exports/index.js';
 export * from './links/index.js';
 export * from './match/index.js';
 export * from './members/index.js';

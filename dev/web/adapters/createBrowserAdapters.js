@@ -4,6 +4,7 @@ import { browserNetwork } from './browserNetwork.js';
 import { BrowserShimmer } from './BrowserShimmer.js';
 import { browserDateTimePicker } from './browserDateTimePicker.js';
 import { browserDeepLinks } from './browserDeepLinks.js';
+import { browserExportFiles } from './browserExportFiles.js';
 import { browserShareSheet } from './browserShareSheet.js';
 import { browserLocation } from './browserLocation.js';
 import { BrowserMap } from './BrowserMap.js';
@@ -14,6 +15,7 @@ export function createBrowserAdapters() {
   return {
     dateTimePicker: browserDateTimePicker,
     deepLinks: browserDeepLinks,
+    exportFiles: browserExportFiles,
     shareSheet: browserShareSheet,
     storage: AsyncStorage,
     network: browserNetwork,

@@ -5,6 +5,7 @@ import { Shimmer } from './Shimmer.js';
 import { dateTimePicker } from './dateTimePicker.js';
 import { deepLinks } from './deepLinks.js';
 import { deviceLocation } from './deviceLocation.js';
+import { exportFiles } from './exportFiles.js';
 import { GoogleMap } from './GoogleMap.js';
 import { setNativeAppearance } from './setNativeAppearance.js';
 import { shareSheet } from './shareSheet.js';
@@ -14,6 +15,7 @@ export function createDeviceAdapters() {
   return {
     dateTimePicker,
     deepLinks,
+    exportFiles,
     shareSheet,
     storage: AsyncStorage,
     network: createNetwork(),

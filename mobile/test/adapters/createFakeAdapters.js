@@ -9,6 +9,10 @@ export function createFakeAdapters() {
     dateTimePicker: fakeDateTimePicker,
     deepLinks: createFakeDeepLinks(),
     joinUrl: 'https://cupside.example/join',
+    exportFiles: {
+      captureImage: jest.fn().mockResolvedValue('file:///image.png'),
+      writeText: jest.fn().mockResolvedValue('file:///text'),
+    },
     shareSheet: { shareText: jest.fn().mockResolvedValue(), shareFile: jest.fn().mockResolvedValue() },
     Shimmer: View,
     location: createFakeLocation(),

@@ -9,6 +9,7 @@ import { notificationRoutes } from './notificationRoutes.js';
 import { organizerRoutes } from './organizerRoutes.js';
 import { playerRoutes } from './playerRoutes.js';
 import { settingsRoutes } from './settingsRoutes.js';
+import { shareRoutes } from './shareRoutes.js';
 import { storyRoutes } from './storyRoutes.js';
 import { syncRoutes } from './syncRoutes.js';
 import { tournamentRoutes } from './tournamentRoutes.js';
@@ -26,6 +27,7 @@ export const routes = [
   ...organizerRoutes,
   ...playerRoutes,
   ...settingsRoutes,
+  ...shareRoutes,
   ...storyRoutes,
   ...syncRoutes,
   ...tournamentRoutes,

@@ -1,4 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button.js';
 import { PLAYER_CARD_SIZE, PlayerCard } from '../../../components/football/PlayerCard.js';
 import { SkeletonBlock, SkeletonPage } from '../../../components/Skeleton.js';
 import { Column } from '../../../components/Stack.js';
@@ -18,11 +20,21 @@ export function PlayerCareerSkeleton() {
 
 /** A `getPlayerCard` result: the card, then `children`, then the totals by tournament. */
 export function PlayerCareer({ card, children }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
+  const { params } = useRoute();
   const { name, photoUrl, team, shirtNumber, isCaptain, totals, tournaments } = card;
   return (
     <>
       <PlayerCard {...{ name, photoUrl, team, shirtNumber, isCaptain, totals }} />
+      <Button
+        variant="link"
+        icon="share-variant-outline"
+        label={t('share.action')}
+        onPress={() =>
+          navigation.navigate('SharePlayerCard', { playerId: card.playerId, tournamentId: params?.tournamentId })
+        }
+      />
       {children}
       {tournaments.length > 0 && (
         <TournamentTotals

@@ -1,16 +1,17 @@
-import { getEffectiveKickoff, getMatchMinute, listScorers } from '@cupside/domain';
+import { getEffectiveKickoff, getMatchMinute } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge.js';
 import { formatMatchStatus } from '../../../components/football/describeMatch.js';
 import { LiveBadge } from '../../../components/football/LiveBadge.js';
+import { MatchScorers } from '../../../components/football/MatchScorers.js';
 import { Scoreboard } from '../../../components/football/Scoreboard.js';
 import { Icon } from '../../../components/Icon.js';
 import { Column, Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { useNow } from '../../../components/useNow.js';
 import { formatRelativeDay, formatTime } from '../../../i18n/formatDates.js';
-import { formatPlayerName, hasShootout } from '../../../i18n/matchNames.js';
+import { hasShootout } from '../../../i18n/matchNames.js';
 import { useStyles } from '../../../theme/ThemeContext.js';
 import { MatchBackdrop } from './MatchBackdrop.js';
 
@@ -25,34 +26,6 @@ function StatusBadge({ match, isStale }) {
     return <Badge tone="strong" label={kickoff === null ? t('football.noTime') : formatRelativeDay(kickoff)} />;
   }
   return <Badge tone={match.status === 'postponed' ? 'warning' : 'brand'} label={formatMatchStatus(match)} />;
-}
-
-function ScorerList({ timeline, side, rosterById }) {
-  const { t } = useTranslation();
-
-  function formatScorerName({ playerId, isOwnGoal }) {
-    if (!playerId) return t(isOwnGoal ? 'football.event.ownGoal' : 'football.event.goal');
-    const name = formatPlayerName(rosterById.get(playerId));
-    return isOwnGoal ? t('tournament.match.ownGoalScorer', { name }) : name;
-  }
-
-  function formatMinutes(minutes) {
-    if (!minutes.includes(null)) return minutes.map((minute) => t('football.minute', { minute })).join(', ');
-    return minutes.length > 1 ? `×${minutes.length}` : '';
-  }
-
-  return (
-    <Column gap="xs" isFlexible>
-      {listScorers({ timeline, side }).map((scorer) => (
-        <Text key={scorer.key} variant="detail" align={side === 'home' ? 'right' : 'left'}>
-          {formatScorerName(scorer)}{' '}
-          <Text variant="detail" color="textSecondary">
-            {formatMinutes(scorer.minutes)}
-          </Text>
-        </Text>
-      ))}
-    </Column>
-  );
 }
 
 /** The dark top of the match screen: score, status, scorers and venue. */
@@ -77,13 +50,7 @@ export function MatchSummary({ match, sides, timeline, rosterById, venue, isStal
           )}
           <StatusBadge match={match} isStale={isStale} />
         </Scoreboard>
-        {timeline.some((event) => event.type === 'goal') && (
-          <Row gap="md" align="flex-start">
-            <ScorerList side="home" timeline={timeline} rosterById={rosterById} />
-            <Icon name="soccer" size={17} color="textSecondary" />
-            <ScorerList side="away" timeline={timeline} rosterById={rosterById} />
-          </Row>
-        )}
+        <MatchScorers timeline={timeline} rosterById={rosterById} />
       </Column>
       <Row gap="xs" justify="center" style={styles.venue}>
         <Icon name="map-marker-outline" size={15} color="textSecondary" />

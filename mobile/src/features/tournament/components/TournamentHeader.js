@@ -78,6 +78,11 @@ export function TournamentHeader({ tournamentId, actions, menuActions = [] }) {
               title: t('football.myTeam'),
               onPress: () => navigation.navigate('Team', { tournamentId, teamId: myTeamId }),
             },
+            {
+              icon: 'share-variant-outline',
+              title: t('share.title'),
+              onPress: () => navigation.navigate('Share', { tournamentId }),
+            },
             ...menuActions,
             !isOrganizer && {
               icon: isGuest ? 'lock-outline' : 'flag-outline',

@@ -1,9 +1,11 @@
 import { getEffectiveKickoff } from '@cupside/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
 import { EmptyState } from '../../../components/EmptyState.js';
 import { Footer } from '../../../components/Footer.js';
 import { Header } from '../../../components/Header.js';
+import { IconButton } from '../../../components/IconButton.js';
 import { PageScroll } from '../../../components/PageScroll.js';
 import { QueryState } from '../../../components/QueryState.js';
 import { Screen } from '../../../components/Screen.js';
@@ -22,11 +24,26 @@ import { MatchDetail } from '../components/MatchDetail.js';
 import { useCanManageMatches } from '../hooks/useCanManageMatches.js';
 
 function MatchHeader({ tournament, record: { match }, matches }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const kickoff = getEffectiveKickoff(match);
   const subtitle = [formatMatchName(match, matches), kickoff && formatDayAndTime(kickoff)].filter(Boolean).join(' · ');
   return (
     <MatchBackdrop match={match}>
-      <Header variant="onImage" isCentered title={tournament.name} subtitle={subtitle} />
+      <Header
+        variant="onImage"
+        isCentered
+        title={tournament.name}
+        subtitle={subtitle}
+        actions={
+          <IconButton
+            icon="share-variant-outline"
+            variant="onImage"
+            label={t('share.action')}
+            onPress={() => navigation.navigate('ShareMatch', { tournamentId: tournament.id, matchId: match.id })}
+          />
+        }
+      />
     </MatchBackdrop>
   );
 }

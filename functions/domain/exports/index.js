@@ -1,0 +1,2 @@
+export * from './formatCsv.js';
+export * from './formatTeamCalendar.js';

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState.js';
+import { Header } from '../../../components/Header.js';
+import { QueryState } from '../../../components/QueryState.js';
+import { Screen } from '../../../components/Screen.js';
+
+/** `renderPoster(data)` returns the preview, or a falsy value if its subject no longer exists. */
+export function PosterScreen({ query, renderPoster }) {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Header isModal title={t('share.preview')} />
+      <QueryState query={query}>
+        {(data) =>
+          renderPoster(data) || (
+            <EmptyState icon="image-off-outline" title={t('share.goneTitle')} message={t('share.goneMessage')} />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}
