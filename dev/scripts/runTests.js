@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { checkIndexes } from './checkIndexes.js';
 import { getBinaryPath, ROOT_DIRECTORY } from './directories.js';
 import { exportPreview, servePreviewExport } from './expo.js';
 import { requireChromiumPath } from './prerequisites.js';
@@ -53,4 +54,5 @@ await runScript(async () => {
     }
     await runLayer(args);
   }
+  if (selection === 'all') await checkIndexes(readTestEnvironment());
 });
