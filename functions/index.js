@@ -9,6 +9,9 @@ const secrets = {
 };
 const params = {
   mailFrom: defineString('MAIL_FROM'),
+  appleTeamId: defineString('APPLE_TEAM_ID'),
+  appStoreUrl: defineString('APP_STORE_URL'),
+  androidCertificateFingerprints: defineString('ANDROID_CERTIFICATE_FINGERPRINTS'),
 };
 
 export const { runCommand, runJob, runScheduledTasks, handleHttpRequest } = createFunctions({

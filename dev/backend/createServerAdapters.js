@@ -8,6 +8,11 @@ export function createServerAdapters(environment) {
     mailer: createSmtpMailer({ smtpUrl: `smtp://${HOST}:${ports.smtp}`, from: 'Cupside <no-reply@cupside.example>' }),
     mediaStore: createServerMediaStore(environment),
     moderator: createFakeModerator(environment),
-    settings: { signInCodeSecret: 'emulator-only' },
+    settings: {
+      signInCodeSecret: 'emulator-only',
+      appleTeamId: 'EMULATOR00',
+      appStoreUrl: 'https://app-store.example/cupside',
+      androidCertificateFingerprints: 'AA:01, BB:02',
+    },
   };
 }

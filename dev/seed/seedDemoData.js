@@ -2,6 +2,7 @@ import { registerAccount } from './accounts.js';
 import { seedDraft } from './demo/seedDraft.js';
 import { seedKnockout } from './demo/seedKnockout.js';
 import { seedLeague } from './demo/seedLeague.js';
+import { seedLinks } from './demo/seedLinks.js';
 import { seedMembers } from './demo/seedMembers.js';
 import { seedModeration } from './demo/seedModeration.js';
 import { seedNearbyTournaments } from './demo/seedNearbyTournaments.js';
@@ -15,6 +16,7 @@ const SEED_STEPS = [
   seedDraft,
   seedNearbyTournaments,
   seedMembers,
+  seedLinks,
   seedStories,
   seedModeration,
 ];

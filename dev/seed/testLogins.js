@@ -1,12 +1,12 @@
 export const TEST_LOGINS = [
   { key: 'organizer', email: 'organizer@example.com', firstName: 'Martin', lastName: 'Hale', description: 'Organizer' },
-  { key: 'captain', email: 'captain@example.com', firstName: 'Daniel', lastName: 'Okafor', description: 'Member' },
+  { key: 'captain', email: 'captain@example.com', firstName: 'Daniel', lastName: 'Okafor', description: 'Captain' },
   {
     key: 'player',
     email: 'player@example.com',
     firstName: 'Maya',
     lastName: 'Lindqvist',
-    description: 'Member with a waiting request',
+    description: 'Player, with a waiting request',
   },
   {
     key: 'moderator',

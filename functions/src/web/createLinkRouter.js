@@ -5,17 +5,15 @@ import { renderPage } from './renderPage.js';
 
 // The iOS bundle identifier and the Android package in mobile/app.json.
 const APP_ID = 'app.cupside';
-
-function renderStoreButton(url, label) {
-  return url ? `<a class="button secondary" href="${escapeHtml(url)}">${label}</a>` : '';
-}
+const PLAY_STORE_URL = `https://play.google.com/store/apps/details?id=${APP_ID}`;
 
 /** The same page for every link: the token is in the fragment, which only `join.js` sees. */
-function renderLandingPage(t, { appStoreUrl, playStoreUrl }) {
+function renderLandingPage(t, { appStoreUrl }) {
   const getText = (key) => escapeHtml(t(`landingPage.${key}`));
   return renderPage({
     title: t('landingPage.title'),
     scriptName: 'join.js',
+    stylesheetName: 'join.css',
     bodyHtml: `
 <img class="artwork" src="assets/invitation.svg" alt="" width="260" height="220">
 <section id="invitation" class="stack">
@@ -30,8 +28,8 @@ function renderLandingPage(t, { appStoreUrl, playStoreUrl }) {
 <section class="card stack">
   <h2>${getText('installTitle')}</h2>
   <p class="secondary-text">${getText('installMessage')}</p>
-  ${renderStoreButton(appStoreUrl, getText('appStore'))}
-  ${renderStoreButton(playStoreUrl, getText('playStore'))}
+  <a class="button secondary" href="${escapeHtml(appStoreUrl)}">${getText('appStore')}</a>
+  <a class="button secondary" href="${PLAY_STORE_URL}">${getText('playStore')}</a>
 </section>`,
   });
 }
@@ -47,23 +45,23 @@ function buildAndroidAssociation({ androidCertificateFingerprints }) {
       target: {
         namespace: 'android_app',
         package_name: APP_ID,
-        sha256_cert_fingerprints: androidCertificateFingerprints,
+        sha256_cert_fingerprints: androidCertificateFingerprints.split(',').map((fingerprint) => fingerprint.trim()),
       },
     },
   ];
 }
 
 /** The page for someone without the app, and the files that let Android and iOS open `/join` in it. */
-export function createLinkRouter({ settings: { appLinks } }) {
+export function createLinkRouter({ settings }) {
   const router = Router({ strict: true });
   router.get('/join', (request, response) => {
     const { t } = getTranslator(request.acceptsLanguages()[0]);
-    response.vary('Accept-Language').send(renderLandingPage(t, appLinks));
+    response.vary('Accept-Language').send(renderLandingPage(t, settings));
   });
   router.get('/join/', (_request, response) => response.redirect('../join'));
   router.get('/.well-known/apple-app-site-association', (_request, response) =>
-    response.json(buildAppleAssociation(appLinks)),
+    response.json(buildAppleAssociation(settings)),
   );
-  router.get('/.well-known/assetlinks.json', (_request, response) => response.json(buildAndroidAssociation(appLinks)));
+  router.get('/.well-known/assetlinks.json', (_request, response) => response.json(buildAndroidAssociation(settings)));
   return router;
 }

@@ -4,13 +4,14 @@ import express from 'express';
 import { logError } from '../logError.js';
 import { createUpdatesRouter } from '../updates/createUpdatesRouter.js';
 import { createConsoleRouter } from './createConsoleRouter.js';
+import { createLinkRouter } from './createLinkRouter.js';
 import { createSessionRouter } from './createSessionRouter.js';
 import { renderPage } from './renderPage.js';
 
 const FONT_DIRECTORY = path.dirname(createRequire(import.meta.url).resolve('@expo-google-fonts/outfit/package.json'));
 
 // Each takes `services` and returns an Express router.
-const ROUTER_FACTORIES = [createUpdatesRouter, createConsoleRouter, createSessionRouter];
+const ROUTER_FACTORIES = [createLinkRouter, createUpdatesRouter, createConsoleRouter, createSessionRouter];
 
 function setSecurityHeaders(_request, response, next) {
   response.set({

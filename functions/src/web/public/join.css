@@ -1,0 +1,6 @@
+main {
+  text-align: center;
+}
+.artwork {
+  justify-self: center;
+}
