@@ -10,5 +10,6 @@ export * from './members/index.js';
 export * from './moderation/index.js';
 export * from './notifications/index.js';
 export * from './schemas/index.js';
+export * from './stories/index.js';
 export * from './teams/index.js';
 export * from './tournaments/index.js';

@@ -18,6 +18,7 @@ export const LIMITS = {
   videoSeconds: 30,
   tournamentsPerDay: 20,
   storiesPerDay: 50,
+  profilePhotosPerDay: 20,
   reportsPerDay: 50,
   accessRequestsPerDay: 100,
 };

@@ -6,6 +6,7 @@ import * as matchCommands from './matches/index.js';
 import * as memberCommands from './members/index.js';
 import * as moderationCommands from './moderation/index.js';
 import * as notificationCommands from './notifications/index.js';
+import * as storyCommands from './stories/index.js';
 import * as teamCommands from './teams/index.js';
 import * as tournamentCommands from './tournaments/index.js';
 import * as venueCommands from './venues/index.js';
@@ -20,6 +21,7 @@ export const commandsByName = new Map(
     memberCommands,
     moderationCommands,
     notificationCommands,
+    storyCommands,
     teamCommands,
     tournamentCommands,
     venueCommands,

@@ -1,5 +1,5 @@
-import { logger } from 'firebase-functions';
 import { runInTransaction } from '../firestore/runInTransaction.js';
+import { logError } from '../logError.js';
 import { approveMedia, findPendingPreviewUrl, rejectMedia } from '../media/mediaDecisions.js';
 
 const DECISIONS_BY_VERDICT = new Map([
@@ -11,8 +11,7 @@ async function requestVerdict({ moderator, jobId }, previewUrl) {
   try {
     return await moderator.check(previewUrl);
   } catch (error) {
-    // The vendor's message may contain the URL, which grants access to the file.
-    logger.error(`Moderator.check failed in jobId=${jobId} with name=${error.name}`);
+    logError('Moderator.check failed', error, { jobId });
     return null;
   }
 }
@@ -26,7 +25,8 @@ export async function moderateMedia(context) {
   if (!applyVerdict) return;
 
   await runInTransaction(context, async (transactionContext) => {
-    // A human moderator's decision during the check stands.
-    if (await findPendingPreviewUrl(transactionContext, target)) await applyVerdict(transactionContext, target);
+    // During the check, a human moderator may have decided, or the author may have posted another file under this id.
+    const isUnchanged = (await findPendingPreviewUrl(transactionContext, target)) === previewUrl;
+    if (isUnchanged) await applyVerdict(transactionContext, target);
   });
 }

@@ -1,11 +1,8 @@
 import { createHash } from 'node:crypto';
-import { DomainError, requireWithinLimit } from '@cupside/domain';
+import { DomainError, requireAllowedSize } from '@cupside/domain';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 
-const FILE_RULES = {
-  photo: { contentTypePrefix: 'image/', limitName: 'photoBytes' },
-  video: { contentTypePrefix: 'video/', limitName: 'videoBytes' },
-};
+const CONTENT_TYPE_PREFIXES = { photo: 'image/', video: 'video/' };
 
 export const getMediaClaimsRef = (firestore) => firestore.collection('mediaClaims');
 
@@ -24,11 +21,10 @@ export async function findUnclaimedFile({ firestore, reader, mediaStore, userId 
 
 export async function requireUnclaimedFile(context, { url, mediaType }) {
   const file = await findUnclaimedFile(context, url);
-  const { contentTypePrefix, limitName } = FILE_RULES[mediaType];
-  if (!file?.contentType.startsWith(contentTypePrefix)) {
+  if (!file?.contentType.startsWith(CONTENT_TYPE_PREFIXES[mediaType])) {
     throw new DomainError('media-not-accepted', `the URL is not an unused ${mediaType} of userId=${context.userId}`);
   }
-  requireWithinLimit(limitName, file.byteCount);
+  requireAllowedSize({ mediaType, byteCount: file.byteCount });
 }
 
 export function claimUrls({ firestore, transaction, userId }, urls) {

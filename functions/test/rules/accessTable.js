@@ -8,7 +8,16 @@ const MEMBERS = ['guestMember', 'member', 'captain', 'organizer'];
 const ORGANIZERS = ['organizer'];
 
 const MEMBER_COLLECTIONS = ['venues', 'teams', 'roster', 'matches', 'events', 'stats', 'announcements'];
-const SERVER_COLLECTIONS = ['players', 'reports', 'signInCodes', 'rateLimits', 'commandReceipts', 'jobs', 'auditLog'];
+const SERVER_COLLECTIONS = [
+  'players',
+  'reports',
+  'signInCodes',
+  'rateLimits',
+  'commandReceipts',
+  'jobs',
+  'mediaClaims',
+  'auditLog',
+];
 
 // A document that belongs to none of the roles.
 const STRANGER_ID = 'stranger';

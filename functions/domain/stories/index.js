@@ -1,0 +1,2 @@
+export * from './mediaRules.js';
+export * from './storyOrder.js';
