@@ -1,4 +1,5 @@
 import { setModeratorRole } from '../../../functions/src/moderation/setModeratorRole.js';
+import { buildProfileTarget, buildTournamentTarget, sendReport } from '../moderation.js';
 import { addFollower, createTournament, DEMO_POSITION, getDateFromToday } from '../tournaments.js';
 
 /** The moderator login gets its role, and a spammer's profile and tournament wait in the console. */
@@ -19,15 +20,10 @@ export async function seedModeration({ environment, services, clients, registerU
     hasFixtures: false,
   });
 
-  const tournamentTarget = { targetType: 'tournament', targetId: tournamentId };
-  const profileTarget = { targetType: 'profile', targetId: spammer.userId };
-  await captain.runCommand('createReport', {
-    target: tournamentTarget,
-    reason: 'fake',
-    note: 'There is no pitch there.',
-  });
-  await player.runCommand('createReport', { target: tournamentTarget, reason: 'spam', note: '' });
-  await organizer.runCommand('createReport', { target: profileTarget, reason: 'spam', note: 'The name is an advert.' });
+  const tournamentTarget = buildTournamentTarget({ tournamentId });
+  await sendReport(captain, tournamentTarget, { reason: 'fake', note: 'There is no pitch there.' });
+  await sendReport(player, tournamentTarget);
+  await sendReport(organizer, buildProfileTarget(spammer), { note: 'The name is an advert.' });
 
   notes.push(`\nModerator console: ${environment.httpFunctionUrl}/console`);
 }
