@@ -6,12 +6,18 @@ import { createApi } from '../mobile/src/api/createApi.js';
 import { navigationRef } from '../mobile/src/navigation/navigationRef.js';
 import { connectToEmulators } from './connectToEmulators.js';
 import { getEnvironment } from './environment.js';
+import { createFakePushGateway } from './fakes/createFakePushGateway.js';
 import { createBrowserAdapters } from './web/adapters/createBrowserAdapters.js';
 import { createFixedLocation } from './web/adapters/createFixedLocation.js';
 
 const environment = getEnvironment(Number(window.location.port));
 const api = createApi(connectToEmulators({ environment, persistence: browserLocalPersistence }));
-const adapters = { ...createBrowserAdapters(environment), joinUrl: environment.joinUrl, api };
+const adapters = {
+  ...createBrowserAdapters(environment),
+  joinUrl: environment.joinUrl,
+  pushGateway: createFakePushGateway(environment),
+  api,
+};
 const searchParams = new URLSearchParams(window.location.search);
 
 // The preview frame places the phone among the demo tournaments, wherever the developer is.

@@ -1,5 +1,6 @@
 import { createSmtpMailer } from '../../functions/src/adapters/createSmtpMailer.js';
 import { HOST } from '../environment.js';
+import { createFakePushGateway } from '../fakes/createFakePushGateway.js';
 import { createFakeModerator, createServerMediaStore } from '../fakes/mediaAdapters.js';
 
 export function createServerAdapters(environment) {
@@ -8,6 +9,7 @@ export function createServerAdapters(environment) {
     mailer: createSmtpMailer({ smtpUrl: `smtp://${HOST}:${ports.smtp}`, from: 'Cupside <no-reply@cupside.example>' }),
     mediaStore: createServerMediaStore(environment),
     moderator: createFakeModerator(environment),
+    pushGateway: createFakePushGateway(environment),
     settings: {
       signInCodeSecret: 'emulator-only',
       appleTeamId: 'EMULATOR00',

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import express from 'express';
 import { HOST } from '../environment.js';
 import { createMediaRouter } from '../fakes/createMediaRouter.js';
+import { createPushRouter } from '../fakes/createPushRouter.js';
 import { startSmtpInbox } from '../fakes/smtpInbox.js';
 import { SAMPLES_DIRECTORY } from '../scripts/directories.js';
 import { createPreviewRouter } from '../web/createPreviewRouter.js';
@@ -23,6 +24,7 @@ export async function startDevServer(environment, services) {
   app.use(allowCrossOrigin);
   app.use('/inbox', inbox.router);
   app.use('/media', createMediaRouter(environment, services));
+  app.use('/push', createPushRouter());
   app.use('/samples', express.static(SAMPLES_DIRECTORY));
   app.use(createPreviewRouter(environment, services));
   const server = app.listen(environment.ports.devServer, HOST);

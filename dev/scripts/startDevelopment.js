@@ -1,10 +1,11 @@
 import { once } from 'node:events';
+import { startScheduler } from '../backend/startScheduler.js';
 import { waitUntil } from '../backend/waitUntil.js';
 import { seedDemoData } from '../seed/seedDemoData.js';
 import { TEST_LOGINS } from '../seed/testLogins.js';
 import { startMetro } from './expo.js';
 import { isPortFree } from './prerequisites.js';
-import { runScript } from './processes.js';
+import { registerCleanup, runScript } from './processes.js';
 import { readDevelopmentEnvironment } from './readEnvironment.js';
 import { startBackend } from './startBackend.js';
 import { watchFunctions } from './watchFunctions.js';
@@ -17,6 +18,7 @@ await runScript(async () => {
   const demoNotes = await seedDemoData(environment, services);
   await waitUntil(async () => !(await isPortFree(environment.ports.app)));
   watchFunctions();
+  registerCleanup(startScheduler(services));
 
   console.log(
     [

@@ -8,6 +8,7 @@ import { browserExportFiles } from './browserExportFiles.js';
 import { browserShareSheet } from './browserShareSheet.js';
 import { browserLocation } from './browserLocation.js';
 import { BrowserMap } from './BrowserMap.js';
+import { createBrowserNotifier } from './createBrowserNotifier.js';
 import { setBrowserAppearance } from './setBrowserAppearance.js';
 
 /** Browser versions of what `createDeviceAdapters` returns. */
@@ -19,6 +20,7 @@ export function createBrowserAdapters() {
     shareSheet: browserShareSheet,
     storage: AsyncStorage,
     network: browserNetwork,
+    notifier: createBrowserNotifier(),
     Shimmer: BrowserShimmer,
     location: browserLocation,
     MapView: BrowserMap,

@@ -18,6 +18,6 @@ const CATEGORIES_BY_TYPE = {
 export const getNotificationCategory = ({ type }) => CATEGORIES_BY_TYPE[type] ?? null;
 
 /** What a tap needs to open the notification's screen. Push services accept only string values. */
-export function buildNotificationData({ id, type, tournamentId, match }) {
-  return { id, type, tournamentId, ...(match && { matchId: match.id }) };
+export function buildNotificationData({ id, type, tournamentId, match, teamId }) {
+  return { id, type, tournamentId, ...(match && { matchId: match.id }), ...(teamId && { teamId }) };
 }

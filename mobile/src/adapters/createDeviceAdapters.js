@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { clearImageCaches } from './clearImageCaches.js';
 import { createNetwork } from './createNetwork.js';
+import { createNotifier } from './createNotifier.js';
 import { Shimmer } from './Shimmer.js';
 import { dateTimePicker } from './dateTimePicker.js';
 import { deepLinks } from './deepLinks.js';
@@ -19,6 +20,7 @@ export function createDeviceAdapters() {
     shareSheet,
     storage: AsyncStorage,
     network: createNetwork(),
+    notifier: createNotifier(),
     Shimmer,
     location: deviceLocation,
     MapView: GoogleMap,

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { fakeDateTimePicker } from './fakeDateTimePicker.js';
 import { createFakeDeepLinks } from './createFakeDeepLinks.js';
 import { createFakeLocation } from './createFakeLocation.js';
+import { createFakeNotifier } from './createFakeNotifier.js';
 import { FakeMap } from './FakeMap.js';
 
 export function createFakeAdapters() {
@@ -14,6 +15,7 @@ export function createFakeAdapters() {
       writeText: jest.fn().mockResolvedValue('file:///text'),
     },
     shareSheet: { shareText: jest.fn().mockResolvedValue(), shareFile: jest.fn().mockResolvedValue() },
+    notifier: createFakeNotifier(),
     Shimmer: View,
     location: createFakeLocation(),
     MapView: FakeMap,

@@ -1,3 +1,4 @@
+import { enNotificationTexts } from '@cupside/domain';
 import { mergeResources } from '../mergeResources.js';
 import auth from './auth.json';
 import common from './common.json';
@@ -29,6 +30,7 @@ export const en = mergeResources([
   member,
   moderation,
   notification,
+  enNotificationTexts,
   organizer,
   player,
   settings,
