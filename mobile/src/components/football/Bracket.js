@@ -1,6 +1,7 @@
-import { findFeederMatch, findFinal, hasResult } from '@cupside/domain';
+import { findFeederMatch, findFinal, findThirdPlaceMatch, hasResult } from '@cupside/domain';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { getMatchSides } from '../../i18n/matchNames.js';
 import { useStyles, useTheme } from '../../theme/ThemeContext.js';
 import { Row } from '../Stack.js';
 import { BracketByeCard, BracketCard } from './BracketCard.js';
@@ -37,8 +38,9 @@ function Connector({ lines, isMirrored }) {
 /** The card that leads to `side` of `match`. */
 function FeederCard({ match, side, ...cardProps }) {
   const feeder = findFeederMatch(match, side, cardProps.matches);
-  if (!feeder) return <BracketByeCard team={cardProps.teamsById.get(match[`${side}TeamId`])} />;
-  return <BracketCard match={feeder} {...cardProps} />;
+  if (feeder) return <BracketCard match={feeder} {...cardProps} />;
+  const sides = getMatchSides(match, cardProps);
+  return <BracketByeCard team={sides[`${side}Team`]} name={sides[`${side}Name`]} />;
 }
 
 function QuarterFinals({ semiFinal, isMirrored, ...cardProps }) {
@@ -79,12 +81,13 @@ function BracketHalf({ final, side, ...cardProps }) {
 }
 
 /**
- * The last eight teams of a knockout, mirrored around the final on a centre circle.
+ * The last eight teams of a knockout, mirrored around the final on a centre circle, with any third-place match below.
  * Props: `matches`, `teamsById`, and optionally `myTeamId`, `isStale` and `onMatchPress(match)`.
  */
 export function Bracket(cardProps) {
   const styles = useStyles(createStyles);
   const final = findFinal(cardProps.matches);
+  const thirdPlaceMatch = findThirdPlaceMatch(cardProps.matches);
   const hasSemiFinals = SIDES.some((side) => findFeederMatch(final, side, cardProps.matches));
   return (
     <View style={styles.bracket}>
@@ -97,16 +100,22 @@ export function Bracket(cardProps) {
         </View>
       </View>
       {hasSemiFinals && <BracketHalf final={final} side="away" {...cardProps} />}
+      {thirdPlaceMatch && (
+        <View style={[styles.semiFinal, styles.thirdPlace]}>
+          <BracketCard match={thirdPlaceMatch} {...cardProps} />
+        </View>
+      )}
     </View>
   );
 }
 
-const createStyles = ({ colors }) =>
+const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
     bracket: { flexGrow: 1, minHeight: 340, justifyContent: 'center' },
     mirroredHalf: { flexDirection: 'column-reverse' },
     quarterFinal: { flex: 1 },
     semiFinal: { alignSelf: 'center', width: 256 },
+    thirdPlace: { marginTop: spacing.xxl },
     final: { width: 288 },
     connector: { alignSelf: 'center' },
     mirrored: { transform: [{ scaleY: -1 }] },

@@ -64,7 +64,7 @@ export function BracketCard({ match, matches, teamsById, myTeamId, isFinal, isNa
 }
 
 /** Stands where a team that skips the round would have played. */
-export function BracketByeCard({ team }) {
+export function BracketByeCard({ team, name }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   return (
@@ -72,7 +72,7 @@ export function BracketByeCard({ team }) {
       <Crest team={team} />
       <Column isFlexible>
         <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-          {team?.name}
+          {name}
         </Text>
         <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
           {t('football.bracket.bye')}

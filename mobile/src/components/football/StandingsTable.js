@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formatSignedPoints } from '../../i18n/disciplineTexts.js';
 import { useStyles } from '../../theme/ThemeContext.js';
 import { Card } from '../Card.js';
 import { Icon } from '../Icon.js';
@@ -54,22 +55,36 @@ function TableHeader({ columns }) {
   );
 }
 
-function TeamRow({ row, team, columns, isRanked, isChampion, isMyTeam, isExpanded, onPress }) {
+function TeamRow({ row, team, columns, isRanked, isChampion, isQualifying, isMyTeam, isExpanded, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const isLeader = isRanked && row.rank === 1;
   const summary = t('football.table.rowSummary', { ...row, teamName: team.name, count: row.points });
+  const adjustmentText =
+    team.pointsAdjustment &&
+    t('football.table.adjustment', { points: formatSignedPoints(team.pointsAdjustment.points) });
+  const noteTexts = [team.isWithdrawn && t('football.withdrawn'), adjustmentText].filter(Boolean);
   return (
     <Touchable
-      aria-label={team.isWithdrawn ? `${summary}, ${t('football.withdrawn')}` : summary}
+      aria-label={[summary, ...noteTexts, ...(isQualifying ? [t('football.table.qualifying')] : [])].join(', ')}
       aria-expanded={isExpanded}
       disabled={!onPress}
       onPress={() => onPress(team.id)}
       style={styles.row}
     >
-      <Cell weight={isLeader ? 800 : 600} color={isLeader ? 'text' : 'textSecondary'} style={styles.rank}>
-        {isRanked ? row.rank : '–'}
-      </Cell>
+      {isQualifying ? (
+        <View style={styles.rank}>
+          <View style={styles.qualifyingMark}>
+            <Cell variant="captionStrong" weight={800} color="page">
+              {row.rank}
+            </Cell>
+          </View>
+        </View>
+      ) : (
+        <Cell weight={isLeader ? 800 : 600} color={isLeader ? 'text' : 'textSecondary'} style={styles.rank}>
+          {isRanked ? row.rank : '–'}
+        </Cell>
+      )}
       <Row gap="sm" isFlexible>
         <Crest team={team} />
         <Column style={styles.name}>
@@ -82,9 +97,9 @@ function TeamRow({ row, team, columns, isRanked, isChampion, isMyTeam, isExpande
           >
             {team.name}
           </Text>
-          {team.isWithdrawn && (
+          {noteTexts.length > 0 && (
             <Text variant="caption" color="warning" maxFontSizeMultiplier={1.6}>
-              {t('football.withdrawn')}
+              {noteTexts.join(' · ')}
             </Text>
           )}
         </Column>
@@ -97,8 +112,17 @@ function TeamRow({ row, team, columns, isRanked, isChampion, isMyTeam, isExpande
   );
 }
 
-/** `rows` come from `computeStandings`. `renderDetails(row)` fills the row of `expandedTeamId`. */
-export function StandingsTable({ rows, teamsById, myTeamId, championId, expandedTeamId, onTeamPress, renderDetails }) {
+/** `rows` are one table of `computeStandings`. `renderDetails(row)` fills the row of `expandedTeamId`. */
+export function StandingsTable({
+  rows,
+  teamsById,
+  myTeamId,
+  championId,
+  qualifyingTeamIds = [],
+  expandedTeamId,
+  onTeamPress,
+  renderDetails,
+}) {
   const styles = useStyles(createStyles);
   const columns = useColumns();
   const isRanked = rows.some((row) => row.matchCount > 0);
@@ -115,6 +139,7 @@ export function StandingsTable({ rows, teamsById, myTeamId, championId, expanded
               {...{ row, columns, isRanked, isMyTeam, isExpanded }}
               team={teamsById.get(row.teamId)}
               isChampion={row.teamId === championId}
+              isQualifying={qualifyingTeamIds.includes(row.teamId)}
               onPress={onTeamPress}
             />
             {isExpanded && renderDetails(row)}
@@ -135,5 +160,13 @@ const createStyles = ({ colors, spacing }) =>
     myEdge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4, backgroundColor: colors.accent },
     row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
     rank: { minWidth: 26 },
+    qualifyingMark: {
+      alignSelf: 'center',
+      justifyContent: 'center',
+      minWidth: 20,
+      minHeight: 20,
+      borderRadius: 10,
+      backgroundColor: colors.success,
+    },
     name: { flexShrink: 1 },
   });

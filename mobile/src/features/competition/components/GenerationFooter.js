@@ -8,13 +8,14 @@ import { getErrorMessage } from '../../../i18n/errorMessages.js';
 import { useBlockingEditCount } from '../../../queries/competition/generationQueries.js';
 
 /** The confirm button, under the reason that it is disabled or that the `generation` mutation failed. */
-export function GenerationFooter({ tournamentId, generation, isReplacing, onConfirm }) {
+export function GenerationFooter({ tournamentId, generation, isReplacing, limitMessage, onConfirm }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const blockingEditCount = useBlockingEditCount(tournamentId);
 
   function renderNotice() {
+    if (limitMessage) return <Banner tone="error" icon="alert-circle-outline" title={limitMessage} />;
     if (blockingEditCount > 0) {
       return (
         <Banner
@@ -38,7 +39,7 @@ export function GenerationFooter({ tournamentId, generation, isReplacing, onConf
       <Button
         icon="check"
         label={t(isReplacing ? 'competition.generation.replace' : 'competition.generation.confirm')}
-        disabled={!isOnline || blockingEditCount > 0}
+        disabled={!isOnline || blockingEditCount > 0 || Boolean(limitMessage)}
         isLoading={generation.isPending}
         onPress={onConfirm}
       />

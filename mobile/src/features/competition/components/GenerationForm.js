@@ -1,10 +1,15 @@
-import { listRounds, orderTeamsBySeed, planFixtures } from '@cupside/domain';
+import {
+  clampFixtureOptions,
+  DEFAULT_FIXTURE_OPTIONS,
+  generateCompetitionFixtures,
+  LIMITS,
+  listRounds,
+  orderTeamsBySeed,
+} from '@cupside/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner.js';
-import { Card } from '../../../components/Card.js';
-import { ListRow } from '../../../components/ListRow.js';
 import { useConfirmation } from '../../../components/overlay/Dialog.js';
 import { useToast } from '../../../components/overlay/Toast.js';
 import { PageList } from '../../../components/PageScroll.js';
@@ -13,8 +18,15 @@ import { SummaryTiles } from '../../../components/SummaryTiles.js';
 import { Text } from '../../../components/Text.js';
 import { useGenerateFixturesMutation } from '../../../queries/competition/generationQueries.js';
 import { GenerationFooter } from './GenerationFooter.js';
+import { GenerationOptions } from './GenerationOptions.js';
+import { GroupsPreview } from './GroupsPreview.js';
 import { RoundPreview } from './RoundPreview.js';
-import { SeedingSheet } from './SeedingSheet.js';
+
+function getExplanationName(format, { legCount, groupCount }) {
+  if (format === 'knockout') return 'knockout';
+  if (groupCount > 1) return legCount === 2 ? 'twoLegGroups' : 'groups';
+  return legCount === 2 ? 'twoLegLeague' : 'league';
+}
 
 /** Previews the fixtures of `teams` by the function that the server runs. Nothing is saved before the confirmation. */
 export function GenerationForm({ tournament, teams, matches, onRefresh }) {
@@ -24,14 +36,17 @@ export function GenerationForm({ tournament, teams, matches, onRefresh }) {
   const { showToast } = useToast();
   const generation = useGenerateFixturesMutation();
   const [seedTeamIds, setSeedTeamIds] = useState([]);
-  const [isSeedingOpen, setIsSeedingOpen] = useState(false);
+  const [pickedOptions, setPickedOptions] = useState(tournament.fixtureOptions ?? DEFAULT_FIXTURE_OPTIONS);
 
+  const { format } = tournament;
+  const options = clampFixtureOptions({ format, teamCount: teams.length, options: pickedOptions });
   const seededTeams = orderTeamsBySeed(teams, seedTeamIds);
   const teamIds = seededTeams.map((team) => team.id);
   const teamsById = new Map(seededTeams.map((team, index) => [team.id, { ...team, seed: index + 1 }]));
-  const fixtures = planFixtures({ tournament, teamIds, matches });
+  const fixtures = generateCompetitionFixtures({ format, teamIds, options });
+  const limitMessage = fixtures.length > LIMITS.matches ? t('limits.matches', { limit: LIMITS.matches }) : undefined;
   const rounds = listRounds(fixtures);
-  const isKnockout = tournament.format === 'knockout';
+  const isKnockout = format === 'knockout';
   // The new matches can arrive before the reply does.
   const isReplacing = matches.length > 0 && !generation.isPending && !generation.isSuccess;
 
@@ -47,7 +62,7 @@ export function GenerationForm({ tournament, teams, matches, onRefresh }) {
       confirmLabel: t('competition.generation.replaceConfirm'),
     };
     if (isReplacing && !(await confirmAction(replaceDialog))) return;
-    generation.mutate({ tournamentId: tournament.id, teamIds }, { onSuccess: handleSuccess });
+    generation.mutate({ tournamentId: tournament.id, teamIds, options }, { onSuccess: handleSuccess });
   }
 
   const buildTile = (name, count) => ({ label: t(`competition.generation.${name}`, { count }), value: count });
@@ -69,18 +84,17 @@ export function GenerationForm({ tournament, teams, matches, onRefresh }) {
         ]}
       />
       <Text variant="detail" color="textSecondary">
-        {t(`competition.generation.explanation.${tournament.format}`)}
+        {t(`competition.generation.explanation.${getExplanationName(format, options)}`)}
       </Text>
-      {isKnockout && (
-        <Card>
-          <ListRow
-            icon="format-list-numbered"
-            title={t('competition.seeding.title')}
-            caption={t('competition.seeding.caption')}
-            onPress={() => setIsSeedingOpen(true)}
-          />
-        </Card>
-      )}
+      <GenerationOptions
+        {...{ format, options }}
+        teams={seededTeams}
+        matchCount={fixtures.length}
+        errorMessage={limitMessage}
+        onOptionsChange={(changes) => setPickedOptions({ ...options, ...changes })}
+        onSeedsChange={setSeedTeamIds}
+      />
+      {options.groupCount > 1 && <GroupsPreview {...{ teamIds, teamsById }} groupCount={options.groupCount} />}
     </Column>
   );
 
@@ -103,11 +117,9 @@ export function GenerationForm({ tournament, teams, matches, onRefresh }) {
         tournamentId={tournament.id}
         generation={generation}
         isReplacing={isReplacing}
+        limitMessage={limitMessage}
         onConfirm={handleConfirm}
       />
-      {isSeedingOpen && (
-        <SeedingSheet teams={seededTeams} onChange={setSeedTeamIds} onClose={() => setIsSeedingOpen(false)} />
-      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { listByeTeamIds } from '@cupside/domain';
+import { findThirdPlaceMatch, getGroupIndex, listByeTeamIds } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge.js';
@@ -7,7 +7,7 @@ import { Crest } from '../../../components/football/Crest.js';
 import { Section } from '../../../components/Section.js';
 import { Column, Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
-import { formatRoundName, getMatchSides } from '../../../i18n/matchNames.js';
+import { formatGroupName, formatMatchName, formatRoundName, getMatchSides } from '../../../i18n/matchNames.js';
 import { useStyles } from '../../../theme/ThemeContext.js';
 
 function SideName({ team, name, hasSeeds, align }) {
@@ -72,21 +72,38 @@ function ByeRow({ team, hasSeeds }) {
   );
 }
 
+function Subheading({ title }) {
+  const styles = useStyles(createStyles);
+  return (
+    <Text variant="captionStrong" color="textSecondary" style={styles.subheading}>
+      {title}
+    </Text>
+  );
+}
+
 /** One round of the planned `fixtures`, with its byes. */
 export function RoundPreview({ round, fixtures, teamsById, hasSeeds }) {
   const { t } = useTranslation();
   const roundName = formatRoundName(round, fixtures);
   const roundFixtures = fixtures.filter((fixture) => fixture.round === round);
+  const hasThirdPlaceMatch = roundFixtures.includes(findThirdPlaceMatch(fixtures));
+  const subheadings = roundFixtures.map((fixture) => {
+    if (hasThirdPlaceMatch) return formatMatchName(fixture, fixtures);
+    return getGroupIndex(fixture) === null ? undefined : formatGroupName(fixture.groupIndex);
+  });
   return (
     <Section title={roundName} detail={t('competition.generation.matchCount', { count: roundFixtures.length })}>
       <RowGroup role="list" aria-label={roundName}>
-        {roundFixtures.map((fixture) => (
+        {roundFixtures.flatMap((fixture, index) => [
+          subheadings[index] !== subheadings[index - 1] && (
+            <Subheading key={subheadings[index]} title={subheadings[index]} />
+          ),
           <FixtureRow
             key={fixture.id}
             {...getMatchSides(fixture, { matches: fixtures, teamsById })}
             hasSeeds={hasSeeds}
-          />
-        ))}
+          />,
+        ])}
         {listByeTeamIds({ matches: fixtures, round }).map((teamId) => (
           <ByeRow key={teamId} team={teamsById.get(teamId)} hasSeeds={hasSeeds} />
         ))}
@@ -98,5 +115,6 @@ export function RoundPreview({ round, fixtures, teamsById, hasSeeds }) {
 const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
     row: { minHeight: 50, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+    subheading: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, backgroundColor: colors.inset },
     bye: { backgroundColor: colors.inset },
   });

@@ -1,4 +1,4 @@
-import { drawSeeds, moveSeed } from '@cupside/domain';
+import { distributeTeams, drawSeeds, moveSeed } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button.js';
@@ -6,18 +6,20 @@ import { RowGroup } from '../../../components/Card.js';
 import { Crest } from '../../../components/football/Crest.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { Sheet } from '../../../components/overlay/Sheet.js';
-import { Row } from '../../../components/Stack.js';
+import { Column, Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
+import { formatGroupName } from '../../../i18n/matchNames.js';
 import { spacing } from '../../../theme/tokens.js';
 
 /** `teams` are in seed order, and `onChange` receives the team ids in the new order. */
-export function SeedingSheet({ teams, onChange, onClose }) {
+export function SeedingSheet({ teams, groupCount, onChange, onClose }) {
   const { t } = useTranslation();
   const teamIds = teams.map((team) => team.id);
+  const groups = distributeTeams({ teamIds, groupCount });
   return (
     <Sheet
       title={t('competition.seeding.title')}
-      subtitle={t('competition.seeding.explanation')}
+      subtitle={t(groupCount > 1 ? 'competition.seeding.groupsExplanation' : 'competition.seeding.explanation')}
       onClose={onClose}
       footer={
         <Row gap="sm" align="stretch">
@@ -39,9 +41,14 @@ export function SeedingSheet({ teams, onChange, onClose }) {
               {index + 1}
             </Text>
             <Crest team={team} size={28} />
-            <Text variant="bodyStrong" style={styles.flexible}>
-              {team.name}
-            </Text>
+            <Column isFlexible>
+              <Text variant="bodyStrong">{team.name}</Text>
+              {groupCount > 1 && (
+                <Text variant="caption" color="textSecondary">
+                  {formatGroupName(groups.findIndex((groupTeamIds) => groupTeamIds.includes(team.id)))}
+                </Text>
+              )}
+            </Column>
             <Row>
               <IconButton
                 icon="arrow-up"

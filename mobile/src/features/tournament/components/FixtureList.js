@@ -1,4 +1,4 @@
-import { getCurrentRound, hasTeam, isKnockoutMatch, listByeTeamIds, listRounds } from '@cupside/domain';
+import { getCurrentRound, getGroupIndex, hasTeam, isKnockoutMatch, listByeTeamIds, listRounds } from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,7 +10,13 @@ import { Row } from '../../../components/Stack.js';
 import { Switch } from '../../../components/Switch.js';
 import { Text } from '../../../components/Text.js';
 import { findRelativeDayName, formatDay } from '../../../i18n/formatDates.js';
-import { formatMatchName, formatRoundName, formatShortRoundName, getMatchSides } from '../../../i18n/matchNames.js';
+import {
+  formatGroupName,
+  formatMatchName,
+  formatRoundName,
+  formatShortRoundName,
+  getMatchSides,
+} from '../../../i18n/matchNames.js';
 import { spacing, TOUCH_TARGET } from '../../../theme/tokens.js';
 import { groupMatchesByDay } from '../groupMatchesByDay.js';
 
@@ -43,6 +49,11 @@ function listTeamItems({ matches, team }) {
     { key: 'team', heading: { title: team.name } },
     ...matches.filter((match) => hasTeam(match, team.id)).map(buildMatchItem),
   ];
+}
+
+function getCardTitle({ match, matches, isTeamView }) {
+  if (isTeamView || isKnockoutMatch(match)) return formatMatchName(match, matches);
+  return getGroupIndex(match) === null ? undefined : formatGroupName(match.groupIndex);
 }
 
 function Heading({ title, detail }) {
@@ -85,7 +96,7 @@ export function FixtureList({ matches, teamsById, venuesById, myTeamId, isStale,
       <MatchCard
         match={match}
         {...getMatchSides(match, { matches, teamsById })}
-        title={isTeamView || isKnockoutMatch(match) ? formatMatchName(match, matches) : undefined}
+        title={getCardTitle({ match, matches, isTeamView })}
         venue={venuesById.get(match.venueId)}
         myTeamId={myTeamId}
         isStale={isStale}

@@ -35,7 +35,7 @@ function EarlyRound({ round, matches, teamsById, myTeamId, isStale, onMatchPress
 }
 
 /** The bracket of the last eight teams, and a chip for each round before it. */
-export function KnockoutStandings({ onRefresh, ...bracketProps }) {
+export function KnockoutStandings({ notice, onRefresh, ...bracketProps }) {
   const { t } = useTranslation();
   const { matches, teamsById } = bracketProps;
   const [pickedRound, setPickedRound] = useState(null);
@@ -54,6 +54,7 @@ export function KnockoutStandings({ onRefresh, ...bracketProps }) {
       )}
       <PageScroll key={selectedRound} gap="sm" onRefresh={onRefresh} contentContainerStyle={styles.content}>
         {champion && <ChampionCard team={champion} />}
+        {notice}
         {earlyRounds.includes(selectedRound) ? (
           <EarlyRound round={selectedRound} {...bracketProps} />
         ) : (
