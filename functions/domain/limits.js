@@ -21,6 +21,7 @@ export const LIMITS = {
   profilePhotosPerDay: 20,
   reportsPerDay: 50,
   accessRequestsPerDay: 100,
+  announcementsPerDay: 20,
 };
 
 export function requireWithinLimit(limitName, count, limit = LIMITS[limitName]) {

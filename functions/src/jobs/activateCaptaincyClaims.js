@@ -1,6 +1,7 @@
 import { grantVacantCaptaincy } from '../firestore/captaincy.js';
 import { getRosterRef } from '../firestore/refs.js';
 import { runInTransaction } from '../firestore/runInTransaction.js';
+import { notifyCaptaincyClaims } from '../notifications/notifyCaptaincyClaims.js';
 
 async function markClaimPending(context, entryRef) {
   await runInTransaction(context, async ({ transaction, reader }) => {
@@ -17,5 +18,6 @@ export async function activateCaptaincyClaims(context) {
   for (const entry of entries.filter(({ teamId, captaincyClaim }) => teamId && captaincyClaim)) {
     await markClaimPending(context, getRosterRef(firestore, entry).doc(entry.id));
     await grantVacantCaptaincy(firestore, entry);
+    await notifyCaptaincyClaims(context, entry);
   }
 }

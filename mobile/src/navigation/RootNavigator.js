@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { NotificationService } from '../features/notification/components/NotificationService.js';
 import { RefusalNotice } from '../features/sync/components/RefusalNotice.js';
 import { useSession } from '../queries/session/SessionContext.js';
 import { routes } from './routes/index.js';
@@ -40,6 +41,7 @@ export function RootNavigator() {
         </Stack.Group>
       </Stack.Navigator>
       {isSignedIn && <RefusalNotice />}
+      {isSignedIn && <NotificationService key={`notifications-${user.id}`} />}
     </>
   );
 }

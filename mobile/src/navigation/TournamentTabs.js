@@ -1,4 +1,5 @@
 import { Screen } from '../components/Screen.js';
+import { BellButton } from '../features/notification/components/BellButton.js';
 import { TournamentHeader } from '../features/tournament/components/TournamentHeader.js';
 import { FixturesScreen } from '../features/tournament/screens/FixturesScreen.js';
 import { StandingsScreen } from '../features/tournament/screens/StandingsScreen.js';
@@ -33,7 +34,10 @@ export function TournamentTabs({ route }) {
   const { tournamentId } = route.params;
   return (
     <Screen>
-      <TournamentHeader tournamentId={tournamentId} />
+      <TournamentHeader
+        tournamentId={tournamentId}
+        actions={<BellButton tournamentId={tournamentId} variant="onAccent" />}
+      />
       <TabNavigator tabs={TABS} params={{ tournamentId }} backBehavior="none" />
     </Screen>
   );

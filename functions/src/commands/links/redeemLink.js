@@ -4,6 +4,7 @@ import { grantVacantCaptaincy } from '../../firestore/captaincy.js';
 import { checkRateLimit, HOUR_MS } from '../../firestore/rateLimits.js';
 import { getRosterRef, getTeamsRef, getTournamentRef } from '../../firestore/refs.js';
 import { runInTransaction } from '../../firestore/runInTransaction.js';
+import { notifyCaptaincyClaims } from '../../notifications/notifyCaptaincyClaims.js';
 import { requireActiveUser } from '../authorization.js';
 import { applyRedemption, createInvalidLinkError } from './applyRedemption.js';
 
@@ -51,7 +52,10 @@ export const redeemLink = {
     if (!link) throw createInvalidLinkError();
 
     await runInTransaction(context, (transactionContext) => applyRedemption(transactionContext, link));
-    if (link.kind === 'captain') await grantVacantCaptaincy(firestore, { ...link, playerId: user.playerId });
+    if (link.kind === 'captain') {
+      await grantVacantCaptaincy(firestore, { ...link, playerId: user.playerId });
+      await notifyCaptaincyClaims(context, link);
+    }
     return buildResult(context, link);
   },
 };

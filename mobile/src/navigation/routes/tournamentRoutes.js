@@ -1,7 +1,7 @@
-import { MatchScreen } from '../../features/tournament/screens/MatchScreen.js';
+import { MatchRoute } from '../MatchRoute.js';
 import { TournamentTabs } from '../TournamentTabs.js';
 
 export const tournamentRoutes = [
   { name: 'Tournament', component: TournamentTabs, access: 'member' },
-  { name: 'Match', component: MatchScreen, access: 'member' },
+  { name: 'Match', component: MatchRoute, access: 'member' },
 ];

@@ -8,7 +8,7 @@ import { LocatingSkeleton } from '../components/LocatingSkeleton.js';
 import { LocationPrompt } from '../components/LocationPrompt.js';
 import { NearbyTournaments } from '../components/NearbyTournaments.js';
 
-export function DiscoverScreen({ navigation }) {
+export function DiscoverScreen({ navigation, headerActions }) {
   const { t } = useTranslation();
   const devicePosition = useDevicePosition();
   const requireRegistration = useRequireRegistration();
@@ -31,11 +31,14 @@ export function DiscoverScreen({ navigation }) {
       <RootHeader
         title={t('tabs.discover')}
         actions={
-          <IconButton
-            icon="link-variant"
-            label={t('link.paste.open')}
-            onPress={() => navigation.navigate('PasteLink')}
-          />
+          <>
+            {headerActions}
+            <IconButton
+              icon="link-variant"
+              label={t('link.paste.open')}
+              onPress={() => navigation.navigate('PasteLink')}
+            />
+          </>
         }
       />
       {renderContent()}

@@ -13,7 +13,7 @@ import { FeaturedMatches } from '../components/FeaturedMatches.js';
 import { MyTournamentSections } from '../components/MyTournamentSections.js';
 import { UnsentEditsBanner } from '../components/UnsentEditsBanner.js';
 
-const MIN_WIDTH_FOR_BUTTON_LABEL = 350;
+const MIN_WIDTH_FOR_BUTTON_LABEL = 410;
 
 const listActiveTournaments = ({ currentEntries }) =>
   currentEntries.map(({ tournament }) => tournament).filter(({ status }) => status === 'active');
@@ -27,7 +27,7 @@ function CreateButton({ onPress }) {
   return <Button isCompact style={styles.createButton} {...buttonProps} />;
 }
 
-export function MyTournamentsScreen({ navigation }) {
+export function MyTournamentsScreen({ navigation, headerActions }) {
   const { t } = useTranslation();
   const query = useMyTournamentsQuery();
   const isOffline = useIsQueryOffline(query);
@@ -37,7 +37,12 @@ export function MyTournamentsScreen({ navigation }) {
     <Screen>
       <RootHeader
         title={t('tabs.myTournaments')}
-        actions={<CreateButton onPress={() => requireRegistration(() => navigation.navigate('CreateTournament'))} />}
+        actions={
+          <>
+            {headerActions}
+            <CreateButton onPress={() => requireRegistration(() => navigation.navigate('CreateTournament'))} />
+          </>
+        }
       />
       <QueryState query={query}>
         {(groups) => (

@@ -2,6 +2,7 @@ import { hasResult, isLinkActive } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../../components/useNow.js';
 import { useLinksQuery } from '../../../queries/link/linkQueries.js';
+import { useAnnouncementsQuery } from '../../../queries/notification/announcementQueries.js';
 
 function getRequestsCaptionKey(requests) {
   if (!requests) return 'organizer.tiles.requestsUnknown';
@@ -14,6 +15,7 @@ export function useManageTiles({ data: { tournament, teams, rosterEntries, venue
   const now = useNow(60_000);
   const links = useLinksQuery({ tournamentId: tournament.id }).data;
   const activeLinkCount = links?.filter((link) => isLinkActive(link, now)).length;
+  const announcements = useAnnouncementsQuery(tournament.id).data;
   const playerCount = rosterEntries.filter((entry) => entry.teamId).length;
   const resultCount = matches.filter(hasResult).length;
 
@@ -59,6 +61,14 @@ export function useManageTiles({ data: { tournament, teams, rosterEntries, venue
         count: resultCount,
       }),
       onPress: () => openRoute('GenerateFixtures'),
+    },
+    {
+      key: 'announcements',
+      icon: 'bullhorn-outline',
+      title: t('notification.announcements.title'),
+      count: announcements?.length ?? '–',
+      caption: t('notification.announcements.tileCaption'),
+      onPress: () => openRoute('Announcements'),
     },
   ];
 }

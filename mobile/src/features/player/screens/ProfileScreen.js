@@ -43,7 +43,7 @@ function RegisteredProfile({ user, query }) {
   );
 }
 
-export function ProfileScreen({ navigation }) {
+export function ProfileScreen({ navigation, headerActions }) {
   const { t } = useTranslation();
   const { user } = useSession();
   const query = useOwnPlayerCardQuery();
@@ -53,6 +53,7 @@ export function ProfileScreen({ navigation }) {
         title={t('tabs.profile')}
         actions={
           <>
+            {headerActions}
             <IconButton
               icon="pencil-outline"
               label={t('player.edit.title')}

@@ -31,6 +31,14 @@ export function SettingsScreen({ navigation }) {
             onPress={() => navigation.navigate('EditProfile')}
           />
         </Card>
+        <Card>
+          <ListRow
+            icon="bell-outline"
+            title={t('notification.preferences.title')}
+            caption={t('notification.preferences.caption')}
+            onPress={() => navigation.navigate('NotificationPreferences')}
+          />
+        </Card>
         <SettingsGroup title={t('settings.appearance')}>
           <AppearancePicker value={settings.appearance} onChange={(appearance) => updateSettings({ appearance })} />
         </SettingsGroup>

@@ -14,14 +14,14 @@ import { ThemeScope, useStyles } from '../../../theme/ThemeContext.js';
 
 const HEADER_HEIGHT = 69;
 
-function useIsSyncScreenOpen() {
+function useCurrentRouteName() {
   const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [routeName, setRouteName] = useState(null);
   useEffect(
-    () => navigation.addListener('state', () => setIsOpen(navigation.getCurrentRoute()?.name === 'SyncQueue')),
+    () => navigation.addListener('state', () => setRouteName(navigation.getCurrentRoute()?.name)),
     [navigation],
   );
-  return isOpen;
+  return routeName;
 }
 
 function NoticeBar({ heldCount, onDismiss }) {
@@ -48,12 +48,13 @@ function NoticeBar({ heldCount, onDismiss }) {
 /** Floats above every screen from a refusal until the user has seen it. An unresolved one returns after a restart. */
 export function RefusalNotice() {
   const { entries } = useQueueState();
-  const isSyncScreenOpen = useIsSyncScreenOpen();
+  const routeName = useCurrentRouteName();
   const [seenCommandIds, setSeenCommandIds] = useState([]);
   const refusedCommandIds = entries.filter(({ status }) => status === 'refused').map(({ commandId }) => commandId);
   const hasUnseenRefusal = refusedCommandIds.some((commandId) => !seenCommandIds.includes(commandId));
-  if (hasUnseenRefusal && isSyncScreenOpen) setSeenCommandIds(refusedCommandIds);
-  if (!hasUnseenRefusal) return null;
+  if (hasUnseenRefusal && routeName === 'SyncQueue') setSeenCommandIds(refusedCommandIds);
+  // Match management has its own banner, and its score must stay visible, so the notice waits until it closes.
+  if (!hasUnseenRefusal || routeName === 'MatchManagement') return null;
 
   return (
     <ThemeScope scheme="dark">

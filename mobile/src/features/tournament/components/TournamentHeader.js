@@ -73,6 +73,12 @@ export function TournamentHeader({ tournamentId, actions, menuActions = [] }) {
               title: formatDateRange(tournament),
               caption: t('tournament.header.organizer', { name: tournament.organizerName }),
             },
+            {
+              icon: 'bullhorn-outline',
+              title: t('notification.announcements.title'),
+              caption: t('notification.announcements.caption'),
+              onPress: () => navigation.navigate('Announcements', { tournamentId }),
+            },
             myTeamId && {
               icon: 'shield-star-outline',
               title: t('football.myTeam'),

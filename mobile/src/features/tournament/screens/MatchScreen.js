@@ -23,7 +23,7 @@ import { MatchBackdrop } from '../components/MatchBackdrop.js';
 import { MatchDetail } from '../components/MatchDetail.js';
 import { useCanManageMatches } from '../hooks/useCanManageMatches.js';
 
-function MatchHeader({ tournament, record: { match }, matches }) {
+function MatchHeader({ tournament, record: { match }, matches, headerActions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const kickoff = getEffectiveKickoff(match);
@@ -36,19 +36,22 @@ function MatchHeader({ tournament, record: { match }, matches }) {
         title={tournament.name}
         subtitle={subtitle}
         actions={
-          <IconButton
-            icon="share-variant-outline"
-            variant="onImage"
-            label={t('share.action')}
-            onPress={() => navigation.navigate('ShareMatch', { tournamentId: tournament.id, matchId: match.id })}
-          />
+          <>
+            {headerActions}
+            <IconButton
+              icon="share-variant-outline"
+              variant="onImage"
+              label={t('share.action')}
+              onPress={() => navigation.navigate('ShareMatch', { tournamentId: tournament.id, matchId: match.id })}
+            />
+          </>
         }
       />
     </MatchBackdrop>
   );
 }
 
-export function MatchScreen({ navigation, route }) {
+export function MatchScreen({ navigation, route, headerActions }) {
   const { t } = useTranslation();
   const { tournamentId, matchId } = route.params;
   const canManage = useCanManageMatches(tournamentId);
@@ -81,7 +84,7 @@ export function MatchScreen({ navigation, route }) {
 
   return (
     <Screen>
-      {hasMatch ? <MatchHeader {...query.data} /> : <Header />}
+      {hasMatch ? <MatchHeader {...query.data} headerActions={headerActions} /> : <Header />}
       <QueryState query={query} hasStaleBanner={false}>
         {renderMatch}
       </QueryState>
