@@ -1,8 +1,8 @@
-import { getEffectiveKickoff, hasStarted, rankPlayers } from '@cupside/domain';
+import { getEffectiveKickoff, getGroupIndex, hasStarted, rankPlayers } from '@cupside/domain';
 import { format } from 'date-fns/format';
 import { formatMatchStatus } from '../../components/football/describeMatch.js';
 import { i18n } from '../../i18n/i18n.js';
-import { formatMatchName, formatPlayerName, getMatchSides } from '../../i18n/matchNames.js';
+import { formatGroupName, formatMatchName, formatPlayerName, getMatchSides } from '../../i18n/matchNames.js';
 
 /** A header row and one row per record, whose keys name the columns. */
 function buildTable(records) {
@@ -33,8 +33,11 @@ export function buildFixturesTable({ matches, teamsById, venuesById }) {
 }
 
 export function buildStandingsTable({ standingsRows, teamsById }) {
+  const getAdjustment = (row) => teamsById.get(row.teamId)?.pointsAdjustment;
+  const hasAdjustments = standingsRows.some(getAdjustment);
   return buildTable(
     standingsRows.map((row) => ({
+      ...(getGroupIndex(row) !== null && { group: formatGroupName(row.groupIndex) }),
       rank: row.rank,
       team: teamsById.get(row.teamId)?.name,
       matchCount: row.matchCount,
@@ -45,6 +48,10 @@ export function buildStandingsTable({ standingsRows, teamsById }) {
       goalsAgainst: row.goalsAgainst,
       goalDifference: row.goalDifference,
       points: row.points,
+      ...(hasAdjustments && {
+        pointsAdjustment: getAdjustment(row)?.points,
+        adjustmentReason: getAdjustment(row)?.reason,
+      }),
     })),
   );
 }

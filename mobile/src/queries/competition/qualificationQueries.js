@@ -13,7 +13,6 @@ export function useQualificationStatus(tournamentId, matches) {
 export function useConfirmQualifiersMutation(tournamentId) {
   const { enqueueQualifiers } = useQueuedEdits();
   return useMutation({
-    networkMode: 'always',
     mutationFn: ({ teamIds, standingsRows }) =>
       enqueueQualifiers({ tournamentId, teamIds, expectedRanks: listRanks(standingsRows) }),
   });

@@ -40,7 +40,7 @@ function NextMatch({ entry: { match, tournament, myTeamId, isMine }, onPress }) 
   return (
     <Section
       title={t(isMine ? 'discover.myTournaments.myNextMatch' : 'discover.myTournaments.nextMatch')}
-      detail={tournament.format === 'league' && t('football.round', { round: match.round })}
+      detail={match.stage === 'league' && t('football.round', { round: match.round })}
     >
       <MatchCard
         match={match}

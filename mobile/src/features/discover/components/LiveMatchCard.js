@@ -65,7 +65,7 @@ export function LiveMatchCard({ entry, isStale, onPress, style }) {
                 <LiveBadge minute={minute} />
               )}
               <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.flexibleText}>
-                {tournament.format === 'league'
+                {match.stage === 'league'
                   ? t('discover.myTournaments.tournamentAndRound', { name: tournament.name, round: match.round })
                   : tournament.name}
               </Text>

@@ -38,7 +38,16 @@ function Shirt({ teamId, text }) {
 }
 
 /** `role` is `button` when a tap saves, or `radio` or `checkbox` when it selects. `lockedIds` cannot be toggled. */
-export function ShirtGrid({ matchData, teamId, players, role = 'button', selectedIds = [], lockedIds = [], onPress }) {
+export function ShirtGrid({
+  matchData,
+  teamId,
+  players,
+  role = 'button',
+  selectedIds = [],
+  lockedIds = [],
+  bannedIds = [],
+  onPress,
+}) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { width, fontScale } = useWindowDimensions();
@@ -58,11 +67,13 @@ export function ShirtGrid({ matchData, teamId, players, role = 'button', selecte
         const name = names[index];
         const isLastNameShared = names.filter((other) => getLastName(other) === getLastName(name)).length > 1;
         const isSelected = selectedIds.includes(playerId);
+        const isBanned = bannedIds.includes(playerId);
         const cardType = findHighestCard(matchData.events, playerId);
         const labelParts = [
           name,
           shirtNumber !== null && t('match.picker.shirtNumber', { shirtNumber }),
           cardType && t(`football.event.${cardType}`),
+          isBanned && t('football.banned'),
         ];
         return (
           <View key={playerId} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
@@ -84,6 +95,11 @@ export function ShirtGrid({ matchData, teamId, players, role = 'button', selecte
               >
                 {isLastNameShared ? name : getLastName(name)}
               </Text>
+              {isBanned && (
+                <Text variant="captionStrong" color="error" maxFontSizeMultiplier={1.4}>
+                  {t('football.banned')}
+                </Text>
+              )}
               {cardType && (
                 <View style={styles.cardMark}>
                   <EventIcon type={cardType} size={14} />

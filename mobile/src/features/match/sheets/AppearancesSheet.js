@@ -1,10 +1,13 @@
 import { listImpliedAppearanceIds } from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner.js';
 import { Button } from '../../../components/Button.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
+import { formatPlayerName } from '../../../i18n/matchNames.js';
+import { useBans } from '../../../queries/competition/disciplineQueries.js';
 import { ShirtGrid } from '../components/ShirtGrid.js';
 import { listTeamPlayers } from '../listTeamPlayers.js';
 import { EditorSheet } from './EditorSheet.js';
@@ -17,7 +20,7 @@ function listAppearanceIds(events, teamId) {
 
 export function AppearancesSheet({ matchData, editor }) {
   const { t } = useTranslation();
-  const { events, homeTeam, awayTeam, rosterById } = matchData;
+  const { tournament, match, events, homeTeam, awayTeam, rosterById } = matchData;
   const [teamId, setTeamId] = useState(homeTeam.id);
   const [changedIdsByTeamId, setChangedIdsByTeamId] = useState({});
   const savedIds = listAppearanceIds(events, teamId);
@@ -25,7 +28,12 @@ export function AppearancesSheet({ matchData, editor }) {
   const checkedIds = changedIdsByTeamId[teamId] ?? savedIds;
   const players = listTeamPlayers(rosterById, teamId, [...savedIds, ...impliedIds]);
   const selectedIds = [...new Set([...checkedIds, ...impliedIds])];
-  const isEveryoneSelected = players.every(({ playerId }) => selectedIds.includes(playerId));
+  const bannedIds = useBans(tournament)
+    .filter((ban) => ban.matchIds.includes(match.id))
+    .map((ban) => ban.playerId);
+  const bannedPlayers = players.filter(({ playerId }) => bannedIds.includes(playerId));
+  const eligiblePlayers = players.filter(({ playerId }) => !bannedIds.includes(playerId));
+  const isEveryoneSelected = eligiblePlayers.every(({ playerId }) => selectedIds.includes(playerId));
 
   const setCheckedIds = (playerIds) => setChangedIdsByTeamId({ ...changedIdsByTeamId, [teamId]: playerIds });
   const togglePlayer = (playerId) =>
@@ -54,13 +62,21 @@ export function AppearancesSheet({ matchData, editor }) {
         value={teamId}
         onChange={setTeamId}
       />
+      {bannedPlayers.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="cancel"
+          title={t('competition.discipline.bannedInMatch', { names: bannedPlayers.map(formatPlayerName).join(', ') })}
+          message={t('competition.discipline.bannedInMatchNote')}
+        />
+      )}
       {players.length > 0 && (
         <Row justify="space-between" isWrapped>
           <Text variant="label">{t('match.appearances.count', { count: selectedIds.length })}</Text>
           <Button
             variant="link"
             label={t(isEveryoneSelected ? 'match.appearances.clear' : 'match.appearances.selectAll')}
-            onPress={() => setCheckedIds(isEveryoneSelected ? [] : players.map(({ playerId }) => playerId))}
+            onPress={() => setCheckedIds(isEveryoneSelected ? [] : eligiblePlayers.map(({ playerId }) => playerId))}
           />
         </Row>
       )}
@@ -71,6 +87,7 @@ export function AppearancesSheet({ matchData, editor }) {
         players={players}
         selectedIds={selectedIds}
         lockedIds={impliedIds}
+        bannedIds={bannedIds}
         onPress={togglePlayer}
       />
     </EditorSheet>

@@ -1,6 +1,7 @@
 import { groupClaimsByTeam, hasResult, hasStarted, isTournamentOpen, listTeamsWithoutFixtures } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { formatDayAndTime } from '../../../i18n/formatDates.js';
+import { useQualificationStatus } from '../../../queries/competition/qualificationQueries.js';
 import { useUnsentEdits } from '../../../queries/queue/useUnsentEdits.js';
 
 /** What waits for the organizer, most urgent first: `{ key, icon, tone, title, caption, actionLabel, onPress }`. */
@@ -12,6 +13,7 @@ export function useAttentionItems({
 }) {
   const { t } = useTranslation();
   const { heldEntries } = useUnsentEdits({ tournamentId: tournament.id });
+  const qualificationStatus = useQualificationStatus(tournament.id, matches);
   const isOpen = isTournamentOpen(tournament);
   const teamClaims = isOpen ? groupClaimsByTeam({ teams, rosterEntries }) : [];
   const postponedMatches = matches.filter((match) => match.status === 'postponed');
@@ -28,6 +30,16 @@ export function useAttentionItems({
       actionLabel: t('organizer.attention.resolve'),
       onPress: () => openRoute('SyncQueue'),
     },
+    isOpen &&
+      ['ready', 'outdated'].includes(qualificationStatus) && {
+        key: 'qualifiers',
+        icon: 'tournament',
+        tone: qualificationStatus === 'ready' ? 'success' : 'warning',
+        title: t(`competition.qualifiers.attention.${qualificationStatus}`),
+        caption: t(`competition.qualifiers.attention.${qualificationStatus}Caption`),
+        actionLabel: t('organizer.attention.review'),
+        onPress: () => openRoute('Qualifiers'),
+      },
     isOpen &&
       requests.length > 0 && {
         key: 'requests',

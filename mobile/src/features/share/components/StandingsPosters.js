@@ -1,7 +1,10 @@
-import { getChampionId } from '@cupside/domain';
+import { getChampionId, listQualifyingTeamIds, splitByGroup } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { Bracket } from '../../../components/football/Bracket.js';
 import { StandingsTable } from '../../../components/football/StandingsTable.js';
+import { Column } from '../../../components/Stack.js';
+import { Text } from '../../../components/Text.js';
+import { formatGroupName } from '../../../i18n/matchNames.js';
 import { PosterPreview } from './PosterPreview.js';
 
 export function TablePoster({ data: { tournament, matches, teamsById, standingsRows }, ...previewProps }) {
@@ -14,11 +17,17 @@ export function TablePoster({ data: { tournament, matches, teamsById, standingsR
       title={tournament.name}
       subtitle={subtitle}
     >
-      <StandingsTable
-        rows={standingsRows}
-        teamsById={teamsById}
-        championId={getChampionId({ matches, standingsRows })}
-      />
+      {splitByGroup(standingsRows).map(({ groupIndex, items }) => (
+        <Column key={groupIndex} gap="xs">
+          {groupIndex !== null && <Text variant="heading">{formatGroupName(groupIndex)}</Text>}
+          <StandingsTable
+            rows={items}
+            teamsById={teamsById}
+            championId={getChampionId({ matches, standingsRows })}
+            qualifyingTeamIds={listQualifyingTeamIds({ matches, standingsRows })}
+          />
+        </Column>
+      ))}
     </PosterPreview>
   );
 }

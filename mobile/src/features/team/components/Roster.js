@@ -6,7 +6,7 @@ import { Section } from '../../../components/Section.js';
 import { RosterColumnTitles, RosterRow } from './RosterRow.js';
 
 /** `onOpenMenu` is passed only for those who manage the roster. */
-export function Roster({ team, players, playerStats, myPlayerId, onOpenPlayer, onOpenMenu }) {
+export function Roster({ team, players, playerStats, bans, myPlayerId, onOpenPlayer, onOpenMenu }) {
   const { t } = useTranslation();
   if (players.length === 0) {
     return (
@@ -33,6 +33,7 @@ export function Roster({ team, players, playerStats, myPlayerId, onOpenPlayer, o
             key={player.id}
             player={player}
             stats={playerStats.find((row) => row.playerId === player.id)}
+            ban={bans.find((ban) => ban.playerId === player.id && ban.remainingMatchCount > 0)}
             isCaptain={isCaptain(player, team)}
             isOwnRow={player.id === myPlayerId}
             onPress={() => onOpenPlayer(player)}

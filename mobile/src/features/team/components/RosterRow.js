@@ -6,6 +6,7 @@ import { IconButton } from '../../../components/IconButton.js';
 import { Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
+import { formatBan } from '../../../i18n/disciplineTexts.js';
 import { useStyles } from '../../../theme/ThemeContext.js';
 import { TOUCH_TARGET } from '../../../theme/tokens.js';
 
@@ -31,7 +32,7 @@ export function RosterColumnTitles({ hasMenu }) {
   );
 }
 
-export function RosterRow({ player, stats, isCaptain, isOwnRow, onPress, onOpenMenu }) {
+export function RosterRow({ player, stats, ban, isCaptain, isOwnRow, onPress, onOpenMenu }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { width, fontScale } = useWindowDimensions();
@@ -43,6 +44,7 @@ export function RosterRow({ player, stats, isCaptain, isOwnRow, onPress, onOpenM
     player.shirtNumber !== null && t('team.roster.shirt', { shirtNumber: player.shirtNumber }),
     t('team.roster.appearanceCount', { count: appearanceCount }),
     t('team.roster.goalCount', { count: goalCount }),
+    ban && formatBan(ban),
     player.isWaiting && t('football.waiting'),
   ];
   return (
@@ -64,6 +66,11 @@ export function RosterRow({ player, stats, isCaptain, isOwnRow, onPress, onOpenM
             {player.name}
           </Text>
           {isCaptain && <Badge tone="brand" label={t('team.roster.captain')} />}
+          {ban && (
+            <Text variant="captionStrong" color="error" style={styles.nameText}>
+              {formatBan(ban)}
+            </Text>
+          )}
           {player.isWaiting && (
             <Text variant="caption" color="warning">
               {t('football.waiting')}

@@ -1,4 +1,4 @@
-import { findNextTeamMatch, isTournamentOpen, listTeamPlayers, listTeamResults } from '@cupside/domain';
+import { findNextTeamMatch, getChampionId, isTournamentOpen, listTeamPlayers, listTeamResults } from '@cupside/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { PageScroll } from '../../../components/PageScroll.js';
 import { StaleDataBanner, useIsQueryOffline } from '../../../components/QueryState.js';
 import { Section } from '../../../components/Section.js';
 import { formatMatchName, getMatchSides } from '../../../i18n/matchNames.js';
+import { useBans } from '../../../queries/competition/disciplineQueries.js';
 import { useSession } from '../../../queries/session/SessionContext.js';
 import { useIsOrganizer } from '../../../queries/tournament/membershipQueries.js';
 import { buildSummaryTiles } from './buildSummaryTiles.js';
@@ -18,6 +19,7 @@ import { Roster } from './Roster.js';
 import { RosterFooter } from './RosterFooter.js';
 import { TeamActions } from './TeamActions.js';
 import { TeamBar, TeamHeader } from './TeamHeader.js';
+import { TeamNotices } from './TeamNotices.js';
 import { TeamOptions } from './TeamOptions.js';
 
 /** The scroll offset past which the header's name has left the screen. */
@@ -31,6 +33,7 @@ export function TeamDetails({ team, query }) {
   const { tournament, teamsById, venuesById, matches, rosterEntries, standingsRows, playerStats } = query.data;
   const { id: teamId, tournamentId } = team;
   const isOrganizer = useIsOrganizer(tournamentId);
+  const bans = useBans(tournament);
   const isOffline = useIsQueryOffline(query);
   const [hasBarTitle, setHasBarTitle] = useState(false);
   const [teamSheetName, setTeamSheetName] = useState(null);
@@ -80,6 +83,7 @@ export function TeamDetails({ team, query }) {
           tournamentName={tournament.name}
           tiles={buildSummaryTiles({ tournament, standingsRow, results })}
         />
+        <TeamNotices team={team} isChampion={getChampionId({ matches, standingsRows }) === teamId} />
         {isOpen && <CaptaincyStatus team={team} players={players} isOrganizer={isOrganizer} />}
         {results.length > 0 && <RecentResults results={results} teamsById={teamsById} onOpenMatch={openMatch} />}
         {nextMatch && (
@@ -100,6 +104,7 @@ export function TeamDetails({ team, query }) {
           team={team}
           players={players}
           playerStats={playerStats}
+          bans={bans}
           myPlayerId={user.playerId}
           onOpenPlayer={(player) => navigation.push('PlayerCard', { playerId: player.id, tournamentId })}
           onOpenMenu={canEditRoster ? openPlayerMenu : undefined}

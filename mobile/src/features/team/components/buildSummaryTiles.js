@@ -1,8 +1,10 @@
+import { getGroupIndex } from '@cupside/domain';
 import { i18n } from '../../../i18n/i18n.js';
+import { formatGroupName } from '../../../i18n/matchNames.js';
 
 const sumField = (results, field) => results.reduce((sum, result) => sum + result[field], 0);
 
-/** A league team shows its position and points; a knockout has no table, so it shows matches played and won. */
+/** A league team shows its position, in its group if it has one, and its points; a knockout has no table, so it shows matches played and won. */
 export function buildSummaryTiles({ tournament, standingsRow, results }) {
   const hasRank = standingsRow?.matchCount > 0;
   const leadingValues =
@@ -17,5 +19,8 @@ export function buildSummaryTiles({ tournament, standingsRow, results }) {
     scored: sumField(results, 'goalsFor'),
     conceded: sumField(results, 'goalsAgainst'),
   };
-  return Object.entries(values).map(([name, value]) => ({ label: i18n.t(`team.summary.${name}`), value }));
+  const groupIndex = standingsRow ? getGroupIndex(standingsRow) : null;
+  const getLabel = (name) =>
+    name === 'position' && groupIndex !== null ? formatGroupName(groupIndex) : i18n.t(`team.summary.${name}`);
+  return Object.entries(values).map(([name, value]) => ({ label: getLabel(name), value }));
 }

@@ -1,4 +1,4 @@
-import { hasBothTeams, hasResult, hasTeam, listTeamResults } from '@cupside/domain';
+import { dependsOnLeagueStage, hasBothTeams, hasResult, hasTeam, listTeamResults } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner.js';
@@ -15,13 +15,17 @@ import { formatMatchName, getMatchSides } from '../../../i18n/matchNames.js';
 export function MatchPreview({ match, sides, matches, teamsById, onMatchPress }) {
   const { t } = useTranslation();
   const teams = [sides.homeTeam, sides.awayTeam].filter(Boolean);
+  const needsTable = dependsOnLeagueStage(match) && teams.length === 0;
   const meetings = matches.filter(
     (other) => other.id !== match.id && hasResult(other) && teams.every((team) => hasTeam(other, team.id)),
   );
   return (
     <>
       {!hasBothTeams(match) && !hasResult(match) && (
-        <Banner icon="tournament" title={t('tournament.match.notice.undecided')} />
+        <Banner
+          icon="tournament"
+          title={t(needsTable ? 'competition.qualifiers.matchNotice' : 'tournament.match.notice.undecided')}
+        />
       )}
       {teams.length > 0 && (
         <Section title={t('tournament.match.form')}>

@@ -1,4 +1,4 @@
-import { findFinal, getCurrentRound, isTournamentOpen, listRounds } from '@cupside/domain';
+import { getCurrentRound, isTournamentOpen, listLeagueMatches, listRounds } from '@cupside/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,8 +18,9 @@ function formatStage({ t, tournament, matches }) {
   if (tournament.status === 'draft') return t('tournament.header.starts', { date: formatDate(tournament.startDate) });
   if (!matches?.length) return null;
   const round = getCurrentRound(matches);
-  if (findFinal(matches)) return formatRoundName(round, matches);
-  return t('tournament.header.round', { round, roundCount: listRounds(matches).length });
+  const leagueRounds = listRounds(listLeagueMatches(matches));
+  if (!leagueRounds.includes(round)) return formatRoundName(round, matches);
+  return t('tournament.header.round', { round, roundCount: leagueRounds.length });
 }
 
 /** Other features add `actions` (`IconButton`s of variant `onAccent`) and `menuActions` (items of an `ActionSheet`). */

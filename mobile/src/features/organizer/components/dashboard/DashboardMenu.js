@@ -22,6 +22,14 @@ export function DashboardMenu({ data, openRoute }) {
       caption: t('organizer.edit.caption'),
       onPress: () => openRoute('EditTournament'),
     },
+    isTournamentOpen(data.tournament) && {
+      icon: 'cards-outline',
+      title: t('competition.discipline.title'),
+      caption: t(
+        `competition.discipline.${data.tournament.format === 'league' ? 'menuCaption' : 'knockoutMenuCaption'}`,
+      ),
+      onPress: () => openRoute('Discipline'),
+    },
     ...transitions.map((transition) => ({
       ...TRANSITION_ROWS[transition],
       title: t(`organizer.transitions.${transition}.title`),
