@@ -7,8 +7,12 @@ export function requireIdToken({ userId }) {
 }
 
 /** An ID token outlives suspension and deletion, so the user document decides. */
-export function requireActiveUser({ userId, user }) {
+export function requireExistingUser({ userId, user }) {
   if (!user || user.deletedAt) throw new DomainError('sign-in-required', `userId=${userId} has no account`);
+}
+
+export function requireActiveUser({ userId, user }) {
+  requireExistingUser({ userId, user });
   if (user.suspendedAt) throw new DomainError('account-suspended', `userId=${userId} is suspended`);
 }
 

@@ -1,4 +1,5 @@
 export { activateCaptaincyClaims } from './activateCaptaincyClaims.js';
+export { deleteUserData } from './deleteUserData.js';
 export { mergeGuest } from './mergeGuest.js';
 export { mergePlayerEvents } from './mergePlayerEvents.js';
 export { moderateMedia } from './moderateMedia.js';

@@ -6,6 +6,7 @@ import { buildMembership } from '../firestore/memberships.js';
 import { prepareRosterMerge } from '../firestore/playerMerges.js';
 import { getMembershipsRef, getPreferencesRef, getRosterRef, getTournamentRef, getUserRef } from '../firestore/refs.js';
 import { runInTransaction } from '../firestore/runInTransaction.js';
+import { deleteUserData } from './deleteUserData.js';
 
 async function readMergeState({ firestore, reader, params }, scope) {
   const { guestId, guestPlayerId, userId } = params;
@@ -45,6 +46,8 @@ async function mergeInTournament(context, scope) {
   const { firestore, transaction, params } = context;
   const state = await readMergeState(context, scope);
   const { user, accountMembership, accountPreferences, guestPreferences, guestEntry } = state;
+  // The account was deleted before the merge ran, so the guest's record is anonymized instead.
+  if (user.deletedAt) return;
   const selected = selectMergedMembership(state);
   const isMember = selected?.state === 'approved';
   const hasOwnEntry = guestEntry?.userId === params.guestId;
@@ -66,21 +69,10 @@ async function mergeInTournament(context, scope) {
   transaction.delete(preferencesRef.doc(params.guestId));
 }
 
-async function deleteGuestData({ firestore, auth, params }) {
-  for (const collectionRef of await getUserRef(firestore, params.guestId).listCollections()) {
-    await firestore.recursiveDelete(collectionRef);
-  }
-  try {
-    await auth.deleteUser(params.guestId);
-  } catch (error) {
-    if (error.code !== 'auth/user-not-found') throw error;
-  }
-}
-
 /** Moves all that the deleted guest `params.guestId`, with `params.guestPlayerId`, had to the account `params.userId`. */
 export async function mergeGuest(context) {
   for (const tournamentId of await listGuestTournamentIds(context, context.params.guestId)) {
     await runInTransaction(context, (transactionContext) => mergeInTournament(transactionContext, { tournamentId }));
   }
-  await deleteGuestData(context);
+  await deleteUserData({ ...context, params: { userId: context.params.guestId } });
 }

@@ -1,4 +1,6 @@
 export { createGuest } from './createGuest.js';
+export { deleteAccount } from './deleteAccount.js';
+export { getDeletionPreview } from './getDeletionPreview.js';
 export { getPlayerCard } from './getPlayerCard.js';
 export { sendSignInCode } from './sendSignInCode.js';
 export { updateProfile } from './updateProfile.js';

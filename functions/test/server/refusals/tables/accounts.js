@@ -20,3 +20,10 @@ export const updateProfile = {
   buildParams: () => ({ firstName: 'Maya', lastName: 'Lindqvist' }),
   refusedRoles: ACTIVE_USERS_ONLY,
 };
+
+export const getDeletionPreview = {
+  buildParams: () => ({}),
+  refusedRoles: { signedOut: 'sign-in-required', deleted: 'sign-in-required' },
+};
+
+export const deleteAccount = { buildParams: () => ({}), refusedRoles: { signedOut: 'sign-in-required' } };

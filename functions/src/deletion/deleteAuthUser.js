@@ -1,0 +1,7 @@
+export async function deleteAuthUser({ auth }, userId) {
+  try {
+    await auth.deleteUser(userId);
+  } catch (error) {
+    if (error.code !== 'auth/user-not-found') throw error;
+  }
+}
