@@ -4,6 +4,7 @@ import express from 'express';
 import { logError } from '../logError.js';
 import { createUpdatesRouter } from '../updates/createUpdatesRouter.js';
 import { createConsoleRouter } from './createConsoleRouter.js';
+import { createDeletionRouter } from './createDeletionRouter.js';
 import { createLinkRouter } from './createLinkRouter.js';
 import { createSessionRouter } from './createSessionRouter.js';
 import { renderPage } from './renderPage.js';
@@ -11,7 +12,13 @@ import { renderPage } from './renderPage.js';
 const FONT_DIRECTORY = path.dirname(createRequire(import.meta.url).resolve('@expo-google-fonts/outfit/package.json'));
 
 // Each takes `services` and returns an Express router.
-const ROUTER_FACTORIES = [createLinkRouter, createUpdatesRouter, createConsoleRouter, createSessionRouter];
+const ROUTER_FACTORIES = [
+  createLinkRouter,
+  createUpdatesRouter,
+  createConsoleRouter,
+  createDeletionRouter,
+  createSessionRouter,
+];
 
 function setSecurityHeaders(_request, response, next) {
   response.set({

@@ -155,3 +155,18 @@ button:disabled {
   opacity: 0.5;
   cursor: default;
 }
+dialog.card {
+  width: min(420px, 100% - 32px);
+  padding: 24px;
+  border-radius: 20px;
+  color: inherit;
+}
+dialog .button-row {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: flex-end;
+  gap: 8px;
+}
+dialog::backdrop {
+  background: #0009;
+}

@@ -180,15 +180,3 @@ td:first-child {
 .notice:empty {
   padding: 0;
 }
-dialog.card {
-  width: min(420px, 100% - 32px);
-  padding: 24px;
-  border-radius: 20px;
-  color: inherit;
-}
-dialog .button-row {
-  justify-content: flex-end;
-}
-dialog::backdrop {
-  background: #0009;
-}
