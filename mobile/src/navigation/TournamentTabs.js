@@ -1,4 +1,5 @@
 import { Screen } from '../components/Screen.js';
+import { useLeaveAction } from '../features/member/hooks/useLeaveAction.js';
 import { BellButton } from '../features/notification/components/BellButton.js';
 import { TournamentHeader } from '../features/tournament/components/TournamentHeader.js';
 import { FixturesScreen } from '../features/tournament/screens/FixturesScreen.js';
@@ -32,11 +33,13 @@ const TABS = [
 
 export function TournamentTabs({ route }) {
   const { tournamentId } = route.params;
+  const leaveAction = useLeaveAction(tournamentId);
   return (
     <Screen>
       <TournamentHeader
         tournamentId={tournamentId}
         actions={<BellButton tournamentId={tournamentId} variant="onAccent" />}
+        menuActions={[leaveAction]}
       />
       <TabNavigator tabs={TABS} params={{ tournamentId }} backBehavior="none" />
     </Screen>

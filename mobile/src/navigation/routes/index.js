@@ -4,6 +4,7 @@ import { competitionRoutes } from './competitionRoutes.js';
 import { discoverRoutes } from './discoverRoutes.js';
 import { linkRoutes } from './linkRoutes.js';
 import { matchRoutes } from './matchRoutes.js';
+import { memberRoutes } from './memberRoutes.js';
 import { moderationRoutes } from './moderationRoutes.js';
 import { notificationRoutes } from './notificationRoutes.js';
 import { organizerRoutes } from './organizerRoutes.js';
@@ -22,6 +23,7 @@ export const routes = [
   ...discoverRoutes,
   ...linkRoutes,
   ...matchRoutes,
+  ...memberRoutes,
   ...moderationRoutes,
   ...notificationRoutes,
   ...organizerRoutes,

@@ -8,12 +8,17 @@ import { useVerifySignInCodeMutation } from '../../../queries/session/useAuthMut
 const SCHEMAS_BY_STEP = {
   code: object({ code: signInCodeSchema }),
   names: object({ code: signInCodeSchema, ...personNameFields }),
+  merge: object({ code: signInCodeSchema }),
 };
 
-/** `step` is `code`, or `names` once the server has accepted the code of a new address that came without `names`. */
+/**
+ * `step` is `code` until the server has accepted the code and asks for more: `names` for a new address that came
+ * without them, or `merge` for a guest with a record who signs in to an existing account.
+ */
 export function useCodeForm({ email, names }) {
   const { user } = useSession();
   const [step, setStep] = useState('code');
+  const [guestTournamentCount, setGuestTournamentCount] = useState(0);
   const verifyCode = useVerifySignInCodeMutation();
   const form = useSchemaForm(SCHEMAS_BY_STEP[step], {
     code: '',
@@ -21,19 +26,33 @@ export function useCodeForm({ email, names }) {
     lastName: user?.lastName ?? '',
   });
 
-  const submitForm = form.createSubmitHandler(async ({ code, ...enteredNames }) => {
+  async function submitCode({ code, ...enteredNames }, mergesGuest) {
     try {
-      await verifyCode.mutateAsync({ email, code, names: step === 'names' ? enteredNames : names });
+      await verifyCode.mutateAsync({ email, code, names: step === 'names' ? enteredNames : names, mergesGuest });
     } catch (error) {
       if (error.code === 'names-required') {
         setStep('names');
         return;
       }
+      if (error.code === 'merge-choice-required') {
+        setGuestTournamentCount(error.values.tournamentCount);
+        setStep('merge');
+        return;
+      }
       if (error.values?.field === 'code') setStep('code');
       throw error;
     }
-  });
+  }
 
   // After a success the form stays busy until the new session replaces the screen.
-  return { ...form, step, submitForm, isSubmitting: form.isSubmitting || verifyCode.isSuccess };
+  const isSubmitting = form.isSubmitting || verifyCode.isSuccess;
+  return {
+    ...form,
+    step,
+    guestTournamentCount,
+    isSubmitting,
+    submitForm: form.createSubmitHandler((values) => submitCode(values)),
+    submitMergeChoice: (mergesGuest) => form.createSubmitHandler((values) => submitCode(values, mergesGuest))(),
+    pendingMergeChoice: isSubmitting ? verifyCode.variables?.mergesGuest : undefined,
+  };
 }

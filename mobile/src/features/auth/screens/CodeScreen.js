@@ -10,6 +10,7 @@ import { useToast } from '../../../components/overlay/Toast.js';
 import { Screen } from '../../../components/Screen.js';
 import { CodeField } from '../components/CodeField.js';
 import { FormHeading } from '../components/FormHeading.js';
+import { GuestMergeStep } from '../components/GuestMergeStep.js';
 import { ResendRow } from '../components/ResendRow.js';
 import { useCodeForm } from '../hooks/useCodeForm.js';
 
@@ -17,13 +18,22 @@ export function CodeScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { showErrorToast } = useToast();
   const { email, names, resendAt } = route.params;
-  const { control, step, resetField, submitForm, isSubmitting, submitErrorMessage } = useCodeForm({ email, names });
+  const form = useCodeForm({ email, names });
+  const { control, step, resetField, submitForm, isSubmitting, submitErrorMessage } = form;
 
   function handleResent(nextResendAt) {
     resetField('code');
     navigation.setParams({ resendAt: nextResendAt });
   }
 
+  if (step === 'merge') {
+    return (
+      <Screen>
+        <Header actions={<Logo />} />
+        <GuestMergeStep email={email} form={form} />
+      </Screen>
+    );
+  }
   return (
     <Screen>
       <Header actions={<Logo />} />

@@ -45,6 +45,15 @@ export function useManageTiles({ data: { tournament, teams, rosterEntries, venue
       onPress: () => openRoute('Teams'),
     },
     {
+      key: 'members',
+      icon: 'account-group-outline',
+      title: t('member.list.title'),
+      // Counting would read every membership whenever the dashboard opens.
+      count: null,
+      caption: t('member.list.tileCaption'),
+      onPress: () => openRoute('Members'),
+    },
+    {
       key: 'venues',
       icon: 'soccer-field',
       title: t('organizer.venues.title'),

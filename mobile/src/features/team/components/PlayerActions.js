@@ -1,4 +1,5 @@
 import { isCaptain } from '@cupside/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/Avatar.js';
 import { Crest } from '../../../components/football/Crest.js';
@@ -6,14 +7,17 @@ import { PlayerFormSheet } from '../../../components/football/PlayerFormSheet.js
 import { ActionSheet } from '../../../components/overlay/ActionSheet.js';
 import { useConfirmation } from '../../../components/overlay/Dialog.js';
 import { useToast } from '../../../components/overlay/Toast.js';
+import { useCanMergePlayer } from '../../../queries/member/memberQueries.js';
 import { useRosterEdits } from '../../../queries/team/useRosterEdits.js';
 
 /** The sheets for one roster entry. `sheetName` is `menu`, `edit`, `transfer` or `null`; `transferTeams` may be empty. */
 export function PlayerActions({ player, team, transferTeams, sheetName, onSheetChange }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const confirmAction = useConfirmation();
   const { showToast, showErrorToast } = useToast();
   const { updatePlayer, removePlayer, transferPlayer } = useRosterEdits(team.tournamentId);
+  const canMerge = useCanMergePlayer(player);
   const { name } = player;
   const closeSheet = () => onSheetChange(null);
   const sheetProps = { leading: <Avatar id={player.id} name={name} photoUrl={player.photoUrl} />, onClose: closeSheet };
@@ -71,6 +75,12 @@ export function PlayerActions({ player, team, transferTeams, sheetName, onSheetC
           icon: 'swap-horizontal',
           title: t('team.player.transfer'),
           onPress: () => onSheetChange('transfer'),
+        },
+        canMerge && {
+          icon: 'set-merge',
+          title: t('member.merge.title'),
+          caption: t('member.merge.caption'),
+          onPress: () => navigation.navigate('MergePlayer', { tournamentId: team.tournamentId, playerId: player.id }),
         },
         {
           icon: 'account-remove-outline',

@@ -15,7 +15,12 @@ export function ManageTiles({ tiles }) {
     <Section title={t('organizer.tiles.title')}>
       <Row gap="sm" align="stretch" isWrapped>
         {tiles.map(({ key, icon, title, count, caption, onPress }) => (
-          <Touchable key={key} aria-label={[title, count, caption].join(', ')} onPress={onPress} style={styles.tile}>
+          <Touchable
+            key={key}
+            aria-label={[title, count, caption].filter((part) => part !== null).join(', ')}
+            onPress={onPress}
+            style={styles.tile}
+          >
             <Row justify="space-between" style={styles.top}>
               <IconTile icon={icon} size={36} />
               <Text variant="numeral" size={24}>
