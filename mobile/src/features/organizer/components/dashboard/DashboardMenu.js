@@ -1,8 +1,9 @@
-import { isTournamentOpen } from '@cupside/domain';
+import { isOwner, isTournamentOpen } from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../../components/IconButton.js';
 import { ActionSheet } from '../../../../components/overlay/ActionSheet.js';
+import { useSession } from '../../../../queries/session/SessionContext.js';
 import { useStatusChange } from '../../hooks/useStatusChange.js';
 
 const TRANSITION_ROWS = {
@@ -13,6 +14,7 @@ const TRANSITION_ROWS = {
 
 export function DashboardMenu({ data, openRoute }) {
   const { t } = useTranslation();
+  const { userId } = useSession();
   const { transitions, requestTransition } = useStatusChange(data);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const actions = [
@@ -29,6 +31,12 @@ export function DashboardMenu({ data, openRoute }) {
         `competition.discipline.${data.tournament.format === 'league' ? 'menuCaption' : 'knockoutMenuCaption'}`,
       ),
       onPress: () => openRoute('Discipline'),
+    },
+    isOwner(data.tournament, userId) && {
+      icon: 'crown-outline',
+      title: t('member.actions.transfer.title'),
+      caption: t('member.transfer.caption'),
+      onPress: () => openRoute('TransferOwnership'),
     },
     ...transitions.map((transition) => ({
       ...TRANSITION_ROWS[transition],
