@@ -29,13 +29,8 @@ async function createRoleClient(backend, tournamentId, { isGuest, userFields, me
   return client;
 }
 
-/** A league of two teams with fixtures, owned by `clients.organizer`, and one client for each role. */
-export async function createFixture(backend) {
-  const organizer = await backend.createUserClient();
-  const { tournamentId, teams, venues, matches } = await createTournament(organizer, {
-    teamCount: 2,
-    playersPerTeam: 2,
-  });
+/** Adds one client for each role to a tournament that `organizer` owns. */
+export async function addRoleClients(backend, { organizer, tournamentId, teams, venues, matches }) {
   const roleEntries = await Promise.all(
     Object.entries(ROLE_DEFINITIONS).map(async ([role, definition]) => [
       role,
@@ -59,4 +54,11 @@ export async function createFixture(backend) {
     venueId: venues[0].id,
     match: matches[0],
   };
+}
+
+/** A league of two teams with fixtures, owned by `clients.organizer`, and one client for each role. */
+export async function createFixture(backend) {
+  const organizer = await backend.createUserClient();
+  const tournament = await createTournament(organizer, { teamCount: 2, playersPerTeam: 2 });
+  return addRoleClients(backend, { organizer, ...tournament });
 }
