@@ -8,7 +8,7 @@ export const LINK_VALIDITY_DAYS = { min: 1, max: 30, default: 7 };
 export const linkFields = {
   kind: createEnumSchema(LINK_KINDS),
   teamId: makeNullable(idSchema).test('team-matches-kind', (teamId, { parent, createError }) => {
-    const hasTeam = teamId !== null;
+    const hasTeam = Boolean(teamId);
     if (hasTeam === (parent.kind !== 'access')) return true;
     return createError({ message: buildMessage(hasTeam ? 'invalid' : 'required') });
   }),
@@ -18,7 +18,7 @@ export const linkFields = {
 export const getLinkExpiry = (validityDays, now) => now + validityDays * DAY_MS;
 
 /** `teamId` is `null` for an access link. `uses` counts the users whose membership, team or claim it changed. */
-export function buildLink({ id, tournamentId, token, kind, teamId, validityDays, createdBy, now }) {
+export function buildLink({ id, tournamentId, token, kind, teamId = null, validityDays, createdBy, now }) {
   return {
     id,
     tournamentId,

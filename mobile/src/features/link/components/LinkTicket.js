@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { Crest } from '../../../components/football/Crest.js';
 import { TournamentTile } from '../../../components/football/TournamentTile.js';
 import { Wedges } from '../../../components/Header.js';
+import { QrCode } from '../../../components/QrCode.js';
 import { Column, Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { formatDayAndTime } from '../../../i18n/formatDates.js';
@@ -11,7 +11,6 @@ import { useStyles, useTheme } from '../../../theme/ThemeContext.js';
 
 const QR_CODE_SIZE = 184;
 
-/** An active link as a QR code, which stays black on white in both themes so that cameras read it. */
 export function LinkTicket({ link, tournament, team }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -32,8 +31,8 @@ export function LinkTicket({ link, tournament, team }) {
       </Row>
       <View style={styles.perforation} />
       <Column gap="md" padding="lg" align="center">
-        <View role="img" accessible aria-label={t('link.share.qrCode')} style={styles.qrCode}>
-          <QRCode value={link.url} size={QR_CODE_SIZE} color={colors.black} backgroundColor={colors.white} />
+        <View role="img" accessible aria-label={t('link.share.qrCode')}>
+          <QrCode value={link.url} size={QR_CODE_SIZE} />
         </View>
         <Text variant="label" color="onAccentSecondary" align="center">
           {t('link.share.validity', { time: formatDayAndTime(link.expiresAt) })}
@@ -43,10 +42,9 @@ export function LinkTicket({ link, tournament, team }) {
   );
 }
 
-const createStyles = ({ colors, spacing, radii }) =>
+const createStyles = ({ colors, radii }) =>
   StyleSheet.create({
     ticket: { borderRadius: radii.lg, backgroundColor: colors.accent, overflow: 'hidden' },
     stub: { overflow: 'hidden' },
     perforation: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.accentEdge },
-    qrCode: { padding: spacing.xl, borderRadius: radii.md, backgroundColor: colors.white },
   });
