@@ -6,14 +6,17 @@ import { createApi } from '../mobile/src/api/createApi.js';
 import { navigationRef } from '../mobile/src/navigation/navigationRef.js';
 import { connectToEmulators } from './connectToEmulators.js';
 import { getEnvironment } from './environment.js';
+import { createAppMediaStore } from './fakes/mediaAdapters.js';
 import { createFakePushGateway } from './fakes/createFakePushGateway.js';
 import { createBrowserAdapters } from './web/adapters/createBrowserAdapters.js';
 import { createFixedLocation } from './web/adapters/createFixedLocation.js';
 
 const environment = getEnvironment(Number(window.location.port));
-const api = createApi(connectToEmulators({ environment, persistence: browserLocalPersistence }));
+const firebase = connectToEmulators({ environment, persistence: browserLocalPersistence });
+const api = createApi(firebase);
 const adapters = {
   ...createBrowserAdapters(environment),
+  mediaStore: createAppMediaStore(environment, firebase),
   joinUrl: environment.joinUrl,
   pushGateway: createFakePushGateway(environment),
   api,

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { getStoriesRef } from '../../functions/src/firestore/refs.js';
+import { buildMembership } from '../../functions/src/firestore/memberships.js';
+import { getMembershipsRef, getStoriesRef } from '../../functions/src/firestore/refs.js';
 import { getMediaClaimRef } from '../../functions/src/media/mediaClaims.js';
 import { SAMPLES_DIRECTORY } from '../scripts/directories.js';
 
@@ -42,4 +43,18 @@ export async function writeStory({ firestore }, client, { tournamentId, fileName
   }
   await batch.commit();
   return story;
+}
+
+/** A new registered member who has accepted the community rules. `backend` is the test backend. */
+export async function createPostingMember(backend, tournamentId, userFields) {
+  const client = await backend.createUserClient({ rulesAcceptedAt: Date.now(), ...userFields });
+  const membership = buildMembership({
+    tournamentId,
+    user: client.user,
+    now: Date.now(),
+    role: 'follower',
+    state: 'approved',
+  });
+  await getMembershipsRef(backend.firestore, { tournamentId }).doc(client.userId).set(membership);
+  return client;
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { clearImageCaches } from '../../../mobile/src/adapters/clearImageCaches.js';
+import { encodePhoto } from '../../../mobile/src/adapters/encodePhoto.js';
 import { browserNetwork } from './browserNetwork.js';
 import { BrowserShimmer } from './BrowserShimmer.js';
 import { browserDateTimePicker } from './browserDateTimePicker.js';
@@ -7,6 +8,8 @@ import { browserDeepLinks } from './browserDeepLinks.js';
 import { browserExportFiles } from './browserExportFiles.js';
 import { browserShareSheet } from './browserShareSheet.js';
 import { browserLocation } from './browserLocation.js';
+import { browserFileStore } from './browserFileStore.js';
+import { browserMediaPicker } from './browserMediaPicker.js';
 import { BrowserMap } from './BrowserMap.js';
 import { createBrowserNotifier } from './createBrowserNotifier.js';
 import { setBrowserAppearance } from './setBrowserAppearance.js';
@@ -24,6 +27,9 @@ export function createBrowserAdapters() {
     Shimmer: BrowserShimmer,
     location: browserLocation,
     MapView: BrowserMap,
+    mediaPicker: browserMediaPicker,
+    fileStore: browserFileStore,
+    encodePhoto,
     clearImageCaches,
     setNativeAppearance: setBrowserAppearance,
   };

@@ -7,7 +7,10 @@ import { dateTimePicker } from './dateTimePicker.js';
 import { deepLinks } from './deepLinks.js';
 import { deviceLocation } from './deviceLocation.js';
 import { exportFiles } from './exportFiles.js';
+import { encodePhoto } from './encodePhoto.js';
+import { fileStore } from './fileStore.js';
 import { GoogleMap } from './GoogleMap.js';
+import { mediaPicker } from './mediaPicker.js';
 import { setNativeAppearance } from './setNativeAppearance.js';
 import { shareSheet } from './shareSheet.js';
 
@@ -24,6 +27,9 @@ export function createDeviceAdapters() {
     Shimmer,
     location: deviceLocation,
     MapView: GoogleMap,
+    mediaPicker,
+    fileStore,
+    encodePhoto,
     clearImageCaches,
     setNativeAppearance,
   };

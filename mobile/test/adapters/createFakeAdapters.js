@@ -3,10 +3,12 @@ import { fakeDateTimePicker } from './fakeDateTimePicker.js';
 import { createFakeDeepLinks } from './createFakeDeepLinks.js';
 import { createFakeLocation } from './createFakeLocation.js';
 import { createFakeNotifier } from './createFakeNotifier.js';
+import { createFakeMedia } from './createFakeMedia.js';
 import { FakeMap } from './FakeMap.js';
 
 export function createFakeAdapters() {
   return {
+    ...createFakeMedia(),
     dateTimePicker: fakeDateTimePicker,
     deepLinks: createFakeDeepLinks(),
     joinUrl: 'https://cupside.example/join',

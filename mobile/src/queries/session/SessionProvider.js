@@ -6,25 +6,30 @@ import { logError } from '../../adapters/logError.js';
 import { createSessionStore } from './createSessionStore.js';
 import { SessionContext } from './SessionContext.js';
 
-function useReconnection(queue) {
+function useReconnection({ queue, uploadQueue }) {
   const { api, network } = useAdapters();
 
   useEffect(() => {
+    function retryQueues() {
+      queue?.retryNow();
+      uploadQueue?.retryNow();
+    }
+
     const unsubscribeFromNetwork = network.subscribe(() => {
       onlineManager.setOnline(network.getIsOnline());
       if (!network.getIsOnline()) return;
       api.reconnect().catch(logError);
-      queue?.retryNow();
+      retryQueues();
     });
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       focusManager.setFocused(appState === 'active');
-      if (appState === 'active') queue?.retryNow();
+      if (appState === 'active') retryQueues();
     });
     return () => {
       unsubscribeFromNetwork();
       appStateSubscription.remove();
     };
-  }, [api, network, queue]);
+  }, [api, network, queue, uploadQueue]);
 }
 
 /** Also runs on a signed-out launch, which completes a sign-out that was interrupted. */
@@ -36,11 +41,11 @@ function useImageCacheCleanup(status) {
 }
 
 export function SessionProvider({ children }) {
-  const { api, storage } = useAdapters();
-  const [store] = useState(() => createSessionStore({ api, storage, onError: logError }));
+  const { api, storage, fileStore, mediaStore } = useAdapters();
+  const [store] = useState(() => createSessionStore({ api, storage, fileStore, mediaStore, onError: logError }));
   const session = useSyncExternalStore(store.subscribe, store.getState);
   useEffect(() => store.start(), [store]);
-  useReconnection(session.queue);
+  useReconnection(session);
   useImageCacheCleanup(session.status);
   if (session.status === 'failed') throw session.error;
 

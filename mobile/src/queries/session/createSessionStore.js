@@ -3,6 +3,7 @@ import { createTaskSequence } from '../../offline/createTaskSequence.js';
 import { getUserKeyPrefix, removeStoredValues } from '../../offline/storedValues.js';
 import { getLiveQueryOptions } from '../core/getLiveQueryOptions.js';
 import { getUserPath } from '../core/paths.js';
+import { getUploadsDirectory, openUploadQueue } from '../upload/openUploadQueue.js';
 import { createQueryClient } from './createQueryClient.js';
 import { openUserData } from './openUserData.js';
 
@@ -10,7 +11,7 @@ import { openUserData } from './openUserData.js';
  * Follows the signed-in user. `status` is `loading`, `signedOut`, `signedIn`, `suspended`, `failed` (storage is
  * unreadable) or `ended` (signed out without asking, as when the account was deleted elsewhere).
  */
-export function createSessionStore({ api, storage, onError }) {
+export function createSessionStore({ api, storage, fileStore, mediaStore, onError }) {
   const listeners = new Set();
   const signOutTasks = new Set();
   const runInSequence = createTaskSequence();
@@ -41,7 +42,9 @@ export function createSessionStore({ api, storage, onError }) {
     const { userId } = state;
     await closeCurrentUser(nextStatus);
     await api.signOut();
-    if (userId) await removeStoredValues(storage, getUserKeyPrefix(userId));
+    if (!userId) return;
+    await removeStoredValues(storage, getUserKeyPrefix(userId));
+    await fileStore.removeDirectory(getUploadsDirectory(userId));
   }
 
   function handleUserResult(userData, { data: user, error }) {
@@ -59,17 +62,19 @@ export function createSessionStore({ api, storage, onError }) {
   async function switchUser(userId) {
     if (!userId) return closeCurrentUser(state.user || state.status === 'ended' ? 'ended' : 'signedOut');
     await closeCurrentUser(state.user ? 'loading' : state.status);
-    const { close, ...userData } = await openUserData({ api, storage, userId, onError });
+    const { close, ...cacheAndQueue } = await openUserData({ api, storage, userId, onError });
+    const uploadQueue = await openUploadQueue({ api, storage, fileStore, mediaStore, userId, onError });
+    const userData = { ...cacheAndQueue, uploadQueue };
     const observer = new QueryObserver(userData.queryClient, getLiveQueryOptions(api, { path: getUserPath(userId) }));
     const unsubscribe = observer.subscribe((result) => handleUserResult(userData, result));
     closeUser = () => {
       unsubscribe();
-      return close();
+      return Promise.all([close(), uploadQueue.stop()]);
     };
     return handleUserResult(userData, observer.getCurrentResult());
   }
 
-  /** Signs out and erases this user's cache and queue from the phone. */
+  /** Signs out and erases this user's cache, queue and uploads from the phone. */
   async function signOut() {
     await Promise.allSettled([...signOutTasks].map(async (task) => task()));
     await runInSequence(() => endSession('signedOut'));
@@ -88,7 +93,10 @@ export function createSessionStore({ api, storage, onError }) {
 
   function handleUserId(userId) {
     // The switch may be deferred, and until then the queue would send under the next user's ID token.
-    if (userId !== state.userId) state.queue?.stop();
+    if (userId !== state.userId) {
+      state.queue?.stop();
+      state.uploadQueue?.stop();
+    }
     runInSequence(() => switchUser(userId)).catch((error) => {
       onError(error);
       setState({ ...signedOutFields, status: 'failed', error });

@@ -1,3 +1,4 @@
+import { createFakeMedia } from '../../../test/adapters/createFakeMedia.js';
 import { createFakeApi } from '../../../test/createFakeApi.js';
 import { createFakeNetwork } from '../../../test/createFakeNetwork.js';
 import { createMemoryStorage } from '../../../test/createMemoryStorage.js';
@@ -22,7 +23,7 @@ async function startSession() {
   const documents = Object.fromEntries(['first-user', 'second-user'].map((id) => [`users/${id}`, buildUser({ id })]));
   const commands = { updateTournament: jest.fn().mockReturnValueOnce(reply.promise) };
   const api = createFakeApi({ documents, commands, userId: 'first-user', network: createFakeNetwork() });
-  const store = createSessionStore({ api, storage, onError: jest.fn() });
+  const store = createSessionStore({ ...createFakeMedia(), api, storage, onError: jest.fn() });
   store.start();
   await advanceTime();
 

@@ -8,15 +8,17 @@ import { useSession } from './SessionContext.js';
 /** `confirmSignOut` names what the user would lose, and signs out if they agree. */
 export function useConfirmedSignOut() {
   const { t } = useTranslation();
-  const { user, signOut } = useSession();
+  const { user, uploadQueue, signOut } = useSession();
   const { showErrorToast } = useToast();
   const confirmAction = useConfirmation();
   const unsentCount = useQueueState().entries.filter(({ status }) => status !== 'sent').length;
   const signOutMutation = useMutation({ mutationFn: signOut, onError: showErrorToast });
 
   async function confirmSignOut() {
+    const uploadCount = uploadQueue.getUploads().length;
     const warnings = [
       unsentCount > 0 && t('settings.signOut.unsentWarning', { count: unsentCount }),
+      uploadCount > 0 && t('upload.signOutWarning', { count: uploadCount }),
       user.isGuest && t('settings.signOut.guestWarning'),
     ].filter(Boolean);
     const isConfirmed = await confirmAction({

@@ -1,7 +1,6 @@
-import { createObjectSchema, getDisplayName, guestNameFields, personNameFields } from '@cupside/domain';
+import { createObjectSchema, guestNameFields, personNameFields } from '@cupside/domain';
 import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../../components/Avatar.js';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { FormLayout } from '../../../components/FormLayout.js';
@@ -11,11 +10,11 @@ import { NameFields } from '../../../components/NameFields.js';
 import { useConfirmation } from '../../../components/overlay/Dialog.js';
 import { useToast } from '../../../components/overlay/Toast.js';
 import { Screen } from '../../../components/Screen.js';
-import { Column } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { useSchemaForm } from '../../../components/useSchemaForm.js';
 import { useSession } from '../../../queries/session/SessionContext.js';
 import { useUpdateProfileMutation } from '../../../queries/session/useAuthMutations.js';
+import { ProfilePhotoField } from '../components/ProfilePhotoField.js';
 
 const guestSchema = createObjectSchema(guestNameFields);
 const registeredSchema = createObjectSchema(personNameFields);
@@ -53,9 +52,7 @@ export function EditProfileScreen({ navigation }) {
         errorMessage={submitErrorMessage}
         footer={<Button label={t('player.edit.save')} isLoading={isSubmitting} onPress={handleSubmit} />}
       >
-        <Column align="center">
-          <Avatar id={user.playerId} name={getDisplayName(user)} photoUrl={user.photoUrl} size={96} />
-        </Column>
+        <ProfilePhotoField />
         <NameFields control={control} isLastNameOptional={user.isGuest} onSubmitEditing={handleSubmit} />
         <Text variant="detail" color="textSecondary">
           {t('player.edit.nameHint')}
