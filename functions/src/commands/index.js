@@ -7,6 +7,7 @@ import * as memberCommands from './members/index.js';
 import * as moderationCommands from './moderation/index.js';
 import * as notificationCommands from './notifications/index.js';
 import * as storyCommands from './stories/index.js';
+import * as scheduleCommands from './schedule/index.js';
 import * as teamCommands from './teams/index.js';
 import * as tournamentCommands from './tournaments/index.js';
 import * as venueCommands from './venues/index.js';
@@ -22,6 +23,7 @@ export const commandsByName = new Map(
     moderationCommands,
     notificationCommands,
     storyCommands,
+    scheduleCommands,
     teamCommands,
     tournamentCommands,
     venueCommands,

@@ -1,6 +1,7 @@
 export { addPlayer } from './addPlayer.js';
 export { addTeam } from './addTeam.js';
 export { deleteTeam } from './deleteTeam.js';
+export { importTeams } from './importTeams.js';
 export { removePlayer } from './removePlayer.js';
 export { renameTeam } from './renameTeam.js';
 export { setTeamWithdrawal } from './setTeamWithdrawal.js';

@@ -12,11 +12,13 @@ import moderation from './moderation.json';
 import notification from './notification.json';
 import organizer from './organizer.json';
 import player from './player.json';
+import schedule from './schedule.json';
 import settings from './settings.json';
 import share from './share.json';
 import story from './story.json';
 import sync from './sync.json';
 import team from './team.json';
+import teamImport from './teamImport.json';
 import tournament from './tournament.json';
 
 export const en = mergeResources([
@@ -33,10 +35,12 @@ export const en = mergeResources([
   enNotificationTexts,
   organizer,
   player,
+  schedule,
   settings,
   share,
   story,
   sync,
   team,
+  teamImport,
   tournament,
 ]);

@@ -11,6 +11,7 @@ import { organizerRoutes } from './organizerRoutes.js';
 import { playerRoutes } from './playerRoutes.js';
 import { settingsRoutes } from './settingsRoutes.js';
 import { shareRoutes } from './shareRoutes.js';
+import { setupRoutes } from './setupRoutes.js';
 import { storyRoutes } from './storyRoutes.js';
 import { syncRoutes } from './syncRoutes.js';
 import { tournamentRoutes } from './tournamentRoutes.js';
@@ -30,6 +31,7 @@ export const routes = [
   ...playerRoutes,
   ...settingsRoutes,
   ...shareRoutes,
+  ...setupRoutes,
   ...storyRoutes,
   ...syncRoutes,
   ...tournamentRoutes,

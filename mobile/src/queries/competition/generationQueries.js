@@ -2,7 +2,7 @@ import { useCommandMutation } from '../core/useCommandMutation.js';
 import { changesMatchRecords } from '../queue/matchOverlay.js';
 import { useQueueState } from '../queue/useQueueState.js';
 
-const TEAM_LIST_COMMAND_NAMES = ['addTeam', 'deleteTeam'];
+const TEAM_LIST_COMMAND_NAMES = ['addTeam', 'deleteTeam', 'importTeams'];
 
 export const useGenerateFixturesMutation = () => useCommandMutation('generateFixtures');
 

@@ -1,4 +1,4 @@
-import { hasResult, isLinkActive } from '@cupside/domain';
+import { hasResult, isLinkActive, listSchedulableMatches } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../../components/useNow.js';
 import { useLinksQuery } from '../../../queries/link/linkQueries.js';
@@ -17,6 +17,7 @@ export function useManageTiles({ data: { tournament, teams, rosterEntries, venue
   const activeLinkCount = links?.filter((link) => isLinkActive(link, now)).length;
   const announcements = useAnnouncementsQuery(tournament.id).data;
   const playerCount = rosterEntries.filter((entry) => entry.teamId).length;
+  const untimedCount = listSchedulableMatches(matches, { replacesKickoffs: false }).length;
   const resultCount = matches.filter(hasResult).length;
 
   return [
@@ -70,6 +71,14 @@ export function useManageTiles({ data: { tournament, teams, rosterEntries, venue
         count: resultCount,
       }),
       onPress: () => openRoute('GenerateFixtures'),
+    },
+    {
+      key: 'schedule',
+      icon: 'calendar-clock',
+      title: t('schedule.title'),
+      count: matches.filter((match) => match.kickoff !== null).length,
+      caption: untimedCount > 0 ? t('schedule.tile.untimed', { count: untimedCount }) : t('schedule.tile.caption'),
+      onPress: () => openRoute('Schedule'),
     },
     {
       key: 'announcements',

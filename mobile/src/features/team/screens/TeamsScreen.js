@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner.js';
 import { Button } from '../../../components/Button.js';
-import { RowGroup } from '../../../components/Card.js';
+import { Card, RowGroup } from '../../../components/Card.js';
 import { EmptyState } from '../../../components/EmptyState.js';
 import { Footer } from '../../../components/Footer.js';
 import { Header } from '../../../components/Header.js';
+import { ListRow } from '../../../components/ListRow.js';
 import { PageScroll } from '../../../components/PageScroll.js';
 import { QueryState } from '../../../components/QueryState.js';
 import { Screen } from '../../../components/Screen.js';
@@ -48,6 +49,17 @@ function TeamsContent({ tournament, teams, matches, rosterEntries, navigation, o
             title={t('team.list.fullTitle', { count: tournament.maxTeams })}
             message={t('team.list.fullMessage')}
           />
+        )}
+        {isOpen && (
+          <Card>
+            <ListRow
+              icon="content-paste"
+              title={t('teamImport.open')}
+              caption={t('teamImport.openCaption')}
+              aria-label={t('teamImport.open')}
+              onPress={() => navigation.navigate('ImportTeams', { tournamentId })}
+            />
+          </Card>
         )}
         {isOpen && <RegenerationNotice teams={teams} matches={matches} onRegenerate={openGeneration} />}
         {teams.length === 0 ? (

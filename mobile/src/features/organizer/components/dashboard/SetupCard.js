@@ -51,7 +51,7 @@ function getStepPrompt({ data, setup, openRoute, t }) {
     fixtures: { caption: teamsCaption, onPress: () => openRoute('GenerateFixtures') },
     schedule: {
       caption: t('organizer.setup.unscheduledCount', { count: unscheduledMatches.length }),
-      onPress: () => openRoute('MatchManagement', { matchId: unscheduledMatches[0].id }),
+      onPress: () => openRoute('Schedule'),
     },
   };
   return { ...prompts[currentStepName], label: t(`organizer.setup.actions.${currentStepName}`) };

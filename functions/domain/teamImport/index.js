@@ -1,0 +1,2 @@
+export * from './parseTeamList.js';
+export * from './planTeamImport.js';
