@@ -8,11 +8,15 @@ import { TournamentGate } from './TournamentGate.js';
 
 const Stack = createNativeStackNavigator();
 
-/** A route's `access` is `anyone`, `signedOut`, `unregistered`, `signedIn`, or, with a `tournamentId` param, `member` or `organizer`. */
-function isRouteAvailable({ access }, { isSignedIn, isRegistered }) {
+/**
+ * A route's `access` is `anyone`, `signedOut`, `unregistered`, `signedIn`, `accountHolder` (signed in or suspended),
+ * or, with a `tournamentId` param, `member` or `organizer`.
+ */
+function isRouteAvailable({ access }, { isSignedIn, isRegistered, hasAccount }) {
   if (access === 'anyone') return true;
   if (access === 'signedOut') return !isSignedIn;
   if (access === 'unregistered') return !isRegistered;
+  if (access === 'accountHolder') return hasAccount;
   return isSignedIn;
 }
 
@@ -27,7 +31,7 @@ export function RootNavigator() {
   const { status, user } = useSession();
   const isSignedIn = status === 'signedIn';
   const availableRoutes = routes.filter((route) =>
-    isRouteAvailable(route, { isSignedIn, isRegistered: isSignedIn && !user.isGuest }),
+    isRouteAvailable(route, { isSignedIn, isRegistered: isSignedIn && !user.isGuest, hasAccount: Boolean(user) }),
   );
 
   return (

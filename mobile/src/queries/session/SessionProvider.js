@@ -36,7 +36,7 @@ function useReconnection({ queue, uploadQueue }) {
 function useImageCacheCleanup(status) {
   const { clearImageCaches } = useAdapters();
   useEffect(() => {
-    if (status === 'signedOut' || status === 'ended') clearImageCaches().catch(logError);
+    if (['signedOut', 'ended', 'deleted'].includes(status)) clearImageCaches().catch(logError);
   }, [status, clearImageCaches]);
 }
 

@@ -9,7 +9,7 @@ import { openUserData } from './openUserData.js';
 
 /**
  * Follows the signed-in user. `status` is `loading`, `signedOut`, `signedIn`, `suspended`, `failed` (storage is
- * unreadable) or `ended` (signed out without asking, as when the account was deleted elsewhere).
+ * unreadable), `deleted` (on this phone) or `ended` (signed out without asking, as when the account was deleted elsewhere).
  */
 export function createSessionStore({ api, storage, fileStore, mediaStore, onError }) {
   const listeners = new Set();
@@ -20,6 +20,7 @@ export function createSessionStore({ api, storage, fileStore, mediaStore, onErro
     userId: null,
     queryClient: createQueryClient(),
     signOut,
+    deleteAccount,
     registerSignOutTask,
     deferUserSwitch,
   };
@@ -60,6 +61,7 @@ export function createSessionStore({ api, storage, fileStore, mediaStore, onErro
   }
 
   async function switchUser(userId) {
+    if (!userId && state.status === 'deleted') return undefined;
     if (!userId) return closeCurrentUser(state.user || state.status === 'ended' ? 'ended' : 'signedOut');
     await closeCurrentUser(state.user ? 'loading' : state.status);
     const { close, ...cacheAndQueue } = await openUserData({ api, storage, userId, onError });
@@ -74,13 +76,27 @@ export function createSessionStore({ api, storage, fileStore, mediaStore, onErro
     return handleUserResult(userData, observer.getCurrentResult());
   }
 
+  const runSignOutTasks = () => Promise.allSettled([...signOutTasks].map(async (task) => task()));
+
   /** Signs out and erases this user's cache, queue and uploads from the phone. */
   async function signOut() {
-    await Promise.allSettled([...signOutTasks].map(async (task) => task()));
+    await runSignOutTasks();
     await runInSequence(() => endSession('signedOut'));
   }
 
-  /** `task` runs before sign-out, while the user can still send commands. Returns the function that unregisters it. */
+  /** `sendDeletion` runs in the sequence, because the user's listener can fail before the reply and would end the session. */
+  function deleteAccount(sendDeletion) {
+    return runInSequence(async () => {
+      await sendDeletion();
+      await runSignOutTasks();
+      await endSession('deleted');
+    });
+  }
+
+  /**
+   * `task` runs before sign-out, while the user can still send commands, and after the account's deletion, when they
+   * cannot. Returns the function that unregisters it.
+   */
   function registerSignOutTask(task) {
     signOutTasks.add(task);
     return () => signOutTasks.delete(task);

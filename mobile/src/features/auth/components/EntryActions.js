@@ -10,7 +10,7 @@ import { useSession } from '../../../queries/session/SessionContext.js';
 import { useGuestEntryMutation } from '../../../queries/session/useAuthMutations.js';
 import { InvitationNotice } from './InvitationNotice.js';
 
-function EntryNotice({ error, hasSessionEnded }) {
+function EntryNotice({ error, status }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (!isOnline) {
@@ -19,8 +19,18 @@ function EntryNotice({ error, hasSessionEnded }) {
     );
   }
   if (error) return <Banner tone="error" icon="alert-circle-outline" title={getErrorMessage(error)} />;
+  if (status === 'deleted') {
+    return (
+      <Banner
+        tone="success"
+        icon="check-circle-outline"
+        title={t('settings.deletion.doneTitle')}
+        message={t('settings.deletion.doneMessage')}
+      />
+    );
+  }
   return (
-    hasSessionEnded && (
+    status === 'ended' && (
       <Banner icon="logout" title={t('auth.welcome.endedTitle')} message={t('auth.welcome.endedMessage')} />
     )
   );
@@ -29,19 +39,19 @@ function EntryNotice({ error, hasSessionEnded }) {
 export function EntryActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasSessionEnded = useSession().status === 'ended';
+  const { status } = useSession();
   const { pendingLink } = usePendingLink();
   const guestEntry = useGuestEntryMutation();
   return (
     <>
       {pendingLink && <InvitationNotice />}
-      <EntryNotice error={guestEntry.error} hasSessionEnded={hasSessionEnded} />
+      <EntryNotice error={guestEntry.error} status={status} />
       <Button label={t('auth.welcome.guest')} isLoading={guestEntry.isPending} onPress={() => guestEntry.mutate()} />
       <Button
         label={t('auth.welcome.signIn')}
         variant="secondary"
         disabled={guestEntry.isPending}
-        onPress={() => navigation.navigate('SignIn', { mode: hasSessionEnded ? 'signIn' : 'register' })}
+        onPress={() => navigation.navigate('SignIn', { mode: status === 'ended' ? 'signIn' : 'register' })}
       />
       {!pendingLink && <PasteLinkButton />}
     </>

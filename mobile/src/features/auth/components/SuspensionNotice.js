@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner.js';
 import { Button } from '../../../components/Button.js';
@@ -5,6 +6,7 @@ import { useConfirmedSignOut } from '../../../queries/session/useConfirmedSignOu
 
 export function SuspensionNotice() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { confirmSignOut, isSigningOut } = useConfirmedSignOut();
   return (
     <>
@@ -15,6 +17,11 @@ export function SuspensionNotice() {
         message={t('auth.welcome.suspendedMessage')}
       />
       <Button label={t('settings.signOut.row')} variant="secondary" isLoading={isSigningOut} onPress={confirmSignOut} />
+      <Button
+        label={t('settings.deletion.title')}
+        variant="destructiveText"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </>
   );
 }

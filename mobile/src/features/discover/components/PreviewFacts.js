@@ -31,7 +31,9 @@ export function PreviewFacts({ tournament }) {
         label={t('discover.preview.dates')}
         value={formatDateRange(tournament, 'longDate')}
       />
-      <Fact leading={<Avatar name={organizerName} />} label={t('discover.preview.organizer')} value={organizerName} />
+      {Boolean(organizerName) && (
+        <Fact leading={<Avatar name={organizerName} />} label={t('discover.preview.organizer')} value={organizerName} />
+      )}
     </RowGroup>
   );
 }

@@ -53,6 +53,12 @@ export function SettingsScreen({ navigation }) {
             />
           )}
           <SignOutRow />
+          <ListRow
+            icon="delete-outline"
+            tone="error"
+            title={t('settings.deletion.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </SettingsGroup>
       </PageScroll>
     </Screen>

@@ -72,7 +72,7 @@ export function TournamentHeader({ tournamentId, actions, menuActions = [] }) {
               icon: 'calendar-month-outline',
               tone: 'neutral',
               title: formatDateRange(tournament),
-              caption: t('tournament.header.organizer', { name: tournament.organizerName }),
+              caption: tournament.organizerName && t('tournament.header.organizer', { name: tournament.organizerName }),
             },
             {
               icon: 'bullhorn-outline',
