@@ -1,0 +1,22 @@
+import { randomUUID } from 'node:crypto';
+import { switchNotificationsOn } from '../notifications.js';
+import { buildEventEdit, editMatch, listMatches } from '../tournaments.js';
+
+const ANNOUNCEMENT = 'The Riverside Park car park is closed today. Use the one on Mill Road, five minutes’ walk away.';
+
+/** The captain and the player have the league's bell on, and hear of an announcement, a delay and a live goal. */
+export async function seedNotifications({ clients: { organizer, captain, player }, league: { tournamentId, teams } }) {
+  for (const client of [captain, player]) await switchNotificationsOn(client, tournamentId);
+  const matches = await listMatches(organizer, tournamentId);
+  const liveMatch = matches.find(({ status }) => status === 'live');
+  const nextMatch = matches.find(({ status, kickoff }) => status === 'scheduled' && kickoff > Date.now());
+  const scorer = teams.find(({ id }) => id === liveMatch.awayTeamId).players.at(-1);
+
+  await organizer.runCommand('postAnnouncement', { tournamentId, announcementId: randomUUID(), text: ANNOUNCEMENT });
+  await editMatch(organizer, nextMatch, { type: 'setDelay', delayMinutes: 15 });
+  await editMatch(
+    organizer,
+    liveMatch,
+    buildEventEdit({ teamId: liveMatch.awayTeamId, playerId: scorer.playerId, minute: 37 }),
+  );
+}
