@@ -23,6 +23,7 @@ export function createSessionStore({ api, storage, fileStore, mediaStore, onErro
     deleteAccount,
     registerSignOutTask,
     deferUserSwitch,
+    signInToAccount,
   };
   let state = { ...signedOutFields, status: 'loading' };
   let closeUser = null;
@@ -105,6 +106,24 @@ export function createSessionStore({ api, storage, fileStore, mediaStore, onErro
   /** Runs a sign-in that takes several requests, and opens the new user's data only after its last one. */
   function deferUserSwitch(signIn) {
     return runInSequence(signIn);
+  }
+
+  /**
+   * `requestToken` resolves to an account's `{ userId, customToken }`. A guest who becomes another user can never
+   * return, so their cache and queue are erased. A merge deletes the guest during the request; running in sequence
+   * keeps that from ending the new session.
+   */
+  function signInToAccount(requestToken) {
+    return runInSequence(async () => {
+      const previousUserId = state.userId;
+      const { userId, customToken } = await requestToken();
+      const replacesUser = previousUserId !== null && previousUserId !== userId;
+      if (replacesUser) await runSignOutTasks();
+      await api.signInWithToken(customToken);
+      if (!replacesUser) return;
+      await closeCurrentUser(state.user ? 'loading' : state.status);
+      await removeStoredValues(storage, getUserKeyPrefix(previousUserId)).catch(onError);
+    });
   }
 
   function handleUserId(userId) {

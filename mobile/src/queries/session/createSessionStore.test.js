@@ -5,6 +5,7 @@ import { createMemoryStorage } from '../../../test/createMemoryStorage.js';
 import { buildUser } from '../../../test/factories.js';
 import { advanceTime } from '../../../test/openOrganizerData.js';
 import { ApiError } from '../../api/ApiError.js';
+import { getUserKeyPrefix, listStorageKeys } from '../../offline/storedValues.js';
 import { createQueuedEdits } from '../queue/createQueuedEdits.js';
 import { createSessionStore } from './createSessionStore.js';
 
@@ -83,4 +84,27 @@ test('a reply that arrives after sign-out leaves storage empty', async () => {
   await advanceTime(60_000);
 
   expect([...storage.values.keys()]).toEqual([]);
+});
+
+test('a merge that deletes the guest before its reply does not end the new session', async () => {
+  const { api, store } = await startSession();
+  const tokenReply = createDeferred();
+  store.getState().signInToAccount(() => tokenReply.promise);
+  api.setDocuments({ 'users/first-user': { id: 'first-user', deletedAt: 1 } });
+  await advanceTime();
+
+  tokenReply.resolve({ userId: 'second-user', customToken: 'second-user' });
+  await advanceTime();
+
+  expect(store.getState()).toMatchObject({ status: 'signedIn', userId: 'second-user' });
+});
+
+test("signing in to another account erases the previous user's cache and queue", async () => {
+  const { store, storage, edits } = await startSession();
+  await edits.enqueueCommand(COMMAND);
+
+  store.getState().signInToAccount(async () => ({ userId: 'second-user', customToken: 'second-user' }));
+  await advanceTime();
+
+  expect(await listStorageKeys(storage, getUserKeyPrefix('first-user'))).toEqual([]);
 });

@@ -44,12 +44,11 @@ export function useSendSignInCodeMutation() {
  */
 export function useVerifySignInCodeMutation() {
   const { api } = useAdapters();
+  const { signInToAccount } = useSession();
   const [commandId] = useState(createId);
   return useMutation({
-    async mutationFn(params) {
-      const { customToken } = await api.runCommand({ commandId, commandName: 'verifySignInCode', params });
-      await api.signInWithToken(customToken);
-    },
+    mutationFn: (params) =>
+      signInToAccount(() => api.runCommand({ commandId, commandName: 'verifySignInCode', params })),
   });
 }
 
