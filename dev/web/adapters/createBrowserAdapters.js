@@ -7,6 +7,7 @@ import { browserDateTimePicker } from './browserDateTimePicker.js';
 import { browserDeepLinks } from './browserDeepLinks.js';
 import { browserExportFiles } from './browserExportFiles.js';
 import { browserShareSheet } from './browserShareSheet.js';
+import { browserTextFilePicker } from './browserTextFilePicker.js';
 import { browserLocation } from './browserLocation.js';
 import { browserFileStore } from './browserFileStore.js';
 import { browserMediaPicker } from './browserMediaPicker.js';
@@ -21,6 +22,7 @@ export function createBrowserAdapters() {
     deepLinks: browserDeepLinks,
     exportFiles: browserExportFiles,
     shareSheet: browserShareSheet,
+    textFilePicker: browserTextFilePicker,
     storage: AsyncStorage,
     network: browserNetwork,
     notifier: createBrowserNotifier(),

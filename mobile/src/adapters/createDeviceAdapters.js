@@ -13,6 +13,7 @@ import { GoogleMap } from './GoogleMap.js';
 import { mediaPicker } from './mediaPicker.js';
 import { setNativeAppearance } from './setNativeAppearance.js';
 import { shareSheet } from './shareSheet.js';
+import { textFilePicker } from './textFilePicker.js';
 
 /** The real device libraries. The release and the debug entry points both pass these in. */
 export function createDeviceAdapters() {
@@ -21,6 +22,7 @@ export function createDeviceAdapters() {
     deepLinks,
     exportFiles,
     shareSheet,
+    textFilePicker,
     storage: AsyncStorage,
     network: createNetwork(),
     notifier: createNotifier(),

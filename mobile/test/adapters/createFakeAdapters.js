@@ -18,6 +18,7 @@ export function createFakeAdapters() {
     },
     shareSheet: { shareText: jest.fn().mockResolvedValue(), shareFile: jest.fn().mockResolvedValue() },
     notifier: createFakeNotifier(),
+    textFilePicker: { pickFile: jest.fn().mockResolvedValue(null) },
     Shimmer: View,
     location: createFakeLocation(),
     MapView: FakeMap,

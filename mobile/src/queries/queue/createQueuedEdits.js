@@ -1,4 +1,5 @@
 import { createId } from '../core/createId.js';
+import { buildShiftEntry } from './buildShiftEntry.js';
 import { buildCommandEntry, buildWriteEntry } from './documentEntries.js';
 import { discardEntries, reapplyEntries } from './heldEntryResolution.js';
 import { buildMatchEditEntry, buildQualifiersEntry, buildWithdrawalEntry } from './matchEntries.js';
@@ -21,6 +22,8 @@ export function createQueuedEdits({ queryClient, saveEntry, saveEntries }) {
       saveMatchEntry(buildMatchEditEntry, { tournamentId, matchId, edit, editedAt: Date.now() }),
     enqueueWithdrawal: ({ tournamentId, teamId, isWithdrawn }) =>
       saveMatchEntry(buildWithdrawalEntry, { tournamentId, teamId, isWithdrawn }),
+    enqueueShift: ({ tournamentId, shift, targets }) =>
+      saveMatchEntry(buildShiftEntry, { tournamentId, shift, targets }),
     enqueueQualifiers: ({ tournamentId, teamIds, expectedRanks }) =>
       saveMatchEntry(buildQualifiersEntry, { tournamentId, teamIds, expectedRanks }),
     /**

@@ -1,6 +1,7 @@
 import { DomainError, isScheduleOnlyEdit } from '@cupside/domain';
 import { listHeldEntries } from '../../offline/listHeldEntries.js';
 import { createId } from '../core/createId.js';
+import { buildShiftEntry } from './buildShiftEntry.js';
 import { getMatchKey } from './entryKeys.js';
 import {
   buildMatchEditEntry,
@@ -17,6 +18,7 @@ const ENTRY_BUILDERS = {
   confirmQualifiers: buildQualifiersEntry,
   editMatch: buildMatchEditEntry,
   setTeamWithdrawal: buildWithdrawalEntry,
+  shiftMatches: buildShiftEntry,
 };
 
 /**
@@ -33,17 +35,22 @@ function listVersionedKeys(entry) {
   return entry.params.matchId ? [getMatchKey(entry.tournamentId, entry.params.matchId)] : entry.resourceKeys;
 }
 
+/** The keys of the matches whose version `entry` expects. */
+function listExpectedKeys({ commandName, tournamentId, params }) {
+  if (commandName === 'shiftMatches') return params.targets.map(({ matchId }) => getMatchKey(tournamentId, matchId));
+  return commandName === 'editMatch' ? [getMatchKey(tournamentId, params.matchId)] : [];
+}
+
 /**
  * The expected version of a held edit counts the edits before it. Once one of those is discarded or rebased, that
  * number could equal a version that another phone produced, so the edit is refused until the user decides on it too.
  */
 function refuseStaleEntries(entries, resolvedEntries) {
   const isStale = (entry) =>
-    entry.commandName === 'editMatch' &&
     resolvedEntries.some(
       (resolved) =>
         resolved.sequence < entry.sequence &&
-        listVersionedKeys(resolved).includes(getMatchKey(entry.tournamentId, entry.params.matchId)),
+        listExpectedKeys(entry).some((key) => listVersionedKeys(resolved).includes(key)),
     );
   const staleEntries = listHeldEntries(entries).filter((entry) => entry.status === 'waiting' && isStale(entry));
   const refusal = { status: 'refused', error: { code: EARLIER_EDIT_CHANGED_CODE, values: {} } };

@@ -1,10 +1,11 @@
-import { applyEditCommand, applyQualifiers, applyWithdrawal, DomainError } from '@cupside/domain';
+import { applyEditCommand, applyQualifiers, applyShiftCommand, applyWithdrawal, DomainError } from '@cupside/domain';
 import { listHeldEntries } from '../../offline/listHeldEntries.js';
 
 const RECORD_APPLIERS = {
   confirmQualifiers: applyQualifiers,
   editMatch: applyEditCommand,
   setTeamWithdrawal: applyWithdrawal,
+  shiftMatches: applyShiftCommand,
 };
 
 export const changesMatchRecords = (entry) => entry.commandName in RECORD_APPLIERS;

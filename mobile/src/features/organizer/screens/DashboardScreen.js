@@ -14,6 +14,7 @@ import { DashboardMenu } from '../components/dashboard/DashboardMenu.js';
 import { ManageTiles } from '../components/dashboard/ManageTiles.js';
 import { MatchDay } from '../components/dashboard/MatchDay.js';
 import { SetupCard } from '../components/dashboard/SetupCard.js';
+import { ShiftActions } from '../components/shift/ShiftActions.js';
 import { useAttentionItems } from '../hooks/useAttentionItems.js';
 import { useManageTiles } from '../hooks/useManageTiles.js';
 import { useStatusChange } from '../hooks/useStatusChange.js';
@@ -49,6 +50,7 @@ function DashboardContent({ data, openRoute, refetchData }) {
       {isOpen && <SetupCard data={data} openRoute={openRoute} />}
       {isOpen && <MatchDay data={data} groupNames={['live', 'today', 'overdue']} openRoute={openRoute} />}
       <ManageTiles tiles={tiles} />
+      {isOpen && <ShiftActions data={data} />}
       {isOpen && <MatchDay data={data} groupNames={['next']} openRoute={openRoute} />}
     </PageScroll>
   );
