@@ -1,5 +1,6 @@
 import { registerAccount } from './accounts.js';
 import { seedDraft } from './demo/seedDraft.js';
+import { seedGroups } from './demo/seedGroups.js';
 import { seedKnockout } from './demo/seedKnockout.js';
 import { seedLeague } from './demo/seedLeague.js';
 import { seedLinks } from './demo/seedLinks.js';
@@ -13,6 +14,7 @@ import { TEST_LOGINS } from './testLogins.js';
 const SEED_STEPS = [
   seedLeague,
   seedKnockout,
+  seedGroups,
   seedDraft,
   seedNearbyTournaments,
   seedMembers,

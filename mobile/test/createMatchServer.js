@@ -1,4 +1,13 @@
-import { applyEditCommand, applyWithdrawal, getExpectedState, requireOpenTournament } from '@cupside/domain';
+import {
+  applyEditCommand,
+  applyQualifiers,
+  applyWithdrawal,
+  computeStandings,
+  getExpectedState,
+  requireOpenTournament,
+  requireValidQualifiers,
+  splitMatchRecords,
+} from '@cupside/domain';
 import { createFakeApi } from './createFakeApi.js';
 import { createFakeNetwork } from './createFakeNetwork.js';
 import { buildTournamentDocuments, buildUser, TOURNAMENT_PATH, USER_ID } from './factories.js';
@@ -44,8 +53,16 @@ export function createMatchServer({ commands, ...options } = {}) {
     };
   }
 
+  function applyValidQualifiers(input) {
+    const { matches, events } = splitMatchRecords([...input.recordsById.values()]);
+    const standingsRows = computeStandings({ teams: listDocuments('teams'), matches, events });
+    requireValidQualifiers({ matches, standingsRows, params: input.params });
+    return applyQualifiers(input);
+  }
+
   const network = createFakeNetwork();
   const matchCommands = {
+    confirmQualifiers: createCommand(applyValidQualifiers),
     editMatch: createCommand(applyEditCommand),
     setTeamWithdrawal: createCommand(applyWithdrawal),
   };

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { computePlayerStats, DomainError, hasBothTeams } from '../index.js';
-import { createKnockout, createLeague, listTeamIds } from '../test/createCompetition.js';
+import { computePlayerStats, DomainError, hasBothTeams, listSlotCandidates } from '../index.js';
+import { createKnockout, createLeague, createLeagueWithOptions, listTeamIds } from '../test/createCompetition.js';
 
 // The expected values here are counted from the events, without the functions under test.
 
@@ -53,16 +53,34 @@ const ACTION_NAMES = [
   ...Array(5).fill('enterFinalScore'),
 ];
 
-const stepArbitrary = fc.noBias(
-  fc.record({
-    actionName: fc.constantFrom(...ACTION_NAMES),
-    matchIndex: fc.nat(40),
-    index: fc.nat(99),
-    count: fc.nat(3),
-    isHome: fc.boolean(),
-    shootout: fc.constantFrom(null, null, { homeScore: 4, awayScore: 3 }, { homeScore: 2, awayScore: 4 }),
-  }),
-);
+const OPTION_ACTION_NAMES = [...ACTION_NAMES, 'adjustPoints', ...Array(3).fill('completeLeague')];
+
+const createStepArbitrary = (actionNames) =>
+  fc.noBias(
+    fc.record({
+      actionName: fc.constantFrom(...actionNames),
+      matchIndex: fc.nat(40),
+      index: fc.nat(99),
+      count: fc.nat(3),
+      isHome: fc.boolean(),
+      shootout: fc.constantFrom(null, null, { homeScore: 4, awayScore: 3 }, { homeScore: 2, awayScore: 4 }),
+    }),
+  );
+
+/** Enters every missing league result, and confirms the qualifiers with ties decided by `index`. */
+function completeLeague(competition, { index, count }) {
+  for (const { id, stage, status, position } of competition.getState().matches) {
+    if (stage !== 'league' || RESULT_STATUSES.includes(status)) continue;
+    competition.applyEdit(id, { type: 'enterFinalScore', homeScore: (count + position) % 3, awayScore: index % 2 });
+  }
+  const teamIds = [];
+  for (const { candidateTeamIds } of listSlotCandidates(competition.getTableState())) {
+    const remainingTeamIds = candidateTeamIds.filter((teamId) => !teamIds.includes(teamId));
+    teamIds.push(remainingTeamIds[index % remainingTeamIds.length] ?? null);
+  }
+  competition.confirmQualifiers(teamIds);
+  assert.equal(competition.getQualificationStatus(), 'confirmed');
+}
 
 function applyStep(competition, withdrawnTeamIds, { actionName, matchIndex, isHome, ...step }) {
   const matches = competition.getState().matches.filter(hasBothTeams);
@@ -75,6 +93,10 @@ function applyStep(competition, withdrawnTeamIds, { actionName, matchIndex, isHo
     const [withdrawnTeamId = teamId] = withdrawnTeamIds;
     competition.setWithdrawal(withdrawnTeamId, false);
     withdrawnTeamIds.delete(withdrawnTeamId);
+  } else if (actionName === 'adjustPoints') {
+    competition.setPointsAdjustment(teamId, step.count - 4);
+  } else if (actionName === 'completeLeague') {
+    completeLeague(competition, step);
   } else {
     const events = competition.getEvents(match.id);
     const ids = { id: competition.createId(), eventId: events[step.index % events.length]?.id, playerId: `${teamId}1` };
@@ -130,7 +152,7 @@ function assertPlayerStats(state) {
 
 function assertStandings(competition) {
   const { matches, events } = competition.getState();
-  const results = matches.filter(({ status }) => RESULT_STATUSES.includes(status));
+  const results = matches.filter(({ stage, status }) => stage === 'league' && RESULT_STATUSES.includes(status));
   const rows = competition.getStandings();
   assert.equal(rows.length, competition.teams.length);
   rows.forEach(({ teamId, ...row }, index) => {
@@ -138,17 +160,18 @@ function assertStandings(competition) {
     const winCount = teamResults.filter((match) => findWinnerId(match) === teamId).length;
     const drawCount = teamResults.filter((match) => match.status === 'finished' && !findWinnerId(match)).length;
     const goalsFor = teamResults.reduce((sum, match) => sum + countScore(match, events, teamId), 0);
+    const adjustment = competition.teams.find(({ id }) => id === teamId).pointsAdjustment?.points ?? 0;
     assert.deepEqual(
       [row.matchCount, row.points, row.goalsFor],
-      [teamResults.length, 3 * winCount + drawCount, goalsFor],
+      [teamResults.length, 3 * winCount + drawCount + adjustment, goalsFor],
     );
-    assert.ok(index === 0 || rows[index - 1].points >= row.points);
+    assert.ok(rows[index - 1]?.groupIndex !== row.groupIndex || rows[index - 1].points >= row.points);
   });
 }
 
 function assertBracket(competition) {
   const { matches, events } = competition.getState();
-  for (const match of matches) {
+  for (const match of matches.filter(({ stage }) => stage === 'knockout')) {
     if (match.status === 'finished') assert.ok(findWinnerId(match), `matchId=${match.id} has no winner`);
     if (match.nextMatchId)
       assert.equal(competition.getMatch(match.nextMatchId)[`${match.nextMatchSide}TeamId`], findWinnerId(match));
@@ -156,9 +179,33 @@ function assertBracket(competition) {
   for (const { matchId, teamId } of events) assert.ok(competition.getTeamIds(matchId).includes(teamId));
 }
 
-function checkSequences(createCompetition, assertFormat) {
-  for (const teamCount of TEAM_COUNTS) {
-    const stepsArbitrary = fc.array(stepArbitrary, { minLength: 40, maxLength: 160, size: 'max' });
+function assertPlayOffs(competition) {
+  assertStandings(competition);
+  assertBracket(competition);
+  const { matches } = competition.getState();
+  const rows = competition.getStandings();
+  const qualifiedTeamIds = [];
+  for (const match of matches) {
+    for (const side of ['home', 'away'].filter((name) => match[`${name}Qualifier`] && match[`${name}TeamId`])) {
+      const row = rows.find(({ teamId }) => teamId === match[`${side}TeamId`]);
+      assert.equal(row.groupIndex, match[`${side}Qualifier`].groupIndex);
+      qualifiedTeamIds.push(row.teamId);
+    }
+    if (!match.thirdPlaceMatchId) continue;
+    const winnerId = findWinnerId(match);
+    const loserId = winnerId && (winnerId === match.homeTeamId ? match.awayTeamId : match.homeTeamId);
+    assert.equal(competition.getMatch(match.thirdPlaceMatchId)[`${match.nextMatchSide}TeamId`], loserId);
+  }
+  assert.equal(new Set(qualifiedTeamIds).size, qualifiedTeamIds.length);
+}
+
+function checkSequences(
+  createCompetition,
+  assertFormat,
+  { teamCounts = TEAM_COUNTS, actionNames = ACTION_NAMES } = {},
+) {
+  for (const teamCount of teamCounts) {
+    const stepsArbitrary = fc.array(createStepArbitrary(actionNames), { minLength: 40, maxLength: 160, size: 'max' });
     const property = fc.property(stepsArbitrary, (steps) => {
       const competition = createCompetition(listTeamIds(teamCount));
       const withdrawnTeamIds = new Set();
@@ -187,3 +234,15 @@ test('after every edit of a league, the scores, table and stats agree with the e
 test('after every edit of a knockout, the scores, bracket and stats agree with the events', () => {
   checkSequences(createKnockout, assertBracket);
 });
+
+for (const [title, teamCounts, options] of [
+  ['a league with play-offs', [4, 5, 7], { qualifierCount: 4 }],
+  ['two groups with two legs', [4, 5, 6, 9], { legCount: 2, groupCount: 2, qualifierCount: 2 }],
+  ['three groups with byes in the play-offs', [6, 7, 8, 12], { groupCount: 3, qualifierCount: 2 }],
+  ['eight groups', [16, 32], { groupCount: 8, qualifierCount: 2 }],
+]) {
+  test(`after every edit of ${title}, the tables and the bracket agree with the events`, () => {
+    const createCompetition = (teamIds) => createLeagueWithOptions(teamIds, { ...options, hasThirdPlaceMatch: true });
+    checkSequences(createCompetition, assertPlayOffs, { teamCounts, actionNames: OPTION_ACTION_NAMES });
+  });
+}

@@ -1,15 +1,21 @@
 import {
   applyEditCommand,
+  applyQualifiers,
   applyWithdrawal,
   computePlayerStats,
   computeStandings,
   createMatch,
   createMatchRecord,
   createRosterEntry,
+  DEFAULT_FIXTURE_OPTIONS,
+  generateCompetitionFixtures,
   generateKnockoutFixtures,
   generateLeagueFixtures,
   getExpectedState,
+  getQualificationStatus,
   hasTeam,
+  listRanks,
+  requireValidQualifiers,
   splitMatchRecords,
 } from '../index.js';
 
@@ -30,6 +36,8 @@ function createCompetition(teamIds, fixtures) {
   const getState = () => splitMatchRecords([...recordsById.values()]);
   const getMatch = (matchId) => recordsById.get(matchId).match;
   const findMatchId = (...ids) => getState().matches.find((match) => ids.every((id) => hasTeam(match, id))).id;
+  const getStandings = () => computeStandings({ teams, ...getState() });
+  const getTableState = () => ({ matches: getState().matches, standingsRows: getStandings() });
   const storeRecords = (records) => records.forEach((record) => recordsById.set(record.id, record));
 
   function applyEdit(matchId, edit, expected = getExpectedState(getMatch(matchId))) {
@@ -48,7 +56,9 @@ function createCompetition(teamIds, fixtures) {
     getEvents: (matchId) => recordsById.get(matchId).events,
     getScore: (matchId) => [getMatch(matchId).homeScore, getMatch(matchId).awayScore],
     getTeamIds: (matchId) => [getMatch(matchId).homeTeamId, getMatch(matchId).awayTeamId],
-    getStandings: () => computeStandings({ teams, ...getState() }),
+    getStandings,
+    getTableState,
+    getQualificationStatus: () => getQualificationStatus(getTableState()),
     getPlayerRow: (playerId) => computePlayerStats(getState()).find((row) => row.playerId === playerId),
     startMatch: (matchId) => applyEdit(matchId, { type: 'start', startedAt: 0 }),
     addEvent(matchId, fields) {
@@ -62,6 +72,14 @@ function createCompetition(teamIds, fixtures) {
       const [homeScore, awayScore] = [scoresByTeamId[homeTeamId], scoresByTeamId[awayTeamId]];
       applyEdit(id, { type: 'enterFinalScore', homeScore, awayScore, shootout });
     },
+    confirmQualifiers(qualifierIds, expectedRanks = listRanks(getStandings())) {
+      const params = { teamIds: qualifierIds, expectedRanks };
+      requireValidQualifiers({ ...getTableState(), params });
+      storeRecords(applyQualifiers({ recordsById, commandId: createId(), params }));
+    },
+    setPointsAdjustment(teamId, points) {
+      teams.find(({ id }) => id === teamId).pointsAdjustment = { points, reason: 'Ruling' };
+    },
     setWithdrawal: (teamId, isWithdrawn) =>
       storeRecords(applyWithdrawal({ recordsById, commandId: createId(), params: { teamId, isWithdrawn } })),
   };
@@ -73,3 +91,8 @@ export const createLeague = (teamIds = ['A', 'B', 'C', 'D']) =>
 /** With the default teams, `k1m1` is A-D, `k1m2` is B-C and `k2m1` is the final. */
 export const createKnockout = (teamIds = ['A', 'B', 'C', 'D']) =>
   createCompetition(teamIds, generateKnockoutFixtures({ teamIds }));
+
+export function createLeagueWithOptions(teamIds, changedOptions) {
+  const options = { ...DEFAULT_FIXTURE_OPTIONS, ...changedOptions };
+  return createCompetition(teamIds, generateCompetitionFixtures({ format: 'league', teamIds, options }));
+}

@@ -36,6 +36,18 @@ for (const [field, value] of Object.entries(SERVER_FIELDS)) {
   });
 }
 
+for (const [path, changes] of [
+  [TOURNAMENT_PATH, { banRules: { redCardBanLength: 0, yellowCardLimit: 0 } }],
+  [`${TOURNAMENT_PATH}/teams/team-captain`, { pointsAdjustment: { points: 9, reason: 'Fair play' } }],
+  [`${TOURNAMENT_PATH}/matches/final`, { homeTeamId: 'team-captain' }],
+  [`${TOURNAMENT_PATH}/stats/bans`, { rows: [] }],
+]) {
+  test(`neither an organizer nor a captain can write ${Object.keys(changes)} to ${path}`, async () => {
+    for (const role of ['organizer', 'captain'])
+      assert.equal(await canWrite({ path, data: {} }, changes, role), false, role);
+  });
+}
+
 test('a pending user cannot approve their own request', async () => {
   const membership = { path: `${TOURNAMENT_PATH}/memberships/pending`, data: {} };
 
