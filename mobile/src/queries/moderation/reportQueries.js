@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueuedEdits } from '../queue/useQueuedEdits.js';
+import { useUnsentEdits } from '../queue/useUnsentEdits.js';
 import { useRequireRegistration } from '../session/useRequireRegistration.js';
 
 /**
@@ -10,6 +11,10 @@ export function useOpenReport() {
   const navigation = useNavigation();
   const requireRegistration = useRequireRegistration();
   return (params) => requireRegistration(() => navigation.navigate('Report', params));
+}
+
+export function useHasWaitingReport() {
+  return useUnsentEdits().waitingEntries.some(({ commandName }) => commandName === 'createReport');
 }
 
 /** Returns `sendReport({ target, reason, note })`, which resolves once storage holds the report. */

@@ -29,7 +29,7 @@ main,
 
 nav {
   display: flex;
-  overflow-x: auto;
+  flex-wrap: wrap;
   border-bottom: 1px solid var(--outline);
 }
 nav a {
@@ -107,6 +107,11 @@ nav a[aria-current] {
   font-weight: 800;
   text-transform: uppercase;
 }
+@media (width < 540px) {
+  .initial {
+    display: none;
+  }
+}
 .reports {
   max-height: 320px;
   margin: 0;
@@ -176,6 +181,7 @@ td:first-child {
   background: var(--text);
   color: var(--page);
   font-weight: 600;
+  pointer-events: none;
 }
 .notice:empty {
   padding: 0;

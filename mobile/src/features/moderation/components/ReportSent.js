@@ -7,6 +7,7 @@ import { Footer } from '../../../components/Footer.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { PageScroll } from '../../../components/PageScroll.js';
 import { useBlockActions, useBlockedUserIds } from '../../../queries/moderation/blockQueries.js';
+import { useHasWaitingReport } from '../../../queries/moderation/reportQueries.js';
 
 function BlockOffer({ userId, name }) {
   const { t } = useTranslation();
@@ -37,12 +38,13 @@ function BlockOffer({ userId, name }) {
 export function ReportSent({ userId, name, onDone }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const textKey = isOnline ? 'moderation.report.sent' : 'moderation.report.queued';
+  const isQueued = useHasWaitingReport() && !isOnline;
+  const textKey = isQueued ? 'moderation.report.queued' : 'moderation.report.sent';
   return (
     <>
       <PageScroll>
         <EmptyState
-          icon={isOnline ? 'shield-check' : 'cloud-clock-outline'}
+          icon={isQueued ? 'cloud-clock-outline' : 'shield-check'}
           title={t(`${textKey}.title`)}
           message={t(`${textKey}.message`)}
         >
