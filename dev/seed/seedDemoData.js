@@ -7,6 +7,7 @@ import { seedLinks } from './demo/seedLinks.js';
 import { seedMembers } from './demo/seedMembers.js';
 import { seedModeration } from './demo/seedModeration.js';
 import { seedNearbyTournaments } from './demo/seedNearbyTournaments.js';
+import { seedNotifications } from './demo/seedNotifications.js';
 import { seedStories } from './demo/seedStories.js';
 import { TEST_LOGINS } from './testLogins.js';
 
@@ -19,6 +20,7 @@ const SEED_STEPS = [
   seedNearbyTournaments,
   seedMembers,
   seedLinks,
+  seedNotifications,
   seedStories,
   seedModeration,
 ];
