@@ -17,6 +17,7 @@ const SERVER_COLLECTIONS = [
   'jobs',
   'mediaClaims',
   'auditLog',
+  'webSessions',
 ];
 
 // A document that belongs to none of the roles.

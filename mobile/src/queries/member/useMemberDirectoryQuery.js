@@ -1,5 +1,6 @@
 import { combineQueries } from '../core/combineQueries.js';
-import { useRosterByIdQuery, useTeamsByIdQuery, useTournamentQuery } from '../tournament/tournamentQueries.js';
+import { useRosterWithPhotosByIdQuery } from '../moderation/rosterPhotoQueries.js';
+import { useTeamsByIdQuery, useTournamentQuery } from '../tournament/tournamentQueries.js';
 import { useMembersQuery } from './memberQueries.js';
 
 /** The members, with what their rows show: `{ tournament, members, rosterById, teamsById }`. */
@@ -7,7 +8,7 @@ export function useMemberDirectoryQuery(tournamentId) {
   return combineQueries({
     tournament: useTournamentQuery(tournamentId),
     members: useMembersQuery(tournamentId),
-    rosterById: useRosterByIdQuery(tournamentId),
+    rosterById: useRosterWithPhotosByIdQuery(tournamentId),
     teamsById: useTeamsByIdQuery(tournamentId),
   });
 }
