@@ -9,8 +9,8 @@ import { getMatchesRef, getMembershipsRef, getPreferencesRef, getUserRef } from 
 import { buildUser } from '../../../src/firestore/users.js';
 import { notifyScheduleChange } from '../../../src/jobs/notifyScheduleChange.js';
 import { RECIPIENT_PAGE_SIZE } from '../../../src/notifications/recipients.js';
+import { testPushGatewayContract } from '../../contracts/pushGatewayContract.js';
 import { backend } from '../backend.js';
-import { testPushGatewayContract } from './pushGatewayContract.js';
 
 const { firestore } = backend;
 
