@@ -15,6 +15,12 @@ export async function seedLinks({ environment, services, clients, registerUser, 
   await redeemLink(await registerUser(CLAIMANT_NAMES), captainLink);
   const teamLink = await createLeagueLink(captain, 'team', ownTeam);
   await redeemLink(player, teamLink);
+  // They take over the records of the team's two forwards, so that their player cards have goals.
+  for (const [index, { userId }] of [player, captain].entries()) {
+    const { playerId } = ownTeam.players.slice(-2)[index];
+    await organizer.runCommand('mergePlayer', { tournamentId, userId, playerId });
+  }
+
   const expiredLink = await createLeagueLink(organizer, 'access');
   await expireLink(services.firestore, expiredLink);
   const revokedLink = await createLeagueLink(organizer, 'access');

@@ -100,3 +100,9 @@ test('an organizer cannot list all memberships across tournaments', async () => 
 test('a deleted user cannot list their memberships', async () => {
   assert.equal(await canListMemberships('deleted', where('userId', '==', 'deleted')), false);
 });
+
+test('an organizer cannot look up a link by its token across tournaments', async () => {
+  const linksQuery = query(collectionGroup(firestoreByRole.organizer, 'links'), where('token', '==', 'abc123'));
+
+  assert.equal(await isAllowed(getDocsFromServer(linksQuery)), false);
+});
