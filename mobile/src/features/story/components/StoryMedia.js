@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import Video from 'react-native-video';
+import Video, { ViewType } from 'react-native-video';
 import { StoryPicture } from './StoryPicture.js';
 
 /** `onStatusChange` receives `loading`, `ready` or `failed`. A video shows its preview until its first frame is ready. */
 export function StoryMedia({ story, label, isPaused, onStatusChange, onVideoEnd }) {
+  const [isVideoLoaded, setIsVideoLoaded] = useState(false);
   const handleReady = () => onStatusChange('ready');
   const handleError = () => onStatusChange('failed');
 
@@ -15,10 +17,13 @@ export function StoryMedia({ story, label, isPaused, onStatusChange, onVideoEnd 
       {(contentFit) => (
         <Video
           source={{ uri: story.mediaUrl }}
-          paused={isPaused}
+          paused={isPaused || !isVideoLoaded}
           resizeMode={contentFit}
+          // Android's default surface ignores the opacity and transforms that the viewer applies.
+          viewType={ViewType.TEXTURE}
           shutterColor="transparent"
           ignoreSilentSwitch="obey"
+          onLoad={() => setIsVideoLoaded(true)}
           onReadyForDisplay={handleReady}
           onBuffer={({ isBuffering }) => onStatusChange(isBuffering ? 'loading' : 'ready')}
           onError={handleError}

@@ -1,6 +1,5 @@
 import { findOpeningStory, findStoryIndex } from '@cupside/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { StorySlide } from './StorySlide.js';
 
@@ -10,10 +9,10 @@ export function StoryPlayer({ stories, initialStoryId, onClose }) {
   const [selectedStory, setSelectedStory] = useState(
     () => stories.find(({ id }) => id === initialStoryId) ?? findOpeningStory(stories),
   );
+  const [rewindCount, setRewindCount] = useState(0);
   const storyIndex = selectedStory ? findStoryIndex(stories, selectedStory) : -1;
   const story = stories[storyIndex];
   const nextStory = stories[storyIndex + 1];
-  const nextPreviewUrl = nextStory?.previewUrl;
   const hasStory = Boolean(story);
 
   useEffect(() => {
@@ -21,20 +20,25 @@ export function StoryPlayer({ stories, initialStoryId, onClose }) {
     if (!hasStory && isFocused) onClose();
   }, [hasStory, isFocused, onClose]);
 
-  useEffect(() => {
-    if (nextPreviewUrl) Image.prefetch(nextPreviewUrl);
-  }, [nextPreviewUrl]);
+  function showPreviousStory() {
+    setSelectedStory(stories[Math.max(0, storyIndex - 1)]);
+    setRewindCount(rewindCount + 1);
+  }
 
   if (!story) return null;
-  return (
-    <StorySlide
-      key={story.id}
-      story={story}
-      storyIndex={storyIndex}
-      storyCount={stories.length}
-      onPrevious={() => setSelectedStory(stories[Math.max(0, storyIndex - 1)])}
-      onNext={() => (nextStory ? setSelectedStory(nextStory) : onClose())}
-      onClose={onClose}
-    />
-  );
+  // The next slide keeps its key, and so its loaded media, when its turn comes. Going back restarts both slides.
+  return [nextStory, story]
+    .filter(Boolean)
+    .map((slideStory) => (
+      <StorySlide
+        key={`${slideStory.id}:${rewindCount}`}
+        story={slideStory}
+        storyIndex={storyIndex}
+        storyCount={stories.length}
+        isPreloading={slideStory === nextStory}
+        onPrevious={showPreviousStory}
+        onNext={() => (nextStory ? setSelectedStory(nextStory) : onClose())}
+        onClose={onClose}
+      />
+    ));
 }

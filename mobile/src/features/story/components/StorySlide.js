@@ -31,8 +31,8 @@ function useSeenMark({ id, tournamentId, isSeen }, isDisplayed) {
   }, [id, isSeen, isDisplayed, markStorySeen]);
 }
 
-/** Plays one story. Mount it with the story's id as `key`, so that each story starts with fresh state. */
-export function StorySlide({ story, storyIndex, storyCount, onPrevious, onNext, onClose }) {
+/** Plays one story. While `isPreloading`, it only loads its media, invisibly. */
+export function StorySlide({ story, storyIndex, storyCount, isPreloading, onPrevious, onNext, onClose }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const now = useNow(60_000);
@@ -43,11 +43,11 @@ export function StorySlide({ story, storyIndex, storyCount, onPrevious, onNext, 
   const { isBusy, menuActions, reportStory } = useStoryActions(story);
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
-  const isPaused = isHeld || isDragged || isMenuOpen || isBusy || !isFocused || !isAppActive;
+  const isPaused = isPreloading || isHeld || isDragged || isMenuOpen || isBusy || !isFocused || !isAppActive;
   // With reduced motion, the picture changes only when the user asks.
   const handleEnd = useReducedMotion() ? undefined : onNext;
 
-  useSeenMark(story, mediaStatus === 'ready');
+  useSeenMark(story, mediaStatus === 'ready' && !isPreloading);
   const isVideo = story.mediaType === 'video';
   const progress = useStoryProgress({
     durationMs: isVideo ? story.durationMs : PHOTO_DURATION_MS,
@@ -63,7 +63,7 @@ export function StorySlide({ story, storyIndex, storyCount, onPrevious, onNext, 
   });
 
   return (
-    <Animated.View style={[styles.slide, dragStyle]}>
+    <Animated.View aria-hidden={isPreloading} style={[styles.slide, isPreloading && styles.preloading, dragStyle]}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <View style={styles.media}>
@@ -81,21 +81,23 @@ export function StorySlide({ story, storyIndex, storyCount, onPrevious, onNext, 
       </GestureDetector>
       <EdgeShade edge="top" height={insets.top + 130} />
       <EdgeShade edge="bottom" height={insets.bottom + 110} />
-      <View style={[styles.controls, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-        <ProgressSegments storyIndex={storyIndex} storyCount={storyCount} progress={progress} />
-        <ViewerHeader story={story} now={now} onMenuPress={() => setIsMenuOpen(true)} onClose={onClose} />
-        <Column align="center" justify="center" padding="lg" style={styles.controls}>
-          <PlaybackNotice mediaStatus={mediaStatus} isHeld={isHeld} onRetry={() => setMediaStatus('loading')} />
-        </Column>
-        <ViewerFooter
-          isHeld={isHeld}
-          hasPrevious={storyIndex > 0}
-          onPrevious={onPrevious}
-          onNext={onNext}
-          onResume={() => setIsHeld(false)}
-          onReport={reportStory}
-        />
-      </View>
+      {!isPreloading && (
+        <View style={[styles.controls, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+          <ProgressSegments storyIndex={storyIndex} storyCount={storyCount} progress={progress} />
+          <ViewerHeader story={story} now={now} onMenuPress={() => setIsMenuOpen(true)} onClose={onClose} />
+          <Column align="center" justify="center" padding="lg" style={styles.controls}>
+            <PlaybackNotice mediaStatus={mediaStatus} isHeld={isHeld} onRetry={() => setMediaStatus('loading')} />
+          </Column>
+          <ViewerFooter
+            isHeld={isHeld}
+            hasPrevious={storyIndex > 0}
+            onPrevious={onPrevious}
+            onNext={onNext}
+            onResume={() => setIsHeld(false)}
+            onReport={reportStory}
+          />
+        </View>
+      )}
       {isMenuOpen && (
         <ActionSheet
           title={t('story.viewer.menu')}
@@ -109,7 +111,8 @@ export function StorySlide({ story, storyIndex, storyCount, onPrevious, onNext, 
 }
 
 const styles = StyleSheet.create({
-  slide: { flex: 1, overflow: 'hidden' },
+  slide: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  preloading: { opacity: 0, pointerEvents: 'none' },
   media: { flex: 1, pointerEvents: 'none' },
   controls: { flex: 1, pointerEvents: 'box-none' },
 });

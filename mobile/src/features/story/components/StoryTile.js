@@ -20,7 +20,7 @@ export function StoryTile({ story, now, onPress }) {
     <Touchable aria-label={getStoryLabel(story, now)} onPress={onPress} style={styles.cell}>
       <View style={styles.picture}>
         <Image source={story.previewUrl} alt="" transition={150} style={StyleSheet.absoluteFill} />
-        <EdgeShade edge="bottom" height={76} />
+        <EdgeShade edge="bottom" height={100} />
         <Row gap="xs" isWrapped>
           {!story.isSeen && <Badge tone="brand" label={t('story.new')} />}
           {story.mediaType === 'video' && <DurationBadge durationMs={story.durationMs} />}

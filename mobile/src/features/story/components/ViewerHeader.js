@@ -24,7 +24,7 @@ export function ViewerHeader({ story, now, onMenuPress, onClose }) {
           <Text variant="bodyStrong" weight={700} style={styles.name} {...textProps}>
             {name}
           </Text>
-          <Text variant="caption" maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" style={styles.age} {...textProps}>
             {formatStoryAge(story, now)}
           </Text>
         </Row>
@@ -43,4 +43,5 @@ const createStyles = ({ colors, spacing, radii }) =>
     header: { paddingLeft: spacing.md, paddingRight: spacing.sm },
     ring: { marginRight: spacing.sm, padding: 2, borderRadius: radii.full, borderWidth: 2, borderColor: colors.accent },
     name: { flexShrink: 1 },
+    age: { flexShrink: 0 },
   });
