@@ -42,9 +42,9 @@ export function normalizeText(text) {
     .trim();
 }
 
-/** The key under which two names count as the same, whatever their case and spacing. */
+/** The key under which two names count as the same, whatever their case, spacing and style of apostrophe. */
 export function getNameKey(name) {
-  return normalizeText(name).replaceAll(' ', '').toLowerCase();
+  return normalizeText(name).replaceAll(' ', '').replaceAll('’', "'").toLowerCase();
 }
 
 // The transforms read the original value, so yup's coercion of other types to a string never applies.

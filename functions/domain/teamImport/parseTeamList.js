@@ -7,9 +7,15 @@ import { readTableRows } from './readTableRows.js';
 
 // The byte order mark, and the joiners and direction marks that chat apps put around list markers.
 const FORMAT_CHARACTERS = /[\uFEFF\u2060\u200B\u200E\u200F]/g;
+// Chat apps put monospaced text between these.
+const CODE_FENCE = /```(?:(?:csv|tsv|text)$)?/gm;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
-export const splitTeamListLines = (text) => text.replace(FORMAT_CHARACTERS, '').split(/\r\n|[\r\n\u2028]/);
+export const splitTeamListLines = (text) =>
+  text
+    .replace(FORMAT_CHARACTERS, '')
+    .replace(CODE_FENCE, '')
+    .split(/\r\n|[\r\n\u2028]/);
 
 const isSamePlayer = (first, second) =>
   getNameKey(first.name) === getNameKey(second.name) && first.shirtNumber === second.shirtNumber;

@@ -16,7 +16,7 @@ function readRow(cells, { columnIndexes, cellCount }) {
 
   // Beside teams alone, a number column counts the rows.
   const hasPlayerColumn = ['player', 'firstName', 'lastName'].some((columnName) => columnName in columnIndexes);
-  const numberText = hasPlayerColumn ? getCell('number') : '';
+  const numberText = hasPlayerColumn ? getCell('number').normalize('NFKC') : '';
   if (MISSING_NUMBER.test(numberText)) return { teamName, playerName, shirtNumber: null };
   if (!playerName) return { errorCode: 'missing-player' };
   const digits = numberText.match(SHIRT_NUMBER)?.[1];

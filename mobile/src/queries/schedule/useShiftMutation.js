@@ -7,6 +7,5 @@ export function useShiftMutation(tournamentId) {
   return useMutation({
     mutationFn: ({ shift, matches }) =>
       enqueueShift({ tournamentId, shift, targets: matches.map(({ id }) => ({ matchId: id })) }),
-    networkMode: 'always',
   });
 }

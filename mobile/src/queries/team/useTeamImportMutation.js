@@ -34,5 +34,5 @@ export function useTeamImportMutation({ tournament, teams, rosterEntries }) {
     });
   }
 
-  return useMutation({ mutationFn: importTeams, networkMode: 'always' });
+  return useMutation({ mutationFn: importTeams });
 }

@@ -83,6 +83,7 @@ function ImportForm({ data, navigation }) {
         value={text}
         onChangeText={changeText}
         errorMessage={sourceError}
+        hint={isDirty && parsedTeams.length + errors.length === 0 && t('teamImport.noTeams')}
         inputStyle={styles.input}
       />
       <ImportSourceButtons

@@ -1,0 +1,145 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getStringAsync } from 'expo-clipboard';
+import { buildTournamentDocuments, TOURNAMENT_ID } from '../../../test/factories.js';
+import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
+import { ApiError } from '../../api/ApiError.js';
+
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
+
+const PLAN = {
+  assignments: [{ matchId: 'r1m1', kickoff: Date.UTC(2090, 5, 3, 10), venueId: null }],
+  unplacedCount: 0,
+  planHash: 'first',
+};
+
+function openScreen(routeName, { commands, matchChanges } = {}) {
+  return renderApp({
+    documents: buildTournamentDocuments({ role: 'organizer', matchChanges, tournament: { maxTeams: 6 } }),
+    commands,
+    route: [routeName, { tournamentId: TOURNAMENT_ID }],
+  });
+}
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+  });
+}
+
+const listSentParams = (api, name) =>
+  api.sentCommands.filter(({ commandName }) => commandName === name).map(({ params }) => params);
+
+describe('team import', () => {
+  test('a pasted list is sent as one command, without the entered team', async () => {
+    getStringAsync.mockResolvedValue('1. Dockside\n2. canal street\n3. Bell Lane');
+    const { api } = await openScreen('ImportTeams', { commands: { importTeams: () => null } });
+
+    await pressButton('Paste');
+    expect(screen.getByText('Already entered')).toBeOnTheScreen();
+    await pressButton('Add 2 teams');
+
+    await waitFor(() =>
+      expect(listSentParams(api, 'importTeams')).toMatchObject([
+        { teams: [{ name: 'Dockside' }, { name: 'Bell Lane' }] },
+      ]),
+    );
+  });
+
+  test('an ambiguous line is named and blocks the import', async () => {
+    await openScreen('ImportTeams');
+
+    fireEvent.changeText(await screen.findByLabelText('Your list'), 'Dockside\nBell Lane, Mill Road');
+
+    expect(screen.getByText('Line 2')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Add teams' })).toBeDisabled();
+  });
+
+  test('a file over the size limit is refused unread', async () => {
+    const { textFilePicker } = await openScreen('ImportTeams');
+    const readText = jest.fn();
+    textFilePicker.pickFile.mockResolvedValue({ byteCount: 100_001, readText });
+
+    await pressButton('Choose a file');
+
+    expect(screen.getByText(/up to 100 kB/)).toBeOnTheScreen();
+    expect(readText).not.toHaveBeenCalled();
+  });
+});
+
+describe('automatic scheduling', () => {
+  test('the form needs a connection', async () => {
+    const { network } = await openScreen('Schedule');
+    await screen.findByText('Preview schedule');
+
+    await act(async () => network.setIsOnline(false));
+
+    expect(screen.getByRole('button', { name: 'Preview schedule' })).toBeDisabled();
+  });
+
+  test('pulling down computes the preview again', async () => {
+    const previewSchedule = jest
+      .fn()
+      .mockReturnValueOnce(PLAN)
+      .mockReturnValue({ ...PLAN, unplacedCount: 5 });
+    await openScreen('Schedule', { commands: { previewSchedule } });
+    await pressButton('Preview schedule');
+    await screen.findByText('Save schedule');
+
+    await pullToRefresh();
+
+    expect(await screen.findByText('Not enough time for 5 matches')).toBeOnTheScreen();
+  });
+
+  test('after a stale preview is refused, the new one is saved', async () => {
+    const previewSchedule = jest
+      .fn()
+      .mockReturnValueOnce(PLAN)
+      .mockReturnValue({ ...PLAN, planHash: 'second' });
+    function saveSchedule({ planHash }) {
+      if (planHash !== 'second') throw new ApiError('schedule-changed', `planHash=${planHash} is stale`);
+      return { matchCount: 1 };
+    }
+    await openScreen('Schedule', { commands: { previewSchedule, saveSchedule } });
+    await pressButton('Preview schedule');
+
+    await pressButton('Save schedule');
+    await screen.findByText(/Check the new preview/);
+    await pressButton('Save schedule');
+
+    expect(await screen.findByText('1 match scheduled')).toBeOnTheScreen();
+  });
+});
+
+describe('changes of plan', () => {
+  test('a delay is sent for only the unstarted matches of today', async () => {
+    const kickoff = new Date().setHours(12, 0, 0, 0);
+    const matchChanges = {
+      r1m1: { kickoff, status: 'finished' },
+      r1m2: { kickoff },
+      r2m1: { kickoff: PLAN.assignments[0].kickoff },
+    };
+    const { api } = await openScreen('Dashboard', { matchChanges, commands: { shiftMatches: () => null } });
+
+    await pressButton(/Delay the rest of today/);
+    await pressButton('Delay 1 match');
+
+    await waitFor(() =>
+      expect(listSentParams(api, 'shiftMatches')).toMatchObject([
+        { shift: { type: 'delay', minutes: 15 }, targets: [{ matchId: 'r1m2' }] },
+      ]),
+    );
+  });
+
+  test('a round postponed offline loses its times at once', async () => {
+    const { kickoff } = PLAN.assignments[0];
+    const { network } = await openScreen('Dashboard', { matchChanges: { r1m1: { kickoff }, r1m2: { kickoff } } });
+    await screen.findByText('4 without a time');
+    await act(async () => network.setIsOnline(false));
+
+    await pressButton(/Postpone a round/);
+    await pressButton('Postpone 2 matches');
+
+    expect(await screen.findByText('6 without a time')).toBeOnTheScreen();
+  });
+});
