@@ -1,6 +1,7 @@
 import {
   applyEditCommand,
   applyQualifiers,
+  applyShiftCommand,
   applyWithdrawal,
   computeStandings,
   getExpectedState,
@@ -65,6 +66,7 @@ export function createMatchServer({ commands, ...options } = {}) {
     confirmQualifiers: createCommand(applyValidQualifiers),
     editMatch: createCommand(applyEditCommand),
     setTeamWithdrawal: createCommand(applyWithdrawal),
+    shiftMatches: createCommand(applyShiftCommand),
   };
   const server = {
     network,
