@@ -41,7 +41,7 @@ const BODY_HTML = `
     <h2 id="confirmation-title">Delete your account for good?</h2>
     <p class="secondary-text">This can’t be undone.</p>
     <div class="button-row">
-      <button class="secondary">Keep my account</button>
+      <button class="secondary">Keep it</button>
       <button class="destructive" value="confirmed">Delete for good</button>
     </div>
   </form>

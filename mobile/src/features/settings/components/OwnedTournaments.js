@@ -14,7 +14,7 @@ const OUTCOME_TILES = {
 };
 
 /** What deleting the account does to each tournament in the preview `query`. */
-export function OwnedTournaments({ query }) {
+export function OwnedTournaments({ query, canPromote }) {
   const { t } = useTranslation();
   if (query.error) {
     return (
@@ -50,7 +50,7 @@ export function OwnedTournaments({ query }) {
           />
         ))}
       </SettingsGroup>
-      {hasCancellation && (
+      {hasCancellation && canPromote && (
         <Banner
           icon="lightbulb-outline"
           title={t('settings.deletion.handOverTitle')}

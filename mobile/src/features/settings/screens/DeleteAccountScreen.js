@@ -74,9 +74,12 @@ export function DeleteAccountScreen() {
   const unsentCount = useQueueState().entries.filter(({ status }) => status !== 'sent').length;
 
   async function confirmDeletion() {
-    const cancelledCount = previewQuery.data.ownedTournaments.filter(({ outcome }) => outcome === 'cancelled').length;
+    const ownershipWarnings = ['transferred', 'cancelled'].map((outcome) => {
+      const count = previewQuery.data.ownedTournaments.filter((tournament) => tournament.outcome === outcome).length;
+      return count > 0 && t(`settings.deletion.confirm.${outcome}`, { count });
+    });
     const paragraphs = [
-      cancelledCount > 0 && t('settings.deletion.confirm.cancelled', { count: cancelledCount }),
+      ...ownershipWarnings,
       unsentCount > 0 && t('settings.deletion.confirm.unsent', { count: unsentCount }),
       t('settings.deletion.confirm.message'),
     ];
@@ -95,7 +98,7 @@ export function DeleteAccountScreen() {
       <PageScroll gap="xl" onRefresh={previewQuery.refetch}>
         <Text color="textSecondary">{t('settings.deletion.summary')}</Text>
         <Consequences isGuest={user.isGuest} />
-        {isOnline && <OwnedTournaments query={previewQuery} />}
+        {isOnline && <OwnedTournaments query={previewQuery} canPromote={!user.suspendedAt} />}
       </PageScroll>
       <Footer>
         <DeletionNotice isOnline={isOnline} error={deletion.error} />
