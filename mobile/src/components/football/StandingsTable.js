@@ -163,9 +163,10 @@ const createStyles = ({ colors, spacing }) =>
     qualifyingMark: {
       alignSelf: 'center',
       justifyContent: 'center',
-      minWidth: 20,
-      minHeight: 20,
-      borderRadius: 10,
+      minWidth: 18,
+      minHeight: 18,
+      marginRight: 2,
+      borderRadius: 9,
       backgroundColor: colors.success,
     },
     name: { flexShrink: 1 },

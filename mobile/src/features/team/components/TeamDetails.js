@@ -83,7 +83,11 @@ export function TeamDetails({ team, query }) {
           tournamentName={tournament.name}
           tiles={buildSummaryTiles({ tournament, standingsRow, results })}
         />
-        <TeamNotices team={team} isChampion={getChampionId({ matches, standingsRows }) === teamId} />
+        <TeamNotices
+          team={team}
+          hasTable={tournament.format === 'league'}
+          isChampion={getChampionId({ matches, standingsRows }) === teamId}
+        />
         {isOpen && <CaptaincyStatus team={team} players={players} isOrganizer={isOrganizer} />}
         {results.length > 0 && <RecentResults results={results} teamsById={teamsById} onOpenMatch={openMatch} />}
         {nextMatch && (
