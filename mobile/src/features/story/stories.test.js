@@ -1,0 +1,187 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createFakeMedia } from '../../../test/adapters/createFakeMedia.js';
+import { buildTournamentDocuments, buildUser, TOURNAMENT_ID, USER_ID } from '../../../test/factories.js';
+import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
+import { navigationRef } from '../../navigation/navigationRef.js';
+
+const params = { tournamentId: TOURNAMENT_ID };
+const STORIES_ROUTE = ['Tournament', { ...params, screen: 'Stories' }];
+
+function buildStory(number, fields) {
+  const url = `https://media.example/${number}`;
+  return {
+    id: `story-${number}`,
+    tournamentId: TOURNAMENT_ID,
+    authorId: `author-${number}`,
+    author: { playerId: `player-${number}`, name: `Author ${number}`, photoUrl: null },
+    mediaType: 'photo',
+    mediaUrl: url,
+    previewUrl: url,
+    durationMs: null,
+    moderation: 'approved',
+    createdAt: number,
+    ...fields,
+  };
+}
+
+function renderStories({ stories = [], route = STORIES_ROUTE, commands, user, ...options } = {}) {
+  return renderApp({
+    user: buildUser({ rulesAcceptedAt: 1, ...user }),
+    documents: buildTournamentDocuments(),
+    commands: { listStories: () => [...stories], ...commands },
+    route,
+    ...options,
+  });
+}
+
+async function press(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function postPhoto() {
+  await press('Add a story');
+  await press(/Take a photo/);
+  await press('Post story');
+}
+
+async function blockFirstAuthor() {
+  await press('Story options');
+  await press('Block Author 1');
+  await press('Block');
+}
+
+function createStalledMedia() {
+  const media = createFakeMedia();
+  media.mediaStore.upload.mockImplementation((_file, { onProgress }) => new Promise(() => onProgress(0.4)));
+  return media;
+}
+
+describe('Stories tab', () => {
+  test('a guest sees it locked', async () => {
+    await renderStories({ user: { isGuest: true } });
+
+    expect(await screen.findByText('Stories are for registered players')).toBeOnTheScreen();
+  });
+
+  test('pulling down loads new stories', async () => {
+    const stories = [buildStory(1)];
+    await renderStories({ stories });
+    await screen.findByText('1 new story');
+    stories.push(buildStory(2));
+
+    await pullToRefresh();
+
+    expect(await screen.findByText('2 new stories')).toBeOnTheScreen();
+  });
+
+  test('without a MediaStore, it offers no upload', async () => {
+    await renderStories({ adapters: { mediaStore: undefined } });
+
+    await screen.findByText('No stories yet');
+
+    expect(screen.queryByRole('button', { name: 'Add a story' })).toBeNull();
+  });
+});
+
+describe('composer', () => {
+  test('the community rules come before a first story', async () => {
+    await renderStories({ user: { rulesAcceptedAt: null } });
+
+    await press('Add a story');
+
+    expect(await screen.findByRole('button', { name: 'I accept the rules' })).toBeOnTheScreen();
+  });
+
+  test('a video over 30 seconds is refused with its cause', async () => {
+    const { mediaPicker } = await renderStories({ route: ['StoryComposer', params] });
+    mediaPicker.pickFile.mockResolvedValue({
+      uri: 'video',
+      name: 'match.mp4',
+      contentType: 'video/mp4',
+      durationMs: 45_000,
+    });
+
+    await press(/Choose from library/);
+
+    expect(await screen.findByText('That video is too long. Trim it to 30 seconds or less.')).toBeOnTheScreen();
+  });
+
+  test('an upload shows its progress', async () => {
+    await renderStories({ adapters: createStalledMedia() });
+
+    await postPhoto();
+
+    expect(await screen.findByRole('progressbar', { name: 'Upload progress' })).toHaveAccessibilityValue({ now: 40 });
+  });
+
+  test('a stalled upload does not delay the edit queue', async () => {
+    const { api } = await renderStories({ stories: [buildStory(1)], adapters: createStalledMedia() });
+    await postPhoto();
+    await screen.findByText('Uploading');
+
+    await press('Watch stories');
+    await blockFirstAuthor();
+
+    await waitFor(() => expect(api.getDocument(`users/${USER_ID}/blocks/author-1`)).not.toBeNull());
+  });
+
+  test('signing out warns about an unsent upload, and then erases its file', async () => {
+    const { fileStore } = await renderStories({ adapters: createStalledMedia() });
+    await postPhoto();
+    await screen.findByText('Uploading');
+    navigationRef.navigate('Settings');
+
+    await press(/Sign out/);
+    await screen.findByText(/1 photo or video hasn’t been uploaded yet/);
+    await press('Sign out anyway');
+
+    await waitFor(() => expect(fileStore.listPaths()).toEqual([]));
+  });
+});
+
+describe('viewer', () => {
+  const route = ['StoryViewer', params];
+
+  test('blocking the author moves on to the next story', async () => {
+    await renderStories({ route, stories: [buildStory(1), buildStory(2)] });
+
+    await blockFirstAuthor();
+
+    expect(await screen.findByText('Author 2')).toBeOnTheScreen();
+  });
+
+  test('Report opens the report screen for the current story', async () => {
+    await renderStories({ route, stories: [buildStory(1)] });
+
+    await press('Story options');
+    await press(/^Report/);
+
+    await waitFor(() =>
+      expect(navigationRef.getCurrentRoute().params).toMatchObject({ targetType: 'photo', targetId: 'story-1' }),
+    );
+  });
+
+  test('the author deletes their story after a confirmation', async () => {
+    const deleteStory = jest.fn();
+    await renderStories({ route, stories: [buildStory(1, { authorId: USER_ID })], commands: { deleteStory } });
+
+    await press('Story options');
+    await press('Delete story');
+    await press('Delete');
+
+    await screen.findByText('Story deleted');
+    expect(deleteStory).toHaveBeenCalledWith({ ...params, storyId: 'story-1' }, expect.anything());
+  });
+});
+
+test('a chosen profile photo is submitted for moderation', async () => {
+  const submitProfilePhoto = jest.fn();
+  await renderStories({ route: ['EditProfile'], commands: { submitProfilePhoto } });
+
+  await press('Add a photo');
+  await press('Choose from library');
+
+  await waitFor(() =>
+    expect(submitProfilePhoto).toHaveBeenCalledWith({ url: 'https://media.example/goal.jpg' }, expect.anything()),
+  );
+});
