@@ -1,18 +1,28 @@
 import { createObjectSchema, idSchema, requireDeletableVenue } from '@cupside/domain';
-import { getMatchesRef, getVenuesRef } from '../../firestore/refs.js';
+import { writeMatchRecord } from '../../firestore/matchRecords.js';
+import { getMatchesRef, getMatchRecordsRef, getVenuesRef } from '../../firestore/refs.js';
 import { requireOrganizer } from '../authorization.js';
 
-/** The document stays, so that played matches keep the venue's name. */
+/** The document stays, so that played matches keep the venue's name. Postponed matches lose the venue. */
 export const deleteVenue = {
   paramsSchema: createObjectSchema({ tournamentId: idSchema, venueId: idSchema }),
   authorizeCaller: requireOrganizer,
   isQueued: true,
-  async executeCommand({ firestore, transaction, reader, tournament, params }) {
+  async executeCommand(context) {
+    const { firestore, transaction, reader, tournament, params } = context;
     const { venueId } = params;
     const venueRef = getVenuesRef(firestore, params).doc(venueId);
     await reader.requireDocument(venueRef, 'venue-not-found');
     const matches = await reader.listDocuments(getMatchesRef(firestore, params).where('venueId', '==', venueId));
     requireDeletableVenue({ tournament, venueId, matches });
+    const postponedRecords = await reader.findDocuments(
+      matches
+        .filter(({ status }) => status === 'postponed')
+        .map(({ id }) => getMatchRecordsRef(firestore, params).doc(id)),
+    );
+
     transaction.update(venueRef, { isDeleted: true });
+    for (const record of postponedRecords)
+      writeMatchRecord(context, { ...record, match: { ...record.match, venueId: null } });
   },
 };

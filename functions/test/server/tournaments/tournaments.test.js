@@ -139,3 +139,17 @@ test('a reset match loses its deleted venue', async () => {
 
   assert.equal(match.venueId, null);
 });
+
+test('a postponed match loses its venue when that is deleted', async () => {
+  const { organizer, matches, venues, readDocument, runCommand } = await setUpFixtures();
+  await editMatch(
+    organizer,
+    matches[0],
+    { type: 'setSchedule', kickoff: null, venueId: venues[0].id },
+    { type: 'postpone' },
+  );
+
+  await runCommand('deleteVenue', { venueId: venues[0].id });
+
+  assert.equal((await readDocument('matches', matches[0].id)).venueId, null);
+});
