@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { before, describe, test } from 'node:test';
 import { createFakePushGateway } from '../../../../dev/fakes/createFakePushGateway.js';
-import { createTournament } from '../../../../dev/seed/tournaments.js';
+import { createTournament, getDateFromToday, listMatches } from '../../../../dev/seed/tournaments.js';
 import { createReader } from '../../../src/firestore/createReader.js';
 import { buildMembership } from '../../../src/firestore/memberships.js';
-import { getMatchesRef, getMembershipsRef, getPreferencesRef, getUserRef } from '../../../src/firestore/refs.js';
+import { getMembershipsRef, getPreferencesRef, getUserRef } from '../../../src/firestore/refs.js';
 import { buildUser } from '../../../src/firestore/users.js';
 import { notifyScheduleChange } from '../../../src/jobs/notifyScheduleChange.js';
 import { RECIPIENT_PAGE_SIZE } from '../../../src/notifications/recipients.js';
@@ -13,6 +13,41 @@ import { testPushGatewayContract } from '../../contracts/pushGatewayContract.js'
 import { backend } from '../backend.js';
 
 const { firestore } = backend;
+
+const SCHEDULE_OPTIONS = {
+  repeat: 'weekly',
+  startDate: getDateFromToday(2),
+  weekdays: [0, 1, 2, 3, 4, 5, 6],
+  firstKickoff: '09:00',
+  lastKickoff: '19:00',
+  slotMinutes: 120,
+  restSlotCount: 0,
+  matchesPerDay: 8,
+  isOneMatchPerDay: false,
+  replacesKickoffs: true,
+};
+
+async function createLargeKnockout(organizer) {
+  const tournament = await createTournament(organizer, { teamCount: 0, hasFixtures: false, format: 'knockout' });
+  const { tournamentId } = tournament;
+  const teamIds = Array.from({ length: 32 }, (_, index) => `team-${index + 1}`);
+  const teams = teamIds.map((teamId) => ({ teamId, name: teamId, isNew: true, players: [] }));
+  await organizer.runCommand('importTeams', { tournamentId, teams });
+  await organizer.runCommand('generateFixtures', { tournamentId, teamIds });
+  return tournament;
+}
+
+async function writeSubscribers(tournamentId, userIds) {
+  const batch = firestore.batch();
+  for (const userId of userIds) {
+    const user = buildUser({ id: userId, playerId: userId, now: 0 });
+    const membership = buildMembership({ tournamentId, user, role: 'follower', state: 'approved', now: 0 });
+    batch.set(getUserRef(firestore, userId), user);
+    batch.set(getMembershipsRef(firestore, membership).doc(userId), membership);
+    batch.set(getPreferencesRef(firestore, membership).doc(userId), { userId, tournamentId, reminders: true });
+  }
+  await batch.commit();
+}
 
 describe('the fake PushGateway', () => {
   const createGateway = () => createFakePushGateway(backend.environment);
@@ -24,21 +59,14 @@ describe('a reschedule of 32 teams, with more followers than one page holds', { 
   let params;
 
   before(async () => {
-    const teamNames = Array.from({ length: 32 }, (_, index) => `Team ${index + 1}`);
     const organizer = await backend.createUserClient();
-    const { tournamentId, matches } = await createTournament(organizer, { teamNames, format: 'knockout' });
-    params = { tournamentId, matchIds: matches.map(({ id }) => id) };
-    const batch = firestore.batch();
-    for (const { id } of matches)
-      batch.update(getMatchesRef(firestore, params).doc(id), { kickoff: Date.UTC(2090, 0) });
-    for (const userId of userIds) {
-      const user = buildUser({ id: userId, playerId: userId, now: 0 });
-      const membership = buildMembership({ tournamentId, user, role: 'follower', state: 'approved', now: 0 });
-      batch.set(getUserRef(firestore, userId), user);
-      batch.set(getMembershipsRef(firestore, params).doc(userId), membership);
-      batch.set(getPreferencesRef(firestore, params).doc(userId), { userId, tournamentId, reminders: true });
-    }
-    await batch.commit();
+    const { tournamentId, venues } = await createLargeKnockout(organizer);
+    await writeSubscribers(tournamentId, userIds);
+    const options = { ...SCHEDULE_OPTIONS, venueIds: venues.map(({ id }) => id) };
+    const { planHash } = await organizer.runCommand('previewSchedule', { tournamentId, options });
+    await organizer.runCommand('saveSchedule', { tournamentId, options, planHash });
+    await backend.waitForJobs({ tournamentId });
+    params = { tournamentId, matchIds: (await listMatches(organizer, tournamentId)).map(({ id }) => id) };
   });
 
   const runJob = ({ jobId = randomUUID(), pushGateway }) =>
@@ -46,13 +74,11 @@ describe('a reschedule of 32 teams, with more followers than one page holds', { 
   const getEntryPath = (userId, jobId) => `users/${userId}/notifications/schedule-${jobId}`;
 
   test('sends each follower one message', async () => {
-    const sends = [];
-
-    await runJob({ pushGateway: { send: async (userId, { title }) => sends.push([userId, title]) } });
+    const payloadLists = await Promise.all(userIds.map(backend.services.pushGateway.listSentPayloads));
 
     assert.deepEqual(
-      sends.sort(),
-      userIds.map((userId) => [userId, '31 matches have new times']),
+      payloadLists.map((payloads) => payloads.map(({ title }) => title)),
+      userIds.map(() => ['31 matches have new times']),
     );
   });
 

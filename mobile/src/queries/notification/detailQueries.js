@@ -1,5 +1,5 @@
 import { listNotificationScorers } from '@cupside/domain';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useAdapters } from '../../adapters/AdaptersContext.js';
 import { getTournamentPath } from '../core/paths.js';
 
@@ -32,7 +32,7 @@ export function getDetailsQueryOptions(api, notification) {
   const { id, type, tournamentId } = notification;
   const readDocument = (...segments) => api.readSource({ path: getTournamentPath(tournamentId, ...segments) });
   return {
-    queryKey: ['notificationDetails', id],
+    queryKey: ['tournaments', tournamentId, 'notificationDetails', id],
     queryFn: async () => (await LOADERS_BY_TYPE[type]?.(notification, readDocument)) ?? {},
     staleTime: DETAILS_STALE_TIME_MS,
   };
@@ -41,4 +41,11 @@ export function getDetailsQueryOptions(api, notification) {
 /** `undefined` while loading or offline; the entry is then worded without them. */
 export function useNotificationDetails(notification) {
   return useQuery(getDetailsQueryOptions(useAdapters().api, notification)).data;
+}
+
+/** Returns a function that reloads the details of the entries on screen. */
+export function useRefetchDetails() {
+  const queryClient = useQueryClient();
+  return () =>
+    queryClient.refetchQueries({ type: 'active', predicate: ({ queryKey }) => queryKey[2] === 'notificationDetails' });
 }

@@ -11,6 +11,7 @@ import { QueryState } from '../../../components/QueryState.js';
 import { Screen } from '../../../components/Screen.js';
 import { Text } from '../../../components/Text.js';
 import { formatRelativeDay } from '../../../i18n/formatDates.js';
+import { useRefetchDetails } from '../../../queries/notification/detailQueries.js';
 import { listUnreadIds, useInboxQuery, useMarkAsRead } from '../../../queries/notification/inboxQueries.js';
 import { spacing } from '../../../theme/tokens.js';
 import { NotificationRow } from '../components/NotificationRow.js';
@@ -61,6 +62,8 @@ export function InboxScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useInboxQuery();
   const markAsRead = useMarkAsRead();
+  const refetchDetails = useRefetchDetails();
+  const refreshInbox = () => Promise.all([query.refetch(), refetchDetails()]);
   const unreadIds = listUnreadIds(query.data);
   const openPreferences = () => navigation.navigate('NotificationPreferences');
 
@@ -84,7 +87,7 @@ export function InboxScreen({ navigation }) {
       />
       <QueryState query={query}>
         {(notifications) => (
-          <InboxList notifications={notifications} onRefresh={query.refetch} onOpenPreferences={openPreferences} />
+          <InboxList notifications={notifications} onRefresh={refreshInbox} onOpenPreferences={openPreferences} />
         )}
       </QueryState>
     </Screen>

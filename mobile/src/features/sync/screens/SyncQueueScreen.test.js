@@ -1,9 +1,10 @@
 import { generateKnockoutFixtures } from '@cupside/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createMatchServer } from '../../../../test/createMatchServer.js';
-import { TOURNAMENT_PATH, USER_ID } from '../../../../test/factories.js';
+import { TOURNAMENT_ID, TOURNAMENT_PATH, USER_ID } from '../../../../test/factories.js';
 import { buildGoalEdit, openOrganizerData, START_EDIT } from '../../../../test/openOrganizerData.js';
 import { pullToRefresh, renderApp } from '../../../../test/renderApp.js';
+import { navigationRef } from '../../../navigation/navigationRef.js';
 import { getLiveQueryOptions } from '../../../queries/core/getLiveQueryOptions.js';
 import { getUserPath } from '../../../queries/core/paths.js';
 
@@ -64,6 +65,16 @@ test('pulling down sends the waiting edits', async () => {
 
   expect(server.api.sentCommands).not.toEqual([]);
   expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+});
+
+test('the refusal notice stays off match management, which has its own banner', async () => {
+  await openConflict({ route: null });
+  await screen.findByRole('button', { name: 'Review' });
+
+  await act(async () => navigationRef.navigate('MatchManagement', { tournamentId: TOURNAMENT_ID, matchId: MATCH_ID }));
+
+  expect(await screen.findByText('Some changes weren’t sent')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Review' })).toBeNull();
 });
 
 test('a refusal is announced on any screen and leads to the edits', async () => {

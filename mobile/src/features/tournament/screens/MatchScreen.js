@@ -32,7 +32,6 @@ function MatchHeader({ tournament, record: { match }, matches, headerActions }) 
     <MatchBackdrop match={match}>
       <Header
         variant="onImage"
-        isCentered
         title={tournament.name}
         subtitle={subtitle}
         actions={
