@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addRosterUser } from '../../dev/backend/addRosterUser.js';
 import { buildProfileTarget, sendReport } from '../../dev/seed/moderation.js';
+import { uploadSample } from '../../dev/seed/stories.js';
 import { createTournament } from '../../dev/seed/tournaments.js';
 import { signInToConsole } from '../support/consoleSteps.js';
 import { expect, test } from '../support/fixtures.js';
@@ -38,6 +39,30 @@ test('a report made offline reaches the console, and a suspension ends the open 
   await expect(offenderPhone.page.getByText(/account is suspended/i).first()).toBeVisible();
   await page.getByRole('link', { name: 'Audit log' }).click();
   await expect(page.getByRole('row', { name: lastName })).toContainText('User suspended');
+});
+
+test('blocking a teammate removes their photo from the roster and keeps their name', async ({ backend, openPhone }) => {
+  const user = await backend.createUserClient();
+  const teammate = await backend.createUserClient({ firstName: 'Tom', lastName: 'Reyes' });
+  const { tournamentId, teams } = await createTournament(user, { teamCount: 1, hasFixtures: false });
+  const { playerId } = teammate.user;
+  const photoUrl = await uploadSample(teammate);
+  await addRosterUser(backend, { tournamentId, teamId: teams[0].id, user: teammate.user });
+  await backend.firestore.doc(`users/${teammate.userId}`).update({ photoUrl });
+  await backend.firestore.doc(`tournaments/${tournamentId}/roster/${playerId}`).update({ hasPhoto: true });
+  const phone = await openPhone({ user });
+  const photo = phone.page.locator(`img[src="${photoUrl}"]`);
+  await phone.openScreen('Team', { tournamentId, teamId: teams[0].id });
+  await expect(photo).toBeVisible();
+
+  await phone.openScreen('PlayerCard', { playerId, tournamentId });
+  await phone.tapButton('Report or block');
+  await phone.getText('Block').click();
+  await phone.tapButton('Block');
+  await phone.tapButton('Back');
+
+  await expect(phone.getText('Tom Reyes')).toBeVisible();
+  await expect(photo).toHaveCount(0);
 });
 
 test('the console shows markup in a name and a note as text', async ({ backend, page }) => {

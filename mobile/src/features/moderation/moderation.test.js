@@ -115,6 +115,19 @@ describe('blocks', () => {
 });
 
 describe('policies', () => {
+  test('a guest’s first post resumes after registration and the rules', async () => {
+    const acceptCommunityRules = () => api.setDocuments({ [USER_PATH]: buildUser({ rulesAcceptedAt: 1 }) });
+    const guest = buildUser({ isGuest: true, rulesAcceptedAt: null });
+    const { api } = await renderApp({ user: guest, commands: { acceptCommunityRules }, route: ['EditProfile'] });
+    await pressButton('Register to add a photo');
+    await expectRoute('SignIn');
+    await act(async () => api.setDocuments({ [USER_PATH]: { ...guest, isGuest: false } }));
+
+    await pressButton('I accept the rules');
+
+    await expectText('Choose from library');
+  });
+
   test('accepting the rules offline says that a connection is needed', async () => {
     const { network } = await renderApp({ route: ['CommunityRules', { isAcceptanceRequired: true }] });
     await act(async () => network.setIsOnline(false));
