@@ -15,13 +15,14 @@ function renderLandingPage(t, { appStoreUrl }) {
     scriptName: 'join.js',
     stylesheetName: 'join.css',
     bodyHtml: `
-<img class="artwork" src="assets/invitation.svg" alt="" width="260" height="220">
 <section id="invitation" class="stack">
+  <img class="artwork" src="assets/invitation.svg" alt="" width="260" height="220">
   <h1>${getText('title')}</h1>
   <p class="secondary-text">${getText('message')}</p>
   <a id="open-app" class="button" href="cupside://join">${getText('openApp')}</a>
 </section>
 <section id="incomplete" class="stack" hidden>
+  <img class="artwork" src="assets/invitation-invalid.svg" alt="" width="260" height="220">
   <h1>${getText('incompleteTitle')}</h1>
   <p class="secondary-text">${getText('incompleteMessage')}</p>
 </section>

@@ -6,8 +6,7 @@ import { RedemptionContext } from '../hooks/useShowRedemption.js';
 import { RedemptionSheet } from './RedemptionSheet.js';
 
 /** Opens the pending link once a user is signed in, and again when the connection returns. */
-function useOpenPendingLink(navigation, isSignedIn) {
-  const { pendingLink } = usePendingLink();
+function useOpenPendingLink({ navigation, isSignedIn, pendingLink }) {
   const isOnline = useIsOnline();
   const openedLinkRef = useRef(null);
   useEffect(() => {
@@ -21,8 +20,9 @@ function useOpenPendingLink(navigation, isSignedIn) {
 export function LinkProvider({ navigation, children }) {
   const isSignedIn = useSession().status === 'signedIn';
   const [redemption, setRedemption] = useState(null);
-  useOpenPendingLink(navigation, isSignedIn);
-  if (redemption && !isSignedIn) setRedemption(null);
+  const { pendingLink } = usePendingLink();
+  useOpenPendingLink({ navigation, isSignedIn, pendingLink });
+  if (redemption && (!isSignedIn || pendingLink)) setRedemption(null);
 
   return (
     <RedemptionContext value={setRedemption}>

@@ -45,18 +45,27 @@ export function RedemptionSheet({ redemption, navigation, onChange }) {
   const promptGuestName = useGuestNamePrompt();
   const leaveTeam = useLeaveTeam();
   const rejoining = useRedeemLinkMutation();
-  const { outcome, token, team, ownTeam } = redemption;
+  const { outcome, token, tournamentId, team, ownTeam } = redemption;
   const isOnLinkTeam = Boolean(team) && team.id === ownTeam?.id;
-  const needsRegistration = outcome === 'registrationNeeded';
 
   function handleClose() {
     onChange(null);
     promptGuestName();
   }
 
-  function handleRegister() {
+  function openRoute(routeName, params) {
     onChange(null);
-    navigation.navigate('SignIn', { mode: 'register' });
+    navigation.navigate(routeName, params);
+  }
+
+  function getMainAction() {
+    if (outcome === 'registrationNeeded')
+      return { label: t('link.claim.register'), onPress: () => openRoute('SignIn', { mode: 'register' }) };
+    if (outcome === 'captain') {
+      const params = { tournamentId, teamId: team.id, kind: 'team' };
+      return { label: t('link.team.inviteTeammates'), onPress: () => openRoute('Invite', params) };
+    }
+    return { label: t('link.outcomes.continue'), onPress: handleClose };
   }
 
   async function handleFollowOnly() {
@@ -77,10 +86,7 @@ export function RedemptionSheet({ redemption, navigation, onChange }) {
       onClose={handleClose}
       footer={
         <>
-          <Button
-            label={t(needsRegistration ? 'link.claim.register' : 'link.outcomes.continue')}
-            onPress={needsRegistration ? handleRegister : handleClose}
-          />
+          <Button {...getMainAction()} />
           {isOnLinkTeam && (
             <Button
               variant="text"
