@@ -23,6 +23,7 @@ async function playInLeague({ client, peer, names }) {
   });
 
   const { playerId } = client.user;
+  await peer.runCommand('setBanRules', { tournamentId, banRules: { redCardBanLength: 1, yellowCardLimit: 0 } });
   await editMatch(
     peer,
     league.matches[0],
@@ -30,6 +31,7 @@ async function playInLeague({ client, peer, names }) {
     buildEventEdit({ teamId, playerId }),
     buildEventEdit({ teamId, playerId: nameOnlyPlayerId }),
     buildEventEdit({ type: 'yellow', teamId, playerId, note: `${names.lastName} argued` }),
+    buildEventEdit({ type: 'red', teamId, playerId }),
     { type: 'finish' },
   );
   await peer.runCommand('mergePlayer', { tournamentId, userId: client.userId, playerId: nameOnlyPlayerId });

@@ -89,6 +89,14 @@ for (const [title, executeDeletion] of [
       assert.equal(entry.isDeleted, true);
     });
 
+    test('keeps the ban under the deleted player', async () => {
+      const [{ playerId }] = await readRows(fixture.league, 'players');
+
+      assert.deepEqual(await readRows(fixture.league, 'bans'), [
+        { playerId, reason: 'red', remainingMatchCount: 1, matchIds: [] },
+      ]);
+    });
+
     test('revokes the user’s links', async () => {
       const { tournamentId, teamLink } = fixture.league;
 
