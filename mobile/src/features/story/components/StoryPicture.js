@@ -23,7 +23,7 @@ export function StoryPicture({ uri, label = '', onLoad, onError, children }) {
       <Image
         source={uri}
         accessible={Boolean(label)}
-        alt={label}
+        accessibilityLabel={label}
         contentFit={contentFit}
         onLoad={handleLoad}
         onError={onError}
