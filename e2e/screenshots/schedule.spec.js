@@ -86,6 +86,8 @@ test('kept times, delays and postponements', async ({ openPhone, backend }) => {
   await phone.getText('Delay the rest of today').click();
   await captureWhenVisible(phone, 'Delay 3 matches', 'schedule.delay-day');
   await phone.tapButton('Delay 3 matches');
+  await expect(phone.getText('3 matches delayed')).toBeVisible();
+  await expect(phone.getText('3 matches delayed')).toBeHidden();
   await phone.getText('Postpone a round').click();
   await captureWhenVisible(phone, 'Postpone 2 matches', 'schedule.postpone-round');
 

@@ -19,12 +19,13 @@ export const importTeamsParamsSchema = createObjectSchema({
   teams: createListSchema(importedTeamSchema, LIMITS.teams).min(1),
 });
 
-function planTeam({ name, players }, { teams, rosterEntries }) {
+function planTeam({ name, players }, { teams, rosterEntries, newTeamId }) {
   const existingTeam = teams.find((team) => getNameKey(team.name) === getNameKey(name)) ?? null;
   const currentPlayers = existingTeam ? listTeamPlayers(rosterEntries, existingTeam.id) : [];
   const currentNameKeys = new Set(currentPlayers.map((player) => getNameKey(player.name)));
   const newPlayers = players.filter((player) => !currentNameKeys.has(getNameKey(player.name)));
   return {
+    teamId: existingTeam?.id ?? newTeamId,
     name: existingTeam?.name ?? name,
     existingTeam,
     newPlayers,
@@ -33,9 +34,14 @@ function planTeam({ name, players }, { teams, rosterEntries }) {
   };
 }
 
-/** What `parsedTeams` adds to a tournament. A team that is already entered gains only the players that it lacks. */
-export function planTeamImport({ tournament, teams, rosterEntries, parsedTeams }) {
-  const plannedTeams = parsedTeams.map((parsedTeam) => planTeam(parsedTeam, { teams, rosterEntries }));
+/**
+ * What `parsedTeams` adds to a tournament. A team that is already entered gains only the players that it lacks.
+ * New teams get their ids from `importId` here, because a crest is derived from the id and the preview shows it.
+ */
+export function planTeamImport({ tournament, teams, rosterEntries, parsedTeams, importId }) {
+  const plannedTeams = parsedTeams.map((parsedTeam, index) =>
+    planTeam(parsedTeam, { teams, rosterEntries, newTeamId: `${importId}-${index}` }),
+  );
   const newTeamCount = plannedTeams.filter((team) => !team.existingTeam).length;
   const newPlayerCount = plannedTeams.flatMap((team) => team.newPlayers).length;
   const excessTeamCount = Math.max(0, teams.length + newTeamCount - tournament.maxTeams);

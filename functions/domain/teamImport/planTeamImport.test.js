@@ -5,6 +5,7 @@ import { planTeamImport } from './planTeamImport.js';
 
 function planText(text, { maxTeams = 8, playerNames = ['Tom Reyes'] } = {}) {
   return planTeamImport({
+    importId: 'import',
     tournament: { maxTeams },
     teams: [{ id: 'lions', name: 'Red Lions' }],
     rosterEntries: playerNames.map((name) => ({ teamId: 'lions', name })),

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
-import { buildTournamentDocuments, TOURNAMENT_ID } from '../../../test/factories.js';
+import { buildTournamentDocuments, TOURNAMENT_ID, TOURNAMENT_PATH } from '../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
 import { ApiError } from '../../api/ApiError.js';
 
@@ -75,6 +75,16 @@ describe('automatic scheduling', () => {
     await act(async () => network.setIsOnline(false));
 
     expect(screen.getByRole('button', { name: 'Preview schedule' })).toBeDisabled();
+  });
+
+  test('pulling down reloads the form', async () => {
+    const { api } = await openScreen('Schedule');
+    await screen.findByText('Preview schedule');
+    api.setDocuments({ [`${TOURNAMENT_PATH}/venues/dock`]: { id: 'dock', name: 'Dock Road' } }, { isSilent: true });
+
+    await pullToRefresh();
+
+    expect(await screen.findByText('Dock Road')).toBeOnTheScreen();
   });
 
   test('pulling down computes the preview again', async () => {

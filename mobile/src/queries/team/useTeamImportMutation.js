@@ -4,9 +4,9 @@ import { createId } from '../core/createId.js';
 import { getTournamentPath } from '../core/paths.js';
 import { useQueuedEdits } from '../queue/useQueuedEdits.js';
 
-function buildImportedTeam({ name, existingTeam, newPlayers }) {
+function buildImportedTeam({ teamId, name, existingTeam, newPlayers }) {
   return {
-    teamId: existingTeam?.id ?? createId(),
+    teamId,
     isNew: !existingTeam,
     name,
     players: newPlayers.map((player) => ({ ...player, playerId: createId() })),

@@ -7,6 +7,7 @@ import {
   scheduleOptionsSchema,
   suggestScheduleOptions,
 } from '@cupside/domain';
+import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -140,6 +141,9 @@ export function ScheduleForm({ data, openRoute, onRefresh }) {
             />
           ))}
         </Row>
+        {getCalendars()[0].timeZone !== tournament.timeZone && (
+          <Banner icon="earth" title={t('schedule.form.otherTimeZone', { town: tournament.town })} />
+        )}
         {venues.length > 0 ? (
           <ChipsOption
             control={control}

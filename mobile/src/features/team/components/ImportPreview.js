@@ -8,13 +8,13 @@ import { Section } from '../../../components/Section.js';
 import { Column, Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 
-function PlannedTeamRow({ name, existingTeam, newPlayers, skippedPlayerCount, excessPlayerCount }) {
+function PlannedTeamRow({ teamId, name, existingTeam, newPlayers, skippedPlayerCount, excessPlayerCount }) {
   const { t } = useTranslation();
   const formatPlayer = (player) =>
     player.shirtNumber === null ? player.name : t('teamImport.numberedPlayer', { ...player });
   return (
     <Row gap="md" padding="md" accessible role="listitem">
-      <Crest team={existingTeam ?? { id: name, name }} size={34} />
+      <Crest team={{ id: teamId, name }} size={34} />
       <Column isFlexible gap="xs">
         <Row gap="sm" isWrapped>
           <Text variant="bodyStrong">{name}</Text>
@@ -64,7 +64,7 @@ export function ImportPreview({ plan, tournament, onEditTournament }) {
       >
         <RowGroup role="list">
           {plannedTeams.map((team) => (
-            <PlannedTeamRow key={team.name} {...team} />
+            <PlannedTeamRow key={team.teamId} {...team} />
           ))}
         </RowGroup>
       </Section>

@@ -12,6 +12,7 @@ import { Screen } from '../../../components/Screen.js';
 import { TextField } from '../../../components/TextField.js';
 import { useDiscardConfirmation } from '../../../components/useDiscardConfirmation.js';
 import { getErrorMessage } from '../../../i18n/errorMessages.js';
+import { createId } from '../../../queries/core/createId.js';
 import { useOrganizerQuery } from '../../../queries/organizer/useOrganizerQuery.js';
 import { useTeamImportMutation } from '../../../queries/team/useTeamImportMutation.js';
 import { ImportErrors } from '../components/ImportErrors.js';
@@ -31,12 +32,13 @@ function ImportForm({ data, navigation }) {
   const { showToast } = useToast();
   const { tournament } = data;
   const teamImport = useTeamImportMutation(data);
+  const [importId] = useState(createId);
   const [text, setText] = useState('');
   const [sourceError, setSourceError] = useState(null);
   const { teams: parsedTeams, errors } = useMemo(() => parseTeamList(text), [text]);
   // Once queued, the imported teams are part of `data`, and would be previewed as duplicates.
   const isSubmitted = teamImport.isPending || teamImport.isSuccess;
-  const plan = isSubmitted ? teamImport.variables : planTeamImport({ ...data, parsedTeams });
+  const plan = isSubmitted ? teamImport.variables : planTeamImport({ ...data, parsedTeams, importId });
   const canImport = plan.canImport && errors.length === 0;
 
   const isDirty = text.trim() !== '' && !teamImport.isSuccess;
