@@ -91,6 +91,18 @@ describe('blocks', () => {
     expect(screen.queryByLabelText('2 goals')).toBeNull();
   });
 
+  test('a card withheld because of the user’s own block says so', async () => {
+    const listBlockedUsers = () => [{ userId: 'user-2', playerId: 'player-2', name: 'Tom Reyes' }];
+
+    await renderApp({
+      documents: { [BLOCK_PATH]: BLOCK },
+      commands: { getPlayerCard: () => null, listBlockedUsers },
+      route: ['PlayerCard', { playerId: 'player-2' }],
+    });
+
+    await expectText('You blocked Tom Reyes');
+  });
+
   test('unblocking deletes the block', async () => {
     const listBlockedUsers = () => [{ userId: 'user-2', name: 'Tom Reyes' }];
     const documents = { [BLOCK_PATH]: BLOCK };

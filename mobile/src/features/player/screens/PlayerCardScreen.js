@@ -7,7 +7,7 @@ import { ListRow } from '../../../components/ListRow.js';
 import { PageScroll } from '../../../components/PageScroll.js';
 import { QueryState } from '../../../components/QueryState.js';
 import { Screen } from '../../../components/Screen.js';
-import { useBlockActions, useBlockedUserIds } from '../../../queries/moderation/blockQueries.js';
+import { useBlockedUserIds, useBlockedUsersQuery } from '../../../queries/moderation/blockQueries.js';
 import { usePlayerCardQuery } from '../../../queries/player/playerQueries.js';
 import { useSession } from '../../../queries/session/SessionContext.js';
 import { PlayerCareer, PlayerCareerSkeleton } from '../components/PlayerCareer.js';
@@ -41,32 +41,43 @@ function LockedCard() {
   );
 }
 
-function CardContent({ card }) {
+function BlockedCard({ name }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const blockedUserIds = useBlockedUserIds();
-  const { unblockUser } = useBlockActions();
+  return (
+    <EmptyState
+      icon="account-cancel"
+      title={t('moderation.block.blockedTitle', { name })}
+      message={t('moderation.block.blockedMessage')}
+      action={{
+        label: t('moderation.blockedUsers.title'),
+        variant: 'secondary',
+        onPress: () => navigation.navigate('BlockedUsers'),
+      }}
+    />
+  );
+}
 
-  if (!card) {
-    return (
-      <EmptyState
-        icon="account-off-outline"
-        title={t('player.unavailableTitle')}
-        message={t('player.unavailableMessage')}
-        action={{ label: t('player.goBack'), variant: 'secondary', onPress: () => navigation.goBack() }}
-      />
-    );
-  }
-  if (blockedUserIds.has(card.userId)) {
-    return (
-      <EmptyState
-        icon="account-cancel"
-        title={t('moderation.block.blockedTitle', { name: card.name })}
-        message={t('moderation.block.blockedMessage')}
-        action={{ label: t('moderation.unblock.button'), variant: 'secondary', onPress: () => unblockUser(card) }}
-      />
-    );
-  }
+/** The server gives no reason for withholding a card, so only the user's own blocks can explain it. */
+function WithheldCard({ playerId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: blocks, error } = useBlockedUsersQuery();
+  if (!blocks && !error) return <PlayerCareerSkeleton />;
+  const block = blocks?.find((candidate) => candidate.playerId === playerId);
+  if (block) return <BlockedCard name={block.name} />;
+  return (
+    <EmptyState
+      icon="account-off-outline"
+      title={t('player.unavailableTitle')}
+      message={t('player.unavailableMessage')}
+      action={{ label: t('player.goBack'), variant: 'secondary', onPress: () => navigation.goBack() }}
+    />
+  );
+}
+
+function CardContent({ card }) {
+  if (useBlockedUserIds().has(card.userId)) return <BlockedCard name={card.name} />;
   return (
     <PlayerCareer card={card}>
       {card.accountType !== 'registered' && <AccountTypeNote accountType={card.accountType} />}
@@ -86,7 +97,7 @@ function UnlockedCard({ playerId, tournamentId }) {
       <QueryState query={query} skeleton={<PlayerCareerSkeleton />}>
         {(card) => (
           <PageScroll onRefresh={query.refetch}>
-            <CardContent card={card} />
+            {card ? <CardContent card={card} /> : <WithheldCard playerId={playerId} />}
           </PageScroll>
         )}
       </QueryState>
