@@ -98,7 +98,7 @@ test('groups, qualifiers and play-offs', async ({ openPhone, backend }) => {
   await captureWhenVisible(phone, 'The play-offs have begun', 'qualifiers.locked');
   await openStandings(phone, tournamentId);
   await captureWhenVisible(phone, 'Champions', 'bracket.play-off-champion');
-  await phone.getText('Third-place match').scrollIntoViewIfNeeded();
+  await phone.page.getByRole('button', { name: /^Third-place match:/ }).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'bracket.third-place');
   await phone.openScreen('ShareImage', { tournamentId, kind: 'table' });
   await captureWhenVisible(phone, 'Group C', 'share-image.groups');

@@ -37,12 +37,13 @@ export function QualifierRow({ slot, teamId, choiceTeamIds, points, teamsById, o
           </Text>
           <Row isWrapped role="radiogroup" aria-label={slotName} style={styles.choices}>
             {choiceTeamIds.map((choiceId) => (
-              <Chip
-                key={choiceId}
-                label={teamsById.get(choiceId).name}
-                isSelected={choiceId === teamId}
-                onPress={() => onPick(choiceId)}
-              />
+              <Column key={choiceId} style={styles.choice}>
+                <Chip
+                  label={teamsById.get(choiceId).name}
+                  isSelected={choiceId === teamId}
+                  onPress={() => onPick(choiceId)}
+                />
+              </Column>
             ))}
           </Row>
         </Column>
@@ -53,5 +54,6 @@ export function QualifierRow({ slot, teamId, choiceTeamIds, points, teamsById, o
 
 const styles = StyleSheet.create({
   tie: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+  choice: { maxWidth: '100%' },
   choices: { columnGap: spacing.sm },
 });
