@@ -124,3 +124,15 @@ test('the profile photo', async ({ openPhone, backend }) => {
   await chooseFromLibrary(phone, 'flagged.jpg');
   await captureWhenVisible(phone, 'Rejected', 'edit-profile.photo-rejected');
 });
+
+test('an overlong video', async ({ openPhone, backend }) => {
+  const { organizer, tournamentId } = await createLeague(backend);
+  const phone = await openPhone({ user: organizer });
+  await phone.page.evaluate(() => {
+    const file = { uri: 'match.mp4', name: 'match.mp4', contentType: 'video/mp4', durationMs: 45_000 };
+    window.cupside.adapters.mediaPicker.pickFile = async () => file;
+  });
+  await phone.openScreen('StoryComposer', { tournamentId });
+  await phone.page.getByRole('button', { name: 'Choose from library' }).click();
+  await captureWhenVisible(phone, 'That video is too long. Trim it to 30 seconds or less.', 'story-composer.too-long');
+});
