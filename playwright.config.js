@@ -10,11 +10,16 @@ export default defineConfig({
     actionTimeout: 30_000,
     launchOptions: {
       executablePath: requireChromiumPath(),
-      args: ['--disable-background-networking', '--disable-component-update', '--disable-sync'],
+      args: [
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-sync',
+        '--font-render-hinting=none',
+      ],
     },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e/journeys' },
-    { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000 },
   ],
 });

@@ -1,7 +1,11 @@
 import path from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../dev/scripts/directories.js';
+import { emulateFontScale } from './emulateFontScale.js';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+const NARROW_VIEWPORT = { width: 320, height: 640 };
 
 function waitForPaint(page) {
   return page.evaluate(async () => {
@@ -12,12 +16,45 @@ function waitForPaint(page) {
   });
 }
 
-/** Saves what the phone shows as `<name>.light.png` and `<name>.dark.png`. `name` is `<screen>.<state>`. */
+async function saveScreenshot(page, fileName) {
+  await waitForPaint(page);
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName), animations: 'disabled' });
+}
+
+async function saveLayoutScreenshots(page, name) {
+  await emulateFontScale(page, 2);
+  await saveScreenshot(page, `layout/${name}.large-text.png`);
+  await emulateFontScale(page, 1);
+
+  const viewport = page.viewportSize();
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await saveScreenshot(page, `layout/${name}.narrow.png`);
+  await page.setViewportSize(viewport);
+}
+
+async function listSeriousFindings(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    // Keyboard scrolling has no counterpart on a phone.
+    .disableRules('scrollable-region-focusable')
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes: [node] }) => `${id}: ${node.failureSummary} ${node.html}`.replace(/\s+/g, ' ').slice(0, 500));
+}
+
+/**
+ * Saves what the phone shows as `<name>.light.png` and `<name>.dark.png`, and under `layout/` at 320 dp and at 200 % text.
+ * `name` is `<screen>.<state>`. A serious accessibility finding fails the test without stopping it.
+ */
 export async function captureScreen({ page }, name) {
   await page.mouse.move(0, 0);
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
-    await waitForPaint(page);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${colorScheme}.png`), animations: 'disabled' });
+    await saveScreenshot(page, `${name}.${colorScheme}.png`);
   }
+  const findings = await listSeriousFindings(page);
+  expect.soft(findings.length, `${name}\n${findings.join('\n')}`).toBe(0);
+  await saveLayoutScreenshots(page, name);
 }

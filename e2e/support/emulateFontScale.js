@@ -1,0 +1,26 @@
+/**
+ * The browser ignores the system's text size, so this scales each text as a phone would, within the
+ * `maxFontSizeMultiplier` and `allowFontScaling` props on its React element. A `fontScale` of 1 undoes it.
+ */
+export function emulateFontScale(page, fontScale) {
+  return page.evaluate((scale) => {
+    function getScaleLimit(element) {
+      const fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+      for (let owner = fiber?.return; owner && !(owner.stateNode instanceof Element); owner = owner.return) {
+        const { allowFontScaling, maxFontSizeMultiplier } = owner.memoizedProps ?? {};
+        if (allowFontScaling === false) return 1;
+        if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+      }
+      return 1;
+    }
+
+    for (const element of document.querySelectorAll('[dir], input, textarea')) {
+      const factor = Math.min(scale, getScaleLimit(element)) / (element.dataset.fontScale ?? 1);
+      if (factor === 1) continue;
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
+      if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
+      element.dataset.fontScale = factor * (element.dataset.fontScale ?? 1);
+    }
+  }, fontScale);
+}
