@@ -28,7 +28,9 @@ export function Avatar({ id, name, photoUrl, size = 40 }) {
       >
         {getInitials(name)}
       </Text>
-      {Boolean(photoUrl) && <Image source={photoUrl} alt="" transition={150} style={StyleSheet.absoluteFill} />}
+      {Boolean(photoUrl) && (
+        <Image source={photoUrl} accessibilityLabel="" transition={150} style={StyleSheet.absoluteFill} />
+      )}
     </Column>
   );
 }

@@ -39,7 +39,7 @@ export function EmptyState({ artwork, icon, tone = 'brand', title, message, acti
   return (
     <Column gap="lg" align="center" justify="center" style={styles.container}>
       {artwork ? (
-        <Image source={artwork} alt="" contentFit="contain" style={styles.artwork} />
+        <Image source={artwork} accessibilityLabel="" contentFit="contain" style={styles.artwork} />
       ) : (
         <IconArtwork icon={icon} tone={tone} />
       )}

@@ -10,10 +10,10 @@ import { Column, Row } from './Stack.js';
 import { Text } from './Text.js';
 
 /** Cupside's diagonal stripes, filling the right edge of their parent. A parent over 112 high needs a larger `width`. */
-export function Wedges({ color, opacity = 1, width = 140 }) {
+export function Wedges({ color, opacity = 1 }) {
   const styles = useStyles(createStyles);
   return (
-    <View style={[styles.wedges, { width }]} aria-hidden>
+    <View style={styles.wedges} aria-hidden>
       <Svg width="100%" height="100%" viewBox="0 0 140 112" preserveAspectRatio="xMaxYMid slice">
         <Path d="M0 112h6L56 0h-6ZM14 112h12L76 0H64ZM36 112H140V0H86Z" fill={color} opacity={opacity} />
       </Svg>
@@ -94,7 +94,7 @@ export function RootHeader({ title, actions }) {
 const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
     band: { backgroundColor: colors.accent, overflow: 'hidden' },
-    wedges: { position: 'absolute', top: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+    wedges: { position: 'absolute', top: 0, right: 0, bottom: 0, aspectRatio: 140 / 112, pointerEvents: 'none' },
     bar: { minHeight: 65, paddingHorizontal: spacing.md },
     titles: { marginHorizontal: 6 },
     balancedTitles: { marginRight: 54 },

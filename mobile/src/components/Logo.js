@@ -7,7 +7,7 @@ import { Text } from './Text.js';
 const ACCENT_START_INDEX = 3;
 
 export function LogoMark({ size }) {
-  return <Image source={logoImage} alt="" style={{ width: size, height: size }} />;
+  return <Image source={logoImage} accessibilityLabel="" style={{ width: size, height: size }} />;
 }
 
 export function Logo({ size = 28, isTwoTone }) {

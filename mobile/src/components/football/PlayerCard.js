@@ -33,7 +33,9 @@ function Portrait({ name, photoUrl, isLocked }) {
             {getInitials(name)}
           </CardText>
         )}
-        {Boolean(photoUrl) && <Image source={photoUrl} alt="" transition={150} style={StyleSheet.absoluteFill} />}
+        {Boolean(photoUrl) && (
+          <Image source={photoUrl} accessibilityLabel="" transition={150} style={StyleSheet.absoluteFill} />
+        )}
       </Column>
     </View>
   );
@@ -72,7 +74,7 @@ function CardFace({ name, photoUrl, team, shirtNumber, isCaptain, totals, isLock
   const isLongName = name.length > LONG_NAME_LENGTH;
   return (
     <>
-      <Image source={frameImage} alt="" style={StyleSheet.absoluteFill} />
+      <Image source={frameImage} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       <Column align="center" style={styles.shirt}>
         {Number.isInteger(shirtNumber) && (
           <CardText variant="hero" size={48} color="onAccent" aria-label={t('player.shirtNumber', { shirtNumber })}>

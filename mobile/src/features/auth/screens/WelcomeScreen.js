@@ -25,7 +25,7 @@ export function WelcomeScreen() {
         <FocusedStatusBar isOnDark />
         <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
           <Column gap="xxl" justify="space-between" style={[styles.artwork, { paddingTop: insets.top + spacing.xl }]}>
-            <Image source={stadiumImage} alt="" style={styles.stadium} />
+            <Image source={stadiumImage} accessibilityLabel="" style={styles.stadium} />
             <Column align="center">
               <Logo size={40} isTwoTone />
             </Column>

@@ -56,7 +56,7 @@ export function LiveMatchCard({ entry, isStale, onPress, style }) {
     >
       <ThemeScope scheme="dark">
         <View style={styles.body}>
-          <Wedges color={colors.panelRaised} width={190} />
+          <Wedges color={colors.panelRaised} />
           <Column gap="sm" padding="lg">
             <Row gap="sm">
               {isStale || match.status !== 'live' ? (

@@ -23,7 +23,7 @@ export function PreviewHero({ name, accessState }) {
     >
       <Image
         source={stadiumArtwork}
-        alt=""
+        accessibilityLabel=""
         contentFit="cover"
         contentPosition="right"
         style={StyleSheet.absoluteFill}

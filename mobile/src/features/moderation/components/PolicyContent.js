@@ -15,7 +15,7 @@ export function PolicyContent({ textKey, iconsByTopic }) {
   return (
     <>
       <Column gap="xs" padding="xl" style={styles.summary}>
-        <Wedges color={colors.accentLight} width={200} />
+        <Wedges color={colors.accentLight} />
         <Text variant="headline" role="heading" color="onAccent">
           {t(`${textKey}.headline`)}
         </Text>

@@ -17,7 +17,7 @@ function Thumbnail({ uri }) {
   return (
     <Column align="center" justify="center" style={styles.thumbnail}>
       {uri ? (
-        <Image source={uri} alt="" style={StyleSheet.absoluteFill} />
+        <Image source={uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       ) : (
         <Icon name="image-off-outline" color="textTertiary" />
       )}

@@ -19,7 +19,7 @@ export function StoryPicture({ uri, label = '', onLoad, onError, children }) {
 
   return (
     <>
-      {!isPortrait && <Image source={uri} alt="" blurRadius={40} style={styles.backdrop} />}
+      {!isPortrait && <Image source={uri} accessibilityLabel="" blurRadius={40} style={styles.backdrop} />}
       <Image
         source={uri}
         accessible={Boolean(label)}

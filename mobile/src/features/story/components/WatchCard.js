@@ -22,7 +22,7 @@ export function WatchCard({ stories, onPress }) {
     <Touchable aria-label={t('story.watch')} accessibilityHint={title} onPress={onPress} style={styles.card}>
       <Wedges color={darkColors.panelRaised} />
       <View style={[styles.ring, hasUnseen && styles.unseenRing]}>
-        <Image source={openingStory.previewUrl} alt="" style={styles.picture} />
+        <Image source={openingStory.previewUrl} accessibilityLabel="" style={styles.picture} />
       </View>
       <Column isFlexible>
         <Text variant="subheadline" weight={800} color="white">
