@@ -25,8 +25,7 @@ export async function moderateMedia(context) {
   if (!applyVerdict) return;
 
   await runInTransaction(context, async (transactionContext) => {
-    // During the check, a human moderator may have decided, or the author may have posted another file under this id.
-    const isUnchanged = (await findPendingPreviewUrl(transactionContext, target)) === previewUrl;
-    if (isUnchanged) await applyVerdict(transactionContext, target);
+    // A human moderator's decision during the check stands.
+    if (await findPendingPreviewUrl(transactionContext, target)) await applyVerdict(transactionContext, target);
   });
 }

@@ -28,10 +28,13 @@ async function requireValidMedia(context) {
   }
 }
 
+/**
+ * The story's id is the `commandId`. The command's receipt then keeps the author from posting another file under an id
+ * that a moderator is looking at.
+ */
 export const createStory = {
   paramsSchema: createObjectSchema({
     tournamentId: idSchema,
-    storyId: idSchema,
     mediaType: createEnumSchema(MEDIA_TYPES),
     mediaUrl: mediaUrlSchema,
     previewUrl: mediaUrlSchema,
@@ -46,8 +49,7 @@ export const createStory = {
     requireAcceptedRules(context);
   },
   async executeCommand(context) {
-    const { firestore, transaction, reader, params, userId, now } = context;
-    const { storyId, ...fields } = params;
+    const { firestore, transaction, reader, params, userId, now, commandId: storyId } = context;
     const storyRef = getStoriesRef(firestore, params).doc(storyId);
     if (await reader.findDocument(storyRef)) throw new DomainError('duplicate-id', `storyId=${storyId} exists`);
     const recordUse = await checkRateLimit(context, {
@@ -60,7 +62,7 @@ export const createStory = {
 
     recordUse();
     claimUrls(context, [params.mediaUrl, params.previewUrl]);
-    transaction.create(storyRef, { id: storyId, ...fields, authorId: userId, moderation: 'pending', createdAt: now });
+    transaction.create(storyRef, { id: storyId, ...params, authorId: userId, moderation: 'pending', createdAt: now });
     enqueueJob(context, 'moderateMedia', { kind: 'story', tournamentId: params.tournamentId, storyId });
   },
 };

@@ -57,7 +57,7 @@ async function postMedia({ client }, tournamentId) {
   const story = await uploadStoryMedia(client);
   const photoUrl = await uploadSample(client);
   await client.runCommand('acceptCommunityRules', {});
-  await client.runCommand('createStory', { tournamentId, storyId, ...story });
+  await client.runCommand('createStory', { tournamentId, ...story }, storyId);
   await client.runCommand('submitProfilePhoto', { url: photoUrl });
   await client.api.writeDocument({
     path: `users/${client.userId}/storyViews/${storyId}`,

@@ -30,7 +30,7 @@ async function isListed(client, storyId) {
 
 async function postStory(client, media) {
   const storyId = randomUUID();
-  await client.runCommand('createStory', { tournamentId, storyId, ...media });
+  await client.runCommand('createStory', { tournamentId, ...media }, storyId);
   await backend.waitForJobs({ storyId });
   await backend.waitForJobs({ userId: client.userId });
   return { id: storyId, ...media };
@@ -188,7 +188,7 @@ describe('accepted media', () => {
   });
 
   test('without a MediaStore, no URL is accepted', async () => {
-    const params = { tournamentId, storyId: randomUUID(), ...(await uploadStoryMedia(author)) };
+    const params = { tournamentId, ...(await uploadStoryMedia(author)) };
     const envelope = { commandId: randomUUID(), commandName: 'createStory', params };
 
     const reply = dispatchCommand(
@@ -197,6 +197,15 @@ describe('accepted media', () => {
     );
 
     await assertRefused(reply, 'uploads-unavailable');
+  });
+
+  test('the id of a deleted story cannot be used for another file', async () => {
+    const { id: storyId } = await postSample(author);
+    await author.runCommand('deleteStory', { tournamentId, storyId });
+
+    await author.runCommand('createStory', { tournamentId, ...(await uploadStoryMedia(author)) }, storyId);
+
+    assert.equal(await readStory(storyId), null);
   });
 
   test('the 51st story of a day is refused', async () => {

@@ -2,10 +2,10 @@ import { DomainError } from '@cupside/domain';
 import { ApiError, NETWORK_ERROR_CODE } from '../../api/ApiError.js';
 import { createId } from '../core/createId.js';
 
-function buildCommand({ kind, uploadId, tournamentId, mediaType, durationMs, urls }) {
+function buildCommand({ kind, tournamentId, mediaType, durationMs, urls }) {
   if (kind === 'profilePhoto') return { commandName: 'submitProfilePhoto', params: { url: urls.image } };
   const media = { mediaType, durationMs, mediaUrl: urls.video ?? urls.image, previewUrl: urls.image };
-  return { commandName: 'createStory', params: { tournamentId, storyId: uploadId, ...media } };
+  return { commandName: 'createStory', params: { tournamentId, ...media } };
 }
 
 /**

@@ -7,7 +7,6 @@ const url = 'https://media.example/photo';
 export const createStory = {
   buildParams: ({ tournamentId }) => ({
     tournamentId,
-    storyId: 'story',
     mediaType: 'photo',
     mediaUrl: url,
     previewUrl: url,

@@ -42,7 +42,7 @@ function UnlockedStories({ navigation, tournamentId }) {
           stories={stories}
           unpublishedStories={unpublishedStories}
           // The listener can deliver a story before the reply that ends its upload.
-          uploads={uploads.filter(({ uploadId }) => !unpublishedStories.some(({ id }) => id === uploadId))}
+          uploads={uploads.filter(({ commandId }) => !unpublishedStories.some(({ id }) => id === commandId))}
           onOpen={(storyId) => navigation.navigate('StoryViewer', { tournamentId, storyId })}
           onAdd={canUpload ? openComposer : undefined}
           onRefresh={query.refetch}
