@@ -2,6 +2,7 @@ import { createObjectSchema, DomainError, idSchema, parseParams } from '@cupside
 import { mixed } from 'yup';
 import { createReader } from '../firestore/createReader.js';
 import { getMembershipsRef, getTournamentRef, getUserRef } from '../firestore/refs.js';
+import { logError } from '../logError.js';
 import { buildReceipt, getReceiptRef, recordRefusal, replayReceipt } from './commandReceipts.js';
 import { commandsByName } from './index.js';
 
@@ -49,20 +50,29 @@ async function executeInTransaction(command, request) {
   if (!request.userId) throw new DomainError('sign-in-required', 'the request has no ID token');
   const receiptRef = getReceiptRef(request);
   let hasExecuted = false;
+  let afterCommitTask;
+
+  /** `task` only gets ahead of a job that the command wrote, so its failure does not fail the command. */
+  function runAfterCommit(task) {
+    afterCommitTask = task;
+  }
 
   async function executeAttempt(transaction) {
+    afterCommitTask = null;
     const context = await loadContext(command, request, transaction, [receiptRef]);
     const receipt = await context.reader.findDocument(receiptRef);
     if (receipt) return replayReceipt(receipt);
     await command.authorizeCaller(context);
     hasExecuted = true;
-    const result = (await command.executeCommand(context)) ?? null;
+    const result = (await command.executeCommand({ ...context, runAfterCommit })) ?? null;
     transaction.create(receiptRef, buildReceipt(request, { result }));
     return result;
   }
 
   try {
-    return await request.firestore.runTransaction(executeAttempt, { maxAttempts: MAX_TRANSACTION_ATTEMPTS });
+    const result = await request.firestore.runTransaction(executeAttempt, { maxAttempts: MAX_TRANSACTION_ATTEMPTS });
+    await afterCommitTask?.(request).catch((error) => logError('After-commit task failed', error));
+    return result;
   } catch (error) {
     if (hasExecuted && command.isQueued && error instanceof DomainError) return recordRefusal(request, error);
     throw error;

@@ -2,6 +2,7 @@ import {
   applyEditCommand,
   DomainError,
   editMatchParamsSchema,
+  hasResult,
   isScheduleOnlyEdit,
   listEditPlayerIds,
   requireOpenTournament,
@@ -9,6 +10,7 @@ import {
 import { listLaterRecords, writeEditedRecords } from '../../firestore/matchRecords.js';
 import { getMatchRecordsRef, getRosterRef, getVenuesRef } from '../../firestore/refs.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
+import { refreshStats } from '../../jobs/recomputeStats.js';
 import { enqueueEditNotification } from '../../notifications/enqueueNotifications.js';
 import { requireOrganizer } from '../authorization.js';
 
@@ -52,6 +54,8 @@ export const editMatch = {
     const changedRecords = applyEditCommand({ recordsById, rosterEntries, commandId, params });
     await writeEditedRecords(context, changedRecords);
     enqueueEditNotification(context, { previousMatch: record.match, match: changedRecords[0].match });
-    if (!isScheduleOnlyEdit(params.edit)) enqueueJob(context, 'recomputeStats', { tournamentId: params.tournamentId });
+    if (isScheduleOnlyEdit(params.edit)) return;
+    enqueueJob(context, 'recomputeStats', { tournamentId: params.tournamentId });
+    if (hasResult(record.match) || hasResult(changedRecords[0].match)) context.runAfterCommit(refreshStats);
   },
 };
