@@ -132,3 +132,11 @@ test('a guest’s profile, settings and name prompt', async ({ openPhone, backen
   await phone.tapButton('Request access');
   await captureWithText(phone, 'What’s your name?', 'register.guest-name');
 });
+
+test('the crash fallback', async ({ openPhone, backend }) => {
+  const phone = await openPhone({ user: await backend.createUserClient() });
+  await phone.tapTab('Profile');
+  // The team screen throws during render when its route has no params.
+  await phone.openScreen('Team');
+  await captureWithText(phone, 'Something went wrong', 'welcome.crash');
+});

@@ -12,6 +12,8 @@ import { expect, test } from '../support/fixtures.js';
 import { setLocationPermission } from '../support/setLocationPermission.js';
 
 const MINUTE_MS = 60_000;
+const POSITION_UNAVAILABLE_CODE = 2;
+const TIMEOUT_CODE = 3;
 const createPosition = () => ({ lat: randomInt(40, 48), lng: randomInt(20, 170) });
 
 function createDraft(organizer, name, fields) {
@@ -40,8 +42,13 @@ test('discover without a position', async ({ openPhone }) => {
   await expect(phone.getButton('Allow location')).toBeEnabled();
   await captureScreen(phone, 'discover.explainer');
 
-  await breakLocation(phone, 2);
+  await breakLocation(phone, POSITION_UNAVAILABLE_CODE);
   await phone.tapButton('Allow location');
+  await expect(phone.getButton('Turn on location')).toBeEnabled();
+  await captureScreen(phone, 'discover.location-off');
+
+  await breakLocation(phone, TIMEOUT_CODE);
+  await phone.tapButton('Turn on location');
   await expect(phone.getButton('Try again')).toBeEnabled();
   await captureScreen(phone, 'discover.unavailable');
 
@@ -173,4 +180,35 @@ test('my tournaments and requests', async ({ openPhone, backend }) => {
   await phone.tapTab('My tournaments');
   await expect(phone.getText(/Last updated/)).toBeVisible();
   await captureScreen(phone, 'my-tournaments.offline-small');
+});
+
+test('60-character names', async ({ openPhone, backend }) => {
+  const name = 'St Bartholomew and All Angels Parish Memorial Challenge Vase';
+  const { lat, lng } = createPosition();
+  const organizer = await backend.createUserClient();
+  const { tournamentId, teams } = await createTournament(organizer, {
+    name,
+    town: 'Sutton-under-Whitestonecliffe',
+    teamNames: ['St Bartholomew and All Angels Old Boys Athletic Associations', 'Bell Lane'],
+    playersPerTeam: 1,
+    lat,
+    lng,
+  });
+  const geolocation = { latitude: lat - 0.05, longitude: lng };
+  const phone = await openPhone({ user: await backend.createUserClient(), geolocation });
+  await setLocationPermission(phone, 'granted');
+  await phone.restartApp();
+  await phone.tapButton(`Map pin: ${name}`);
+  await captureScreen(phone, 'discover.long-name');
+  await phone.openScreen('Tournament', { tournamentId });
+  await expect(phone.getButton('Request access')).toBeVisible();
+  await captureScreen(phone, 'tournament-preview.long-name');
+
+  const organizerPhone = await openPhone({ user: organizer });
+  await organizerPhone.tapTab('My tournaments');
+  await expect(organizerPhone.getText(name)).toBeVisible();
+  await captureScreen(organizerPhone, 'my-tournaments.long-name');
+  await organizerPhone.openScreen('Team', { tournamentId, teamId: teams[0].id });
+  await expect(organizerPhone.getText('Position')).toBeVisible();
+  await captureScreen(organizerPhone, 'team.long-name');
 });

@@ -97,3 +97,16 @@ test('kept times, delays and postponements', async ({ openPhone, backend }) => {
   await phone.tapButton('Preview schedule');
   await captureWhenVisible(phone, /have a clash$/, 'schedule.clashes');
 });
+
+test('nothing to schedule', async ({ openPhone, backend }) => {
+  const organizer = await backend.createUserClient();
+  const draft = await createTournament(organizer, { teamCount: 2, hasFixtures: false });
+  const { tournamentId, matches } = await createTournament(organizer, { teamCount: 2 });
+  await editMatch(organizer, matches[0], { type: 'start', startedAt: Date.now() });
+  const phone = await openPhone({ user: organizer });
+  await phone.openScreen('Schedule', { tournamentId: draft.tournamentId });
+  await captureWhenVisible(phone, 'Fixtures come first', 'schedule.no-fixtures');
+  await phone.tapButton('Back');
+  await phone.openScreen('Schedule', { tournamentId });
+  await captureWhenVisible(phone, 'Nothing to schedule', 'schedule.all-started');
+});

@@ -1,15 +1,14 @@
 import { LocationError } from '../../../mobile/src/adapters/LocationError.js';
 
 const PERMISSIONS_BY_STATE = { granted: 'granted', prompt: 'requestable', denied: 'blocked' };
+// Keyed by `GeolocationPositionError.code`: 1 is PERMISSION_DENIED and 2 is POSITION_UNAVAILABLE.
+const ERROR_CODES = { 1: 'location-denied', 2: 'location-off' };
 
 function getPosition() {
   return new Promise((resolve, reject) => {
     navigator.geolocation.getCurrentPosition(
       ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
-      (error) => {
-        const code = error.code === error.PERMISSION_DENIED ? 'location-denied' : 'location-unavailable';
-        reject(new LocationError(code, error.message));
-      },
+      ({ code, message }) => reject(new LocationError(ERROR_CODES[code] ?? 'location-unavailable', message)),
       { timeout: 15_000, maximumAge: 60_000 },
     );
   });

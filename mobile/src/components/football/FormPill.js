@@ -7,7 +7,7 @@ import { Text } from '../Text.js';
 const OUTCOME_COLORS = { win: 'win', draw: 'draw', loss: 'live' };
 
 /** `result` is an item of `listTeamResults`. */
-export function FormPill({ result: { outcome, goalsFor, goalsAgainst } }) {
+export function FormPill({ result: { outcome, goalsFor, goalsAgainst }, style }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -15,7 +15,7 @@ export function FormPill({ result: { outcome, goalsFor, goalsAgainst } }) {
       accessible
       role="img"
       aria-label={t(`football.form.spoken.${outcome}`, { goalsFor, goalsAgainst })}
-      style={[styles.pill, { backgroundColor: colors[OUTCOME_COLORS[outcome]] }]}
+      style={[styles.pill, { backgroundColor: colors[OUTCOME_COLORS[outcome]] }, style]}
     >
       <Text variant="captionStrong" size={13} color="white" align="center" maxFontSizeMultiplier={1.2}>
         {t(`football.form.short.${outcome}`, { goalsFor, goalsAgainst })}

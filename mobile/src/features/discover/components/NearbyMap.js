@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAdapters } from '../../../adapters/AdaptersContext.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { MapPin } from '../../../components/map/MapPin.js';
+import { Column } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { useStyles } from '../../../theme/ThemeContext.js';
 
@@ -14,6 +15,17 @@ const getVisibleArea = (center) => ({ center, radiusMeters: NEARBY_RADIUS_METERS
 
 export function useMapHeight() {
   return Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
+}
+
+function MapLabel({ text }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.label}>
+      <Text variant="captionStrong" color="page" numberOfLines={1} allowFontScaling={false}>
+        {text}
+      </Text>
+    </View>
+  );
 }
 
 /** The search radius around `position`, with a pin per tournament. Moving the map never searches. */
@@ -39,7 +51,12 @@ export function NearbyMap({ position, tournaments, selectedId, onSelect }) {
       label: t('discover.nearby.pinLabel', { name: tournament.name }),
       anchorY: 1,
       zIndex: isSelected ? 3 : 2,
-      content: <MapPin icon="trophy" isHighlighted={isHighlighted} isLarge={isSelected} />,
+      content: (
+        <Column align="center">
+          {isSelected && <MapLabel text={tournament.town} />}
+          <MapPin icon="trophy" isHighlighted={isHighlighted} isLarge={isSelected} />
+        </Column>
+      ),
       onPress: () => onSelect(tournament.id),
     };
   }
@@ -51,13 +68,7 @@ export function NearbyMap({ position, tournaments, selectedId, onSelect }) {
     label: radiusText,
     anchorY: 0.5,
     zIndex: 0,
-    content: (
-      <View style={styles.radiusLabel}>
-        <Text variant="captionStrong" color="page" allowFontScaling={false}>
-          {radiusText}
-        </Text>
-      </View>
-    ),
+    content: <MapLabel text={radiusText} />,
   };
   const positionMarker = {
     key: 'position',
@@ -95,7 +106,8 @@ export function NearbyMap({ position, tournaments, selectedId, onSelect }) {
 
 const createStyles = ({ colors, spacing, radii }) =>
   StyleSheet.create({
-    radiusLabel: {
+    label: {
+      maxWidth: 160,
       paddingHorizontal: spacing.sm,
       paddingVertical: 3,
       borderRadius: radii.xs,

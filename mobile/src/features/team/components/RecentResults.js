@@ -28,7 +28,7 @@ export function RecentResults({ results, teamsById, onOpenMatch }) {
                 style={styles.result}
               >
                 <Crest team={opponent} size={28} />
-                <FormPill result={result} />
+                <FormPill result={result} style={styles.pill} />
               </Touchable>
             );
           })}
@@ -41,4 +41,5 @@ export function RecentResults({ results, teamsById, onOpenMatch }) {
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.xs },
   result: { width: `${100 / RESULT_COUNT}%`, alignItems: 'center', gap: 6, paddingVertical: spacing.md },
+  pill: { minWidth: '84%', paddingHorizontal: 2 },
 });
