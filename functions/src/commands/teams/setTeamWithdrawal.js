@@ -1,12 +1,31 @@
-import { applyWithdrawal, booleanSchema, createObjectSchema, idSchema, requireOpenTournament } from '@cupside/domain';
+import {
+  applyWithdrawal,
+  booleanSchema,
+  createListSchema,
+  createObjectSchema,
+  editMatchParamsSchema,
+  idSchema,
+  LIMITS,
+  requireOpenTournament,
+} from '@cupside/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { writeEditedRecords } from '../../firestore/matchRecords.js';
 import { getMatchRecordsRef, getTeamsRef } from '../../firestore/refs.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { requireOrganizer } from '../authorization.js';
 
+const expectedVersionSchema = createObjectSchema({
+  matchId: idSchema,
+  version: editMatchParamsSchema.fields.expected.fields.version,
+});
+
 export const setTeamWithdrawal = {
-  paramsSchema: createObjectSchema({ tournamentId: idSchema, teamId: idSchema, isWithdrawn: booleanSchema }),
+  paramsSchema: createObjectSchema({
+    tournamentId: idSchema,
+    teamId: idSchema,
+    isWithdrawn: booleanSchema,
+    expectedVersions: createListSchema(expectedVersionSchema, LIMITS.matches).default([]),
+  }),
   authorizeCaller: requireOrganizer,
   isQueued: true,
   async executeCommand(context) {

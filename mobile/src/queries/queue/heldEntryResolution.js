@@ -37,8 +37,12 @@ function listVersionedKeys(entry) {
 
 /** The keys of the matches whose version `entry` expects. */
 function listExpectedKeys({ commandName, tournamentId, params }) {
-  if (commandName === 'shiftMatches') return params.targets.map(({ matchId }) => getMatchKey(tournamentId, matchId));
-  return commandName === 'editMatch' ? [getMatchKey(tournamentId, params.matchId)] : [];
+  const targetsByCommandName = {
+    editMatch: [params],
+    setTeamWithdrawal: params?.expectedVersions,
+    shiftMatches: params?.targets,
+  };
+  return (targetsByCommandName[commandName] ?? []).map(({ matchId }) => getMatchKey(tournamentId, matchId));
 }
 
 /**

@@ -38,6 +38,34 @@ async function createGoalConflict({ commands, laterEdits = [] } = {}) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
+describe('a withdrawal whose match another phone has finished', () => {
+  async function createWithdrawalConflict() {
+    const server = createMatchServer();
+    const phone = await openOrganizerData(server);
+    server.network.setIsOnline(false);
+    await phone.enqueueWithdrawal({ tournamentId: TOURNAMENT_ID, teamId: 'team-4', isWithdrawn: true });
+    await phone.enqueueEdit(MATCH_ID, { type: 'addEvent', event: { id: 'note-1', type: 'incident', note: 'No show' } });
+    server.applyRemoteEdit(MATCH_ID, buildScoreEdit(0, 0));
+    await phone.reconnect();
+    return { server, phone };
+  }
+
+  test('holds the later edit, although its expected version equals the other phone’s', async () => {
+    const { server, phone } = await createWithdrawalConflict();
+
+    expect([phone.listHeldCommandIds().length, listEventIds(server)]).toEqual([2, []]);
+  });
+
+  test('keeps the other phone’s result when it is applied again', async () => {
+    const { server, phone } = await createWithdrawalConflict();
+
+    await phone.reapplyEdits({ commandIds: phone.listHeldCommandIds() });
+    await advanceTime();
+
+    expect(server.getRecord(MATCH_ID).match).toMatchObject({ status: 'finished', withdrawnTeamIds: ['team-4'] });
+  });
+});
+
 describe('holding', () => {
   test('a conflict holds the later edits of its match', async () => {
     const { server, phone } = await createGoalConflict();

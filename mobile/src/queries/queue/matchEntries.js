@@ -67,12 +67,22 @@ export function buildMatchEditEntry(localState, { commandId, tournamentId, match
   return entry;
 }
 
+/** The current version of each match whose version `changedRecords` raise. */
+function listReplacedVersions({ recordsById }, changedRecords) {
+  return changedRecords.flatMap(({ id, match }) => {
+    const { version } = recordsById.get(id).match;
+    return version === match.version ? [] : [{ matchId: id, version }];
+  });
+}
+
 export function buildWithdrawalEntry(localState, { commandId, tournamentId, teamId, isWithdrawn }) {
   const teamPath = getTournamentPath(tournamentId, 'teams', teamId);
   const command = { commandId, commandName: 'setTeamWithdrawal', params: { tournamentId, teamId, isWithdrawn } };
-  const keys = [teamPath, ...applyEntry(localState, command).map((record) => getMatchKey(tournamentId, record.id))];
+  const changedRecords = applyEntry(localState, command);
+  const keys = [teamPath, ...changedRecords.map((record) => getMatchKey(tournamentId, record.id))];
   const entry = {
     ...command,
+    params: { ...command.params, expectedVersions: listReplacedVersions(localState, changedRecords) },
     tournamentId,
     names: buildNames(localState, { teamIds: [teamId] }),
     optimisticDocuments: [{ path: teamPath, fields: { isWithdrawn } }],
