@@ -1,5 +1,6 @@
 import { DomainError } from '@cupside/domain';
 import { HttpsError } from 'firebase-functions/https';
+import { AdapterError } from '../adapters/AdapterError.js';
 import { isTransientError } from '../firestore/grpcStatus.js';
 import { logError } from '../logError.js';
 import { dispatchCommand } from './dispatchCommand.js';
@@ -9,7 +10,7 @@ function convertToHttpsError(error, commandName) {
     return new HttpsError('failed-precondition', error.message, { code: error.code, values: error.values });
   }
   logError('Command failed', error, { commandName });
-  const code = isTransientError(error) ? 'unavailable' : 'internal';
+  const code = error instanceof AdapterError || isTransientError(error) ? 'unavailable' : 'internal';
   return new HttpsError(code, `commandName=${commandName} failed`, { code, values: {} });
 }
 

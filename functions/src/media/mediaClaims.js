@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { DomainError, requireAllowedSize } from '@cupside/domain';
+import { AdapterError } from '../adapters/AdapterError.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 
 const CONTENT_TYPE_PREFIXES = { photo: 'image/', video: 'video/' };
@@ -15,7 +16,9 @@ export function getMediaClaimRef(firestore, url) {
 export async function findUnclaimedFile({ firestore, reader, mediaStore, userId }, url) {
   if (!mediaStore) throw new DomainError('uploads-unavailable', 'no MediaStore is configured');
   if (await reader.findDocument(getMediaClaimRef(firestore, url))) return null;
-  const file = await mediaStore.findFile(url);
+  const file = await mediaStore.findFile(url).catch((error) => {
+    throw new AdapterError('MediaStore.findFile', error);
+  });
   return file?.ownerId === userId ? file : null;
 }
 

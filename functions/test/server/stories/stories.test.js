@@ -4,6 +4,7 @@ import { describe, test } from 'node:test';
 import { createPostingMember, uploadSample, uploadStoryMedia, writeStory } from '../../../../dev/seed/stories.js';
 import { createTournament } from '../../../../dev/seed/tournaments.js';
 import { dispatchCommand } from '../../../src/commands/dispatchCommand.js';
+import { handleCommandRequest } from '../../../src/commands/handleCommandRequest.js';
 import { createReader } from '../../../src/firestore/createReader.js';
 import { runInTransaction } from '../../../src/firestore/runInTransaction.js';
 import { moderateMedia } from '../../../src/jobs/moderateMedia.js';
@@ -197,6 +198,31 @@ describe('accepted media', () => {
     );
 
     await assertRefused(reply, 'uploads-unavailable');
+  });
+
+  describe('during a MediaStore outage', () => {
+    async function sendDuringOutage() {
+      const params = { tournamentId, ...(await uploadStoryMedia(author)) };
+      const envelope = { commandId: randomUUID(), commandName: 'createStory', params };
+      const mediaStore = { findFile: () => Promise.reject(new Error('vendor outage')) };
+      const request = { data: envelope, auth: { uid: author.userId }, rawRequest: {} };
+      const error = await handleCommandRequest({ ...services, mediaStore }, request).catch((reason) => reason);
+      return { envelope, error };
+    }
+
+    test('a story gets the code that the upload queue retries', async () => {
+      const { error } = await sendDuringOutage();
+
+      assert.equal(error.details.code, 'unavailable');
+    });
+
+    test('the same request succeeds afterwards', async () => {
+      const { envelope } = await sendDuringOutage();
+
+      await author.api.runCommand(envelope);
+
+      assert.equal((await readStory(envelope.commandId)).authorId, author.userId);
+    });
   });
 
   test('the id of a deleted story cannot be used for another file', async () => {
