@@ -19,6 +19,7 @@ export function Button({
   icon,
   trailingIcon,
   variant = 'primary',
+  color: contentColor = CONTENT_COLORS[variant],
   isCompact,
   isLoading,
   disabled,
@@ -27,7 +28,7 @@ export function Button({
 }) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
-  const color = disabled ? 'textTertiary' : CONTENT_COLORS[variant];
+  const color = disabled ? 'textTertiary' : contentColor;
   const isFilled = ['primary', 'secondary', 'destructive'].includes(variant);
   const isSmall = isCompact || !isFilled;
   return (

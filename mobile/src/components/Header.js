@@ -52,6 +52,8 @@ export function Header({ title, subtitle, actions, variant = 'plain', isModal, i
               weight={isBand ? 800 : 700}
               color={isBand ? 'onAccent' : 'text'}
               {...textProps}
+              numberOfLines={2}
+              style={styles.title}
             >
               {title}
             </Text>
@@ -96,7 +98,8 @@ const createStyles = ({ colors, spacing }) =>
     band: { backgroundColor: colors.accent, overflow: 'hidden' },
     wedges: { position: 'absolute', top: 0, right: 0, bottom: 0, aspectRatio: 140 / 112, pointerEvents: 'none' },
     bar: { minHeight: 65, paddingHorizontal: spacing.md },
-    titles: { marginHorizontal: 6 },
+    titles: { marginHorizontal: 6, paddingVertical: spacing.sm },
+    title: { lineHeight: 21, letterSpacing: -0.3 },
     balancedTitles: { marginRight: 54 },
     rootTitle: { flex: 1, marginLeft: spacing.xs },
   });

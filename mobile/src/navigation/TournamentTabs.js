@@ -48,7 +48,7 @@ export function TournamentTabs({ route }) {
     <Screen>
       <TournamentHeader
         tournamentId={tournamentId}
-        actions={<BellButton tournamentId={tournamentId} variant="onAccent" />}
+        bellButton={<BellButton tournamentId={tournamentId} variant="onAccent" />}
         menuActions={[leaveAction]}
       />
       <TabNavigator tabs={tabs} params={{ tournamentId }} backBehavior="none" />

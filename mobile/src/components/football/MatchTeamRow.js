@@ -24,7 +24,7 @@ export function MatchTeamRow({ match, side, team, name, myTeamId, isStale, isCom
           variant={isCompact ? 'label' : 'bodyStrong'}
           weight={isMuted ? 400 : 600}
           color={isMuted ? 'textSecondary' : 'text'}
-          numberOfLines={team && !isCompact ? 1 : 2}
+          numberOfLines={2}
           maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={styles.name}
         >
@@ -52,4 +52,8 @@ export function MatchTeamRow({ match, side, team, name, myTeamId, isStale, isCom
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: 36 }, compactRow: { minHeight: 34 }, name: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  row: { minHeight: 36, paddingVertical: 2 },
+  compactRow: { minHeight: 34 },
+  name: { flexShrink: 1 },
+});

@@ -36,11 +36,11 @@ function SheetPanel({ title, subtitle, leading, footer, errorMessage, onClose, c
           <Row gap="md" style={styles.header}>
             {leading}
             <Column isFlexible>
-              <Text variant="subheadline" weight={800} role="heading">
+              <Text variant="subheadline" weight={800} role="heading" maxFontSizeMultiplier={1.4}>
                 {title}
               </Text>
               {Boolean(subtitle) && (
-                <Text variant="detail" color="textSecondary">
+                <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.4}>
                   {subtitle}
                 </Text>
               )}

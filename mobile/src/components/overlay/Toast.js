@@ -22,7 +22,7 @@ export function ToastBar({ message, isError, action }) {
     <ThemeScope scheme="dark">
       <Row gap="sm" role={isError ? 'alert' : 'status'} style={styles.bar}>
         <Icon name={isError ? 'alert-circle' : 'check-circle'} color={isError ? 'error' : 'success'} />
-        <Text variant="label" style={styles.message}>
+        <Text variant="label" maxFontSizeMultiplier={1.5} style={styles.message}>
           {message}
         </Text>
         {action && <Button variant="link" {...action} style={styles.action} />}

@@ -20,6 +20,7 @@ function SideName({ team, name, hasSeeds, align }) {
         color={team ? 'text' : 'textSecondary'}
         align={align}
         numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
       >
         {name}
       </Text>

@@ -1,12 +1,9 @@
 import { getEffectiveKickoff } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button.js';
 import { RowGroup } from '../../../components/Card.js';
 import { ListRow } from '../../../components/ListRow.js';
-import { Row } from '../../../components/Stack.js';
 import { formatDayAndTime } from '../../../i18n/formatDates.js';
-import { spacing } from '../../../theme/tokens.js';
+import { ButtonRow } from './ButtonRow.js';
 
 const ROW_ACTION_NAMES_BY_STATUS = {
   scheduled: ['schedule', 'appearances', 'delay', 'forfeit', 'postpone'],
@@ -39,15 +36,7 @@ export function ActionPanel({ matchData, actions }) {
   const rowNames = listAvailable(ROW_ACTION_NAMES_BY_STATUS);
   const buttonNames = listAvailable(BUTTON_ACTION_NAMES_BY_STATUS);
 
-  if (buttonNames.length > 0) {
-    return (
-      <Row gap="sm" align="stretch" isWrapped>
-        {buttonNames.map((name) => (
-          <Button key={name} variant="secondary" isCompact {...actions[name]} style={styles.button} />
-        ))}
-      </Row>
-    );
-  }
+  if (buttonNames.length > 0) return <ButtonRow buttons={buttonNames.map((name) => actions[name])} />;
   return (
     rowNames.length > 0 && (
       <RowGroup>
@@ -59,5 +48,3 @@ export function ActionPanel({ matchData, actions }) {
     )
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: spacing.sm } });

@@ -52,13 +52,13 @@ function EventRow({ event, matchData, editor, isEditable }) {
         onPress={() => editor.openSheet(event.type === 'incident' ? 'incident' : 'correction', sheetParams)}
         style={styles.row}
       >
-        <Text variant="label" weight={700} isTabular style={styles.minute}>
+        <Text variant="label" weight={700} isTabular maxFontSizeMultiplier={1.4} style={styles.minute}>
           {event.minute === null ? '–' : t('football.minute', { minute: event.minute })}
         </Text>
         <EventIcon type={event.type} isOwnGoal={event.isOwnGoal} />
         <Row gap="sm" isFlexible>
           <Column style={styles.texts}>
-            <Text variant="bodyStrong" numberOfLines={2}>
+            <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.4}>
               {subject}
             </Text>
             {captionKey && (

@@ -1,12 +1,9 @@
 import { getPlayerTeamId, minuteFormSchema } from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button.js';
 import { Crest } from '../../../components/football/Crest.js';
-import { Row } from '../../../components/Stack.js';
 import { useSchemaForm } from '../../../components/useSchemaForm.js';
-import { spacing } from '../../../theme/tokens.js';
+import { ButtonRow } from '../components/ButtonRow.js';
 import { MinuteField } from '../components/MinuteField.js';
 import { ShirtGrid } from '../components/ShirtGrid.js';
 import { saveEvent } from '../eventActions.js';
@@ -36,7 +33,6 @@ export function PlayerPickerSheet({ matchData, editor, event: initialEvent, prev
   const openPlayerForm = form.handleSubmit(({ minute }) =>
     editor.openSheet('newPlayer', { event: { ...event, minute }, previousEvent }),
   );
-  const buttonProps = { variant: 'secondary', isCompact: true, style: styles.button };
 
   return (
     <EditorSheet
@@ -49,28 +45,17 @@ export function PlayerPickerSheet({ matchData, editor, event: initialEvent, prev
           : t(`match.keys.${event.type}For`, { teamName })
       }
       footer={
-        <Row gap="sm" isWrapped>
-          <Button
-            {...buttonProps}
-            icon="help-circle-outline"
-            label={t('match.picker.unknown')}
-            onPress={() => savePlayer(null)}
-          />
-          {isGoal && (
-            <Button
-              {...buttonProps}
-              icon="swap-horizontal"
-              label={t(event.isOwnGoal ? 'match.picker.notOwnGoal' : 'football.event.ownGoal')}
-              onPress={() => setEvent({ ...event, isOwnGoal: !event.isOwnGoal })}
-            />
-          )}
-          <Button
-            {...buttonProps}
-            icon="account-plus-outline"
-            label={t('match.picker.addPlayer')}
-            onPress={openPlayerForm}
-          />
-        </Row>
+        <ButtonRow
+          buttons={[
+            { icon: 'help-circle-outline', label: t('match.picker.unknown'), onPress: () => savePlayer(null) },
+            isGoal && {
+              icon: 'swap-horizontal',
+              label: t(event.isOwnGoal ? 'match.picker.notOwnGoal' : 'football.event.ownGoal'),
+              onPress: () => setEvent({ ...event, isOwnGoal: !event.isOwnGoal }),
+            },
+            { icon: 'account-plus-outline', label: t('match.picker.addPlayer'), onPress: openPlayerForm },
+          ]}
+        />
       }
     >
       <MinuteField control={form.control} />
@@ -83,5 +68,3 @@ export function PlayerPickerSheet({ matchData, editor, event: initialEvent, prev
     </EditorSheet>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: spacing.sm } });

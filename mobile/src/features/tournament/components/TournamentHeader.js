@@ -23,8 +23,11 @@ function formatStage({ t, tournament, matches }) {
   return t('tournament.header.round', { round, roundCount: leagueRounds.length });
 }
 
-/** Other features add `actions` (`IconButton`s of variant `onAccent`) and `menuActions` (items of an `ActionSheet`). */
-export function TournamentHeader({ tournamentId, actions, menuActions = [] }) {
+/**
+ * Other features add `bellButton` and `menuActions` (items of an `ActionSheet`). The name fits beside two buttons only,
+ * so an organizer has the dashboard instead of the bell, and notifications in the menu.
+ */
+export function TournamentHeader({ tournamentId, bellButton, menuActions = [] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -44,14 +47,15 @@ export function TournamentHeader({ tournamentId, actions, menuActions = [] }) {
         subtitle={[tournament.town, formatStage({ t, tournament, matches })].filter(Boolean).join(' · ')}
         actions={
           <>
-            {actions}
-            {isOrganizer && (
+            {isOrganizer ? (
               <IconButton
                 icon="view-dashboard-outline"
                 variant="onAccent"
                 label={t('tournament.header.dashboard')}
                 onPress={() => navigation.navigate('Dashboard', { tournamentId }, { pop: true })}
               />
+            ) : (
+              bellButton
             )}
             <IconButton
               icon="dots-vertical"
@@ -79,6 +83,12 @@ export function TournamentHeader({ tournamentId, actions, menuActions = [] }) {
               title: t('notification.announcements.title'),
               caption: t('notification.announcements.caption'),
               onPress: () => navigation.navigate('Announcements', { tournamentId }),
+            },
+            isOrganizer && {
+              icon: 'bell-outline',
+              title: t('notification.preferences.title'),
+              caption: t('notification.preferences.caption'),
+              onPress: () => navigation.navigate('NotificationPreferences'),
             },
             myTeamId && {
               icon: 'shield-star-outline',
