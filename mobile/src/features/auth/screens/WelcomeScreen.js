@@ -19,6 +19,8 @@ export function WelcomeScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { status } = useSession();
+  // A returning user gets a notice, which needs the summary's space on a small phone.
+  const isReturningUser = ['suspended', 'ended', 'deleted'].includes(status);
   return (
     <ThemeScope scheme="dark">
       <Screen>
@@ -33,16 +35,18 @@ export function WelcomeScreen() {
           </Column>
           <Column gap="xxl" padding="xxl">
             <Column gap="md">
-              <Text variant="hero" role="heading" align="center">
+              <Text variant="hero" role="heading" align="center" maxFontSizeMultiplier={1}>
                 {t('auth.welcome.headline')}
                 {'\n'}
-                <Text variant="hero" color="accent">
+                <Text variant="hero" color="accent" maxFontSizeMultiplier={1}>
                   {t('auth.welcome.headlineAccent')}
                 </Text>
               </Text>
-              <Text color="textSecondary" align="center">
-                {t('auth.welcome.summary')}
-              </Text>
+              {!isReturningUser && (
+                <Text color="textSecondary" align="center" maxFontSizeMultiplier={1.5}>
+                  {t('auth.welcome.summary')}
+                </Text>
+              )}
             </Column>
             <Column gap="md">{status === 'suspended' ? <SuspensionNotice /> : <EntryActions />}</Column>
           </Column>

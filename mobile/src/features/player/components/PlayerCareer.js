@@ -27,6 +27,7 @@ export function PlayerCareer({ card, children }) {
   return (
     <>
       <PlayerCard {...{ name, photoUrl, team, shirtNumber, isCaptain, totals }} />
+      {children}
       <Button
         variant="link"
         icon="share-variant-outline"
@@ -35,7 +36,6 @@ export function PlayerCareer({ card, children }) {
           navigation.navigate('SharePlayerCard', { playerId: card.playerId, tournamentId: params?.tournamentId })
         }
       />
-      {children}
       {tournaments.length > 0 && (
         <TournamentTotals
           tournaments={tournaments}
