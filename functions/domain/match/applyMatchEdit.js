@@ -2,8 +2,16 @@ import { DomainError } from '../DomainError.js';
 import { requireWithinLimit } from '../limits.js';
 import { propagateResult } from './advancement.js';
 import { addEvent, deleteEvent, setAppearances, updateEvent } from './edits/eventEdits.js';
-import { enterFinalScore, finish, recordForfeit, reset, resume, setClock, start } from './edits/resultEdits.js';
-import { postpone, setDelay, setSchedule } from './edits/scheduleEdits.js';
+import {
+  enterFinalScore,
+  finishMatch,
+  recordForfeit,
+  resetMatch,
+  resumeMatch,
+  setClock,
+  startMatch,
+} from './edits/resultEdits.js';
+import { postponeMatch, setDelay, setSchedule } from './edits/scheduleEdits.js';
 import { settleMatch } from './walkover.js';
 
 export { getPlayerTeamId } from './edits/eventEdits.js';
@@ -14,16 +22,16 @@ const EDIT_HANDLERS = {
   addEvent,
   deleteEvent,
   enterFinalScore,
-  finish,
-  postpone,
+  finish: finishMatch,
+  postpone: postponeMatch,
   recordForfeit,
-  reset,
-  resume,
+  reset: resetMatch,
+  resume: resumeMatch,
   setAppearances,
   setClock,
   setDelay,
   setSchedule,
-  start,
+  start: startMatch,
   updateEvent,
 };
 

@@ -8,7 +8,7 @@ function requireNoWalkover(match) {
   if (isWalkover(match)) throw new DomainError('match-is-walkover', `matchId=${match.id} was awarded automatically`);
 }
 
-export function start({ match, edit: { startedAt } }) {
+export function startMatch({ match, edit: { startedAt } }) {
   requireStatus(match, ['scheduled']);
   requireBothTeams(match);
   return { matchChanges: { status: 'live', startedAt, clockStartedAt: startedAt } };
@@ -20,12 +20,12 @@ export function setClock({ match, edit: { clockStartedAt, clockPausedAt } }) {
 }
 
 /** On a finished match, this corrects the shoot-out score. */
-export function finish({ match }) {
+export function finishMatch({ match }) {
   requireStatus(match, ['live', 'finished']);
   return { matchChanges: { status: 'finished' } };
 }
 
-export function resume({ match }) {
+export function resumeMatch({ match }) {
   requireStatus(match, ['finished']);
   return { matchChanges: { status: 'live' } };
 }
@@ -72,7 +72,7 @@ export function recordForfeit({ match, edit: { status, absentTeamIds } }) {
   return { matchChanges: { status, forfeitWinnerId, absentTeamIds: [...new Set(absentTeamIds)] } };
 }
 
-export function reset({ match, events }) {
+export function resetMatch({ match, events }) {
   requireNoWalkover(match);
   requireStatus(match, ['live', 'finished', 'forfeit', 'noshow']);
   return { matchChanges: UNPLAYED_FIELDS, events: events.filter((event) => event.isAbandoned) };

@@ -21,7 +21,7 @@ export function setDelay({ match, edit }) {
 }
 
 /** Postponing a live match abandons it: it is replayed from 0-0, and its cards and incidents stand. */
-export function postpone({ match, events }) {
+export function postponeMatch({ match, events }) {
   requireStatus(match, ['scheduled', 'live']);
   return {
     matchChanges: { ...UNPLAYED_FIELDS, status: 'postponed', kickoff: null, delayMinutes: 0 },
