@@ -6,12 +6,14 @@ import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { Column, Row } from './Stack.js';
 import { Text } from './Text.js';
+import { useAnnouncement } from './useAnnouncement.js';
 
 /** `action` is the props of a `Button`. `isFullWidth` makes it a strip under a header. */
 export function Banner({ tone = 'info', icon, title, message, action, isFullWidth }) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   const toneStyle = { backgroundColor: colors[background], borderLeftColor: colors[foreground] };
+  useAnnouncement(tone === 'error' ? title : null);
   return (
     <Row
       gap="md"

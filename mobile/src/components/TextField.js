@@ -5,8 +5,10 @@ import { fontFamilies } from '../theme/tokens.js';
 import { Icon } from './Icon.js';
 import { Column, Row } from './Stack.js';
 import { Text } from './Text.js';
+import { useAnnouncement } from './useAnnouncement.js';
 
 export function FieldError({ message }) {
+  useAnnouncement(message);
   return (
     Boolean(message) && (
       <Text variant="label" color="error" role="alert">
