@@ -8,6 +8,11 @@ function isValidEntry(value) {
   );
 }
 
+function isValidJournal(value) {
+  const { changedEntries, removedSequences } = value ?? {};
+  return Array.isArray(changedEntries) && changedEntries.every(isValidEntry) && Array.isArray(removedSequences);
+}
+
 /** Takes the position of a corrupt entry, so that the user learns of the loss. */
 function createUnreadableEntry(sequence) {
   return {
@@ -52,7 +57,7 @@ export function createEntryStore({ storage, keyPrefix, runWrite, onError }) {
         entriesBySequence.set(sequence, isValidEntry(value) ? value : createUnreadableEntry(sequence));
       }
       const [storedJournal] = await readStoredValues(storage, journalKey);
-      journal = storedJournal?.value ?? null;
+      journal = isValidJournal(storedJournal?.value) ? storedJournal.value : null;
       journal?.changedEntries.forEach((entry) => entriesBySequence.set(entry.sequence, entry));
       journal?.removedSequences.forEach((sequence) => entriesBySequence.delete(sequence));
       return [...entriesBySequence.values()].sort((first, second) => first.sequence - second.sequence);

@@ -22,6 +22,14 @@ function parseValue(text) {
   }
 }
 
+/** The fields of a stored `value` that pass their schema in `schemasByName`. A corrupt one would crash every start. */
+export function pickValidFields(value, schemasByName) {
+  const validEntries = Object.entries(schemasByName)
+    .filter(([name, schema]) => value?.[name] !== undefined && schema.isValidSync(value[name], { strict: true }))
+    .map(([name]) => [name, value[name]]);
+  return Object.fromEntries(validEntries);
+}
+
 /** Returns `[{ key, value }]`; `value` is `null` where the stored text is corrupt or has another `schemaVersion`. */
 export async function readStoredValues(storage, keyPrefix) {
   const keys = await listStorageKeys(storage, keyPrefix);

@@ -1,10 +1,15 @@
+import { createEnumSchema, createObjectSchema, idSchema, instantSchema } from '@cupside/domain';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { useAdapters } from '../adapters/AdaptersContext.js';
 import { logError } from '../adapters/logError.js';
-import { readStoredValues, serializeValue } from '../offline/storedValues.js';
+import { pickValidFields, readStoredValues, serializeValue } from '../offline/storedValues.js';
 
 const STORAGE_KEY = 'cupside/deviceSettings';
 const DEFAULT_SETTINGS = { appearance: 'system' };
+const SETTING_SCHEMAS = {
+  appearance: createEnumSchema(['system', 'light', 'dark']),
+  pendingLink: createObjectSchema({ token: idSchema, openedAt: instantSchema }),
+};
 const DeviceSettingsContext = createContext(null);
 
 /** Settings of this phone, which outlast a sign-out. */
@@ -15,7 +20,9 @@ export function DeviceSettingsProvider({ children }) {
   useEffect(() => {
     readStoredValues(storage, STORAGE_KEY)
       .catch(logError)
-      .then((storedValues) => setSettings({ ...DEFAULT_SETTINGS, ...storedValues?.[0]?.value }));
+      .then((storedValues) =>
+        setSettings({ ...DEFAULT_SETTINGS, ...pickValidFields(storedValues?.[0]?.value, SETTING_SCHEMAS) }),
+      );
   }, [storage]);
 
   function updateSettings(changes) {

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { BackHandler } from 'react-native';
 import { createId } from '../../../queries/core/createId.js';
+import { restoreDraft } from '../components/wizard/restoreDraft.js';
 import { EMPTY_DRAFT, mergeDraftValues } from '../components/wizard/wizardDraft.js';
 import { getNextStepIndex, REVIEW_INDEX } from '../components/wizard/wizardSteps.js';
 
@@ -9,7 +10,7 @@ const createDraft = () => ({ ...EMPTY_DRAFT, commandId: createId() });
 
 /** The wizard's draft and its transitions. Every change is passed to `saveDraft`. */
 export function useWizardState({ storedDraft, saveDraft }) {
-  const [draft, setDraft] = useState(() => ({ ...createDraft(), ...storedDraft }));
+  const [draft, setDraft] = useState(() => ({ ...createDraft(), ...restoreDraft(storedDraft) }));
   const [resetCount, setResetCount] = useState(0);
   const { stepIndex } = draft;
 
