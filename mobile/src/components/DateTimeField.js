@@ -67,12 +67,12 @@ export function DateTimeField({ label, mode, value, minimumDate, dateFormat = 'd
       <Text variant="label">{label}</Text>
       <Touchable
         aria-label={label}
-        aria-valuetext={shownText}
+        accessibilityValue={{ text: shownText }}
         onPress={openPicker}
         style={[styles.frame, Boolean(errorMessage) && styles.invalid]}
       >
         <Icon name={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'} color="textSecondary" />
-        <Text weight={500} color={date ? 'text' : 'textTertiary'} style={styles.value}>
+        <Text weight={500} color={date ? 'text' : 'textTertiary'} maxFontSizeMultiplier={1.5} style={styles.value}>
           {shownText}
         </Text>
         {Boolean(errorMessage) && <Icon name="alert-circle" color="error" />}

@@ -23,6 +23,7 @@ function Side({ team, name, crestSize, onPress }) {
         align="center"
         numberOfLines={3}
         maxFontSizeMultiplier={1.4}
+        style={!team && styles.undecidedName}
       >
         {name}
       </Text>
@@ -95,6 +96,7 @@ export function Scoreboard({
 const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
     side: { flex: 1, alignItems: 'center', gap: spacing.sm },
+    undecidedName: { paddingHorizontal: spacing.sm },
     center: { minWidth: 112, maxWidth: '46%' },
     dash: { width: 15, height: 3, backgroundColor: colors.textTertiary },
   });

@@ -45,7 +45,7 @@ function MatchStatus({ match }) {
   const kickoff = getEffectiveKickoff(match);
   if (match.status === 'live') return <MatchClock match={match} />;
   if (match.status === 'scheduled')
-    return <Badge label={kickoff === null ? t('football.noTime') : formatRelativeDay(kickoff)} />;
+    return <Badge tone="strong" label={kickoff === null ? t('football.noTime') : formatRelativeDay(kickoff)} />;
   if (match.status === 'postponed') return <Badge tone="warning" label={t('football.status.postponed')} />;
   if (hasShootout(match)) return <Badge tone="brand" label={formatScore(match)} />;
   return <Badge tone="brand" label={formatMatchStatus(match)} />;

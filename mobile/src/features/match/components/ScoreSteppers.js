@@ -1,9 +1,12 @@
 import { MAX_SCORE } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { RowGroup } from '../../../components/Card.js';
 import { Crest } from '../../../components/football/Crest.js';
-import { ListRow } from '../../../components/ListRow.js';
+import { Row } from '../../../components/Stack.js';
 import { Stepper } from '../../../components/Stepper.js';
+import { Text } from '../../../components/Text.js';
+import { spacing } from '../../../theme/tokens.js';
 
 /** `score` is `{ homeScore, awayScore }`. */
 export function ScoreSteppers({ matchData, score, onChange }) {
@@ -14,22 +17,23 @@ export function ScoreSteppers({ matchData, score, onChange }) {
         const team = matchData[`${side}Team`];
         const field = `${side}Score`;
         return (
-          <ListRow
-            key={side}
-            leading={<Crest team={team} size={32} />}
-            title={team.name}
-            trailing={
-              <Stepper
-                label={t('match.teamScore', { teamName: team.name })}
-                value={score[field]}
-                min={0}
-                max={MAX_SCORE}
-                onChange={(value) => onChange({ ...score, [field]: value })}
-              />
-            }
-          />
+          <Row key={side} gap="sm" padding="md" style={styles.row}>
+            <Crest team={team} />
+            <Text variant="bodyStrong" maxFontSizeMultiplier={1.5} style={styles.name}>
+              {team.name}
+            </Text>
+            <Stepper
+              label={t('match.teamScore', { teamName: team.name })}
+              value={score[field]}
+              min={0}
+              max={MAX_SCORE}
+              onChange={(value) => onChange({ ...score, [field]: value })}
+            />
+          </Row>
         );
       })}
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingRight: spacing.xs }, name: { flex: 1 } });
