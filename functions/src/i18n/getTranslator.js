@@ -1,21 +1,21 @@
+import { DEFAULT_LANGUAGE, selectLanguage } from '@cupside/domain';
 import { createInstance } from 'i18next';
 import { en } from './en.js';
+import { es } from './es.js';
+import { it } from './it.js';
 
-const DEFAULT_LANGUAGE = 'en';
 const i18n = createInstance();
 
 i18n.init({
-  resources: { en: { translation: en } },
+  resources: { en: { translation: en }, es: { translation: es }, it: { translation: it } },
   fallbackLng: DEFAULT_LANGUAGE,
   initAsync: false,
   // Translations are plain text. Code that puts one into HTML escapes it.
   interpolation: { escapeValue: false },
 });
 
-/** Returns `{ t, language }` for the closest translated language to `requestedLanguage`, a BCP 47 tag. */
-export function getTranslator(requestedLanguage) {
-  const candidates = [requestedLanguage, requestedLanguage?.split('-')[0]];
-  const language =
-    candidates.find((candidate) => candidate && i18n.hasResourceBundle(candidate, 'translation')) ?? DEFAULT_LANGUAGE;
+/** Returns `{ t, language }` for the first translated language among `languageTags`, which are BCP 47 tags. */
+export function getTranslator(...languageTags) {
+  const language = selectLanguage(languageTags);
   return { t: i18n.getFixedT(language), language };
 }
