@@ -6,6 +6,8 @@ import { getSignInCodeRef } from '../../functions/src/signIn/signInCodes.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 
+const createEmail = () => `daniel.${randomUUID().slice(0, 4)}@example.com`;
+
 async function captureWithText(phone, text, name) {
   await expect(phone.getText(text).first()).toBeVisible();
   await captureScreen(phone, name);
@@ -25,7 +27,7 @@ async function createCareerTournament(backend, { user, eventTypes, ...fields }) 
 }
 
 test('welcome, register and code', async ({ openPhone, backend }) => {
-  const email = `daniel.${randomUUID().slice(0, 4)}@example.com`;
+  const email = createEmail();
   const phone = await openPhone();
   await captureScreen(phone, 'welcome.content');
   await phone.setOffline(true);
@@ -80,7 +82,7 @@ test('a new account, then suspended and ended', async ({ openPhone, backend }) =
 });
 
 test('player cards and settings', async ({ openPhone, backend }) => {
-  const player = await backend.createUserClient({ firstName: 'Daniel', lastName: 'Okafor' });
+  const player = await backend.createUserClient({ firstName: 'Daniel', lastName: 'Okafor', email: createEmail() });
   const { user } = player;
   const [{ tournamentId, teams, organizer }] = await Promise.all([
     createCareerTournament(backend, { user, eventTypes: ['goal', 'goal', 'yellow'], playersPerTeam: 1 }),

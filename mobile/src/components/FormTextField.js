@@ -2,8 +2,11 @@ import { useController } from 'react-hook-form';
 import { getValidationMessage } from '../i18n/errorMessages.js';
 import { TextField } from './TextField.js';
 
-/** A `TextField` bound to a form. `requiredMessage` words the error for an empty field. */
-export function FormTextField({ control, name, requiredMessage, ...props }) {
+/**
+ * A `TextField` bound to a form. `requiredMessage` words the error for an empty field.
+ * A value that satisfies `tickSchema` gets a tick.
+ */
+export function FormTextField({ control, name, requiredMessage, tickSchema, ...props }) {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   const message = fieldState.error?.message;
@@ -15,6 +18,7 @@ export function FormTextField({ control, name, requiredMessage, ...props }) {
       onChangeText={onChange}
       onBlur={onBlur}
       errorMessage={message && (isMissing ? requiredMessage : getValidationMessage(message))}
+      isValid={Boolean(value) && tickSchema?.isValidSync(value)}
       {...props}
     />
   );

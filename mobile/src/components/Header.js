@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { useStyles, useTheme } from '../theme/ThemeContext.js';
@@ -79,12 +79,21 @@ export function Header({ title, subtitle, actions, variant = 'plain', isModal, i
 export function RootHeader({ title, actions }) {
   const styles = useStyles(createStyles);
   const { isDark } = useTheme();
+  const isNarrow = useWindowDimensions().width < 360;
   const insets = useSafeAreaInsets();
   return (
     <View style={{ paddingTop: insets.top }}>
       <FocusedStatusBar isOnDark={isDark} />
       <Row style={styles.bar}>
-        <Text variant="title" role="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.rootTitle}>
+        <Text
+          variant="title"
+          role="heading"
+          size={isNarrow ? 24 : undefined}
+          maxFontSizeMultiplier={1.1}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.rootTitle}
+        >
           {title}
         </Text>
         {actions}

@@ -18,7 +18,7 @@ export function FieldError({ message }) {
   );
 }
 
-export function TextField({ label, icon, hint, errorMessage, onBlur, style, inputStyle, ...inputProps }) {
+export function TextField({ label, icon, hint, errorMessage, isValid, onBlur, style, inputStyle, ...inputProps }) {
   const styles = useStyles(createStyles);
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -45,6 +45,7 @@ export function TextField({ label, icon, hint, errorMessage, onBlur, style, inpu
           {...inputProps}
         />
         {Boolean(errorMessage) && <Icon name="alert-circle" color="error" />}
+        {isValid && !errorMessage && <Icon name="check" color="success" />}
       </Row>
       <FieldError message={errorMessage} />
       {Boolean(hint) && !errorMessage && (

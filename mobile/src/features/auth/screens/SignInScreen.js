@@ -67,10 +67,11 @@ export function SignInScreen({ navigation, route }) {
           value={mode}
           onChange={handleModeChange}
         />
-        {isRegistering && <NameFields control={control} onSubmitEditing={() => setFocus('email')} />}
+        {isRegistering && <NameFields control={control} hasTicks onSubmitEditing={() => setFocus('email')} />}
         <FormTextField
           control={control}
           name="email"
+          tickSchema={emailSchema}
           label={t('auth.email')}
           requiredMessage={t('auth.emailRequired')}
           icon="email-outline"

@@ -22,7 +22,8 @@ export function NearbyCard({ tournament, isSelected, onPress }) {
   return (
     <Touchable
       aria-label={t('discover.nearby.cardLabel', { name, town, dates, distance, access })}
-      aria-selected={isSelected}
+      // VoiceOver and TalkBack announce a selected button, whereas ARIA allows no `aria-selected` on one.
+      accessibilityState={{ selected: isSelected }}
       onPress={onPress}
       style={[styles.card, isSelected && styles.selected]}
     >

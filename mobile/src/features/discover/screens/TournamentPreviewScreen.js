@@ -71,15 +71,21 @@ export function TournamentPreviewScreen({ tournamentId, membership }) {
   }
 
   const textKey = `discover.preview.notice.${retryAt ? 'cooldown' : accessState}`;
+  // The state of a request explains the disabled button, so it has to be visible without scrolling.
+  const hasRequested = accessState !== 'none';
+  const notice = (
+    <LockedContentCard
+      title={t(`${textKey}.title`)}
+      message={t(`${textKey}.message`, { retryTime: retryAt && formatDayAndTime(retryAt) })}
+    />
+  );
   return (
     <Screen>
       <PageScroll gap="md" onRefresh={refetchAll}>
         <PreviewHero name={query.data.name} accessState={accessState} />
+        {hasRequested && notice}
         <PreviewFacts tournament={query.data} />
-        <LockedContentCard
-          title={t(`${textKey}.title`)}
-          message={t(`${textKey}.message`, { retryTime: retryAt && formatDayAndTime(retryAt) })}
-        />
+        {!hasRequested && notice}
       </PageScroll>
       <View style={styles.header}>
         <View style={[styles.statusBarBackground, { height: insets.top }]} />
