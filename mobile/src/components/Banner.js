@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { TONES } from '../theme/colors.js';
 import { useTheme } from '../theme/ThemeContext.js';
 import { radii, spacing } from '../theme/tokens.js';
@@ -8,9 +8,13 @@ import { Column, Row } from './Stack.js';
 import { Text } from './Text.js';
 import { useAnnouncement } from './useAnnouncement.js';
 
+/** With less room than this for the texts, the action moves under them. */
+const MIN_TEXT_WIDTH = 140;
+
 /** `action` is the props of a `Button`. `isFullWidth` makes it a strip under a header. */
 export function Banner({ tone = 'info', icon, title, message, action, isFullWidth }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { foreground, background } = TONES[tone];
   const toneStyle = { backgroundColor: colors[background], borderLeftColor: colors[foreground] };
   useAnnouncement(tone === 'error' ? title : null);
@@ -21,15 +25,17 @@ export function Banner({ tone = 'info', icon, title, message, action, isFullWidt
       style={[styles.banner, !isFullWidth && styles.rounded, toneStyle]}
     >
       {icon && <Icon name={icon} size={22} color={foreground} />}
-      <Column isFlexible style={styles.texts}>
-        <Text variant="label">{title}</Text>
-        {Boolean(message) && (
-          <Text variant="caption" color="textSecondary">
-            {message}
-          </Text>
-        )}
-      </Column>
-      {action && <Button variant="link" {...action} style={styles.action} />}
+      <Row isFlexible isWrapped>
+        <Column style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <Text variant="label">{title}</Text>
+          {Boolean(message) && (
+            <Text variant="caption" color="textSecondary">
+              {message}
+            </Text>
+          )}
+        </Column>
+        {action && <Button variant="link" color={foreground} {...action} style={styles.action} />}
+      </Row>
     </Row>
   );
 }
@@ -37,6 +43,6 @@ export function Banner({ tone = 'info', icon, title, message, action, isFullWidt
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.lg },
   rounded: { borderRadius: radii.sm, borderLeftWidth: 4, paddingLeft: spacing.md },
-  texts: { paddingVertical: spacing.md },
-  action: { marginRight: -spacing.md, maxWidth: '45%' },
+  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
+  action: { flexShrink: 1, marginLeft: 'auto', marginRight: -spacing.md },
 });

@@ -1,8 +1,12 @@
+import { createContext, useContext } from 'react';
 import { Text as NativeText } from 'react-native';
 import { useTheme } from '../theme/ThemeContext.js';
 import { fontFamilies, textVariants } from '../theme/tokens.js';
 
 const LARGE_TEXT_SIZE = 22;
+
+/** `false` fixes the size of every text below it, whatever the system's text size. */
+export const FontScalingContext = createContext(true);
 
 /** `color` is a theme color name or a color value. `size` and `weight` override the variant's. */
 export function Text({
@@ -16,6 +20,7 @@ export function Text({
   ...props
 }) {
   const { colors } = useTheme();
+  const allowFontScaling = useContext(FontScalingContext);
   const fontSize = size ?? textVariants[variant].size;
   const textStyle = {
     color: colors[color] ?? color,
@@ -27,6 +32,11 @@ export function Text({
     fontVariant: isTabular ? ['tabular-nums'] : undefined,
   };
   return (
-    <NativeText maxFontSizeMultiplier={fontSize >= LARGE_TEXT_SIZE ? 1.3 : 2} style={[textStyle, style]} {...props} />
+    <NativeText
+      allowFontScaling={allowFontScaling}
+      maxFontSizeMultiplier={fontSize >= LARGE_TEXT_SIZE ? 1.3 : 2}
+      style={[textStyle, style]}
+      {...props}
+    />
   );
 }

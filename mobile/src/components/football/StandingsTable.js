@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatSignedPoints } from '../../i18n/disciplineTexts.js';
@@ -5,7 +6,7 @@ import { useStyles } from '../../theme/ThemeContext.js';
 import { Card } from '../Card.js';
 import { Icon } from '../Icon.js';
 import { Column, Row } from '../Stack.js';
-import { Text } from '../Text.js';
+import { FontScalingContext, Text } from '../Text.js';
 import { Touchable } from '../Touchable.js';
 import { Crest } from './Crest.js';
 
@@ -17,7 +18,7 @@ const MAX_FONT_SCALE = 1.3;
 /** Won, drawn and lost give way to the team's name on a narrow screen or with large text. */
 function useColumns() {
   const { width, fontScale } = useWindowDimensions();
-  const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const scale = useContext(FontScalingContext) ? Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE) : 1;
   const fields = width / scale < FULL_TABLE_MIN_WIDTH ? NARROW_FIELDS : Object.keys(COLUMN_WIDTHS);
   return fields.map((field) => ({ field, style: { width: COLUMN_WIDTHS[field] * scale } }));
 }

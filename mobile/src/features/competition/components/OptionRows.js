@@ -29,5 +29,5 @@ export function StepperRow({ title, caption, ...stepperProps }) {
 
 const styles = StyleSheet.create({
   row: { columnGap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
 });

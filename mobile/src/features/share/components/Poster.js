@@ -2,37 +2,39 @@ import { StyleSheet } from 'react-native';
 import { Wedges } from '../../../components/Header.js';
 import { Logo } from '../../../components/Logo.js';
 import { Column, Row } from '../../../components/Stack.js';
-import { Text } from '../../../components/Text.js';
+import { FontScalingContext, Text } from '../../../components/Text.js';
 import { ThemeScope } from '../../../theme/ThemeContext.js';
 import { darkColors } from '../../../theme/colors.js';
 import { spacing } from '../../../theme/tokens.js';
 
-/** The frame of a shared image, dark in both themes. `ref` is the view to capture. */
+/** The frame of a shared image, the same in both themes and at every text size. `ref` is the view to capture. */
 export function Poster({ ref, title, subtitle, note, children }) {
   return (
     <ThemeScope scheme="dark">
-      <Column ref={ref} collapsable={false} style={styles.poster}>
-        {Boolean(title) && (
-          <Column padding="lg" style={styles.band}>
-            <Wedges color={darkColors.accentLight} />
-            <Text variant="subheadline" weight={800} color="onAccent">
-              {title}
-            </Text>
-            <Text variant="label" color="onAccentSecondary">
-              {subtitle}
-            </Text>
+      <FontScalingContext value={false}>
+        <Column ref={ref} collapsable={false} style={styles.poster}>
+          {Boolean(title) && (
+            <Column padding="lg" style={styles.band}>
+              <Wedges color={darkColors.accentLight} />
+              <Text variant="subheadline" weight={800} color="onAccent">
+                {title}
+              </Text>
+              <Text variant="label" color="onAccentSecondary">
+                {subtitle}
+              </Text>
+            </Column>
+          )}
+          <Column gap="sm" padding="md">
+            {children}
           </Column>
-        )}
-        <Column gap="sm" padding="md">
-          {children}
+          <Row gap="md" justify="space-between" style={styles.footer}>
+            <Logo size={24} isTwoTone />
+            <Text variant="caption" color="textSecondary" align="right" style={styles.note}>
+              {note}
+            </Text>
+          </Row>
         </Column>
-        <Row gap="md" justify="space-between" style={styles.footer}>
-          <Logo size={24} isTwoTone />
-          <Text variant="caption" color="textSecondary" align="right" style={styles.note}>
-            {note}
-          </Text>
-        </Row>
-      </Column>
+      </FontScalingContext>
     </ThemeScope>
   );
 }
