@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-export async function copyText({ page }, text) {
+async function copyText({ page }, text) {
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.evaluate((copiedText) => navigator.clipboard.writeText(copiedText), text);
 }

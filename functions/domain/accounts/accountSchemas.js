@@ -5,7 +5,7 @@ export const SIGN_IN_CODE_RESEND_DELAY_MS = 60_000;
 
 const MAX_NAME_LENGTH = 40;
 
-export const personNameSchema = createTextSchema(MAX_NAME_LENGTH).required();
+const personNameSchema = createTextSchema(MAX_NAME_LENGTH).required();
 export const personNameFields = { firstName: personNameSchema, lastName: personNameSchema };
 export const guestNameFields = { firstName: personNameSchema, lastName: createTextSchema(MAX_NAME_LENGTH).defined() };
 

@@ -3,7 +3,7 @@ import { getNameKey } from '../schemas/index.js';
 const COMBINING_MARKS = /[\u0300-\u036F]/g;
 
 /** Ignores case, spacing and accents. */
-export const getSearchKey = (text) => getNameKey(text).normalize('NFD').replace(COMBINING_MARKS, '');
+const getSearchKey = (text) => getNameKey(text).normalize('NFD').replace(COMBINING_MARKS, '');
 
 /** Adds a `searchKey` to each membership, and sorts organizers first and then by that key. */
 export function indexMembers(memberships) {

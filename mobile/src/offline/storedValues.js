@@ -1,4 +1,4 @@
-export const STORAGE_SCHEMA_VERSION = 1;
+const STORAGE_SCHEMA_VERSION = 1;
 
 export const getUserKeyPrefix = (userId) => `cupside/users/${userId}/`;
 

@@ -2,21 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../components/overlay/Dialog.js';
 import { useToast } from '../../components/overlay/Toast.js';
 import { useQueuedEdits } from '../../queries/queue/useQueuedEdits.js';
-import { useReapplicationPlan, useTournamentReload } from '../../queries/queue/useReapplicationPlan.js';
+import { useReapplicationPlan, useReloadTournamentMutation } from '../../queries/queue/useReapplicationPlan.js';
 
 const listCommandIds = (entries) => entries.map(({ commandId }) => commandId);
 
-/** The choices for a group with a refused edit. A conflict offers `reapply` only after `reload`. */
+/** The choices for a group with a refused edit. A conflict offers `confirmReapply` only after `reloadTournament`. */
 export function useGroupDecision({ tournamentId, matchId, resolvableEntries, problem }) {
   const { t } = useTranslation();
   const confirmAction = useConfirmation();
   const { showToast, showErrorToast } = useToast();
   const { discardEdits, reapplyEdits } = useQueuedEdits();
-  const reloadMutation = useTournamentReload();
+  const reloadMutation = useReloadTournamentMutation();
   const commandIds = listCommandIds(resolvableEntries);
   const plan = useReapplicationPlan({ tournamentId, matchId, commandIds });
 
-  async function discard(entries) {
+  async function confirmDiscard(entries) {
     const isConfirmed = await confirmAction({
       title: t('sync.discardDialog.title', { count: entries.length }),
       message: t('sync.discardDialog.message', { count: entries.length }),
@@ -25,7 +25,7 @@ export function useGroupDecision({ tournamentId, matchId, resolvableEntries, pro
     if (isConfirmed) await discardEdits(listCommandIds(entries)).catch(showErrorToast);
   }
 
-  async function reapply() {
+  async function confirmReapply() {
     const { hasTeamChange, impossible, rebased } = plan;
     const teamChangeDialog = {
       title: t('sync.teamChangeDialog.title'),
@@ -47,8 +47,8 @@ export function useGroupDecision({ tournamentId, matchId, resolvableEntries, pro
     needsReload: problem === 'conflict' && !reloadMutation.isSuccess,
     isReloading: reloadMutation.isPending,
     reloadError: reloadMutation.error,
-    reload: () => reloadMutation.mutate(tournamentId),
-    discard,
-    reapply,
+    reloadTournament: () => reloadMutation.mutate(tournamentId),
+    confirmDiscard,
+    confirmReapply,
   };
 }

@@ -23,4 +23,4 @@ export function useRedeemLinkMutation(options) {
   });
 }
 
-export const isUnanswered = (error) => error?.code === NETWORK_ERROR_CODE;
+export const isNetworkError = (error) => error?.code === NETWORK_ERROR_CODE;

@@ -1,11 +1,5 @@
-import { combineQueries, mapQuery } from '../core/combineQueries.js';
-import { useMatchesQuery, useMatchRecordQuery } from '../tournament/matchQueries.js';
-import {
-  useRosterByIdQuery,
-  useTeamsByIdQuery,
-  useTournamentQuery,
-  useVenuesByIdQuery,
-} from '../tournament/tournamentQueries.js';
+import { mapQuery } from '../core/combineQueries.js';
+import { useMatchDetailQuery } from './useMatchDetailQuery.js';
 
 function buildMatchData({ record: { match, events }, ...tournamentData }) {
   const { teamsById } = tournamentData;
@@ -20,13 +14,6 @@ function buildMatchData({ record: { match, events }, ...tournamentData }) {
 
 /** One match with everything that editing it needs, or `null` if the match no longer exists. */
 export function useMatchManagementQuery(tournamentId, matchId) {
-  const query = combineQueries({
-    tournament: useTournamentQuery(tournamentId),
-    record: useMatchRecordQuery(tournamentId, matchId),
-    matches: useMatchesQuery(tournamentId),
-    teamsById: useTeamsByIdQuery(tournamentId),
-    venuesById: useVenuesByIdQuery(tournamentId),
-    rosterById: useRosterByIdQuery(tournamentId),
-  });
+  const query = useMatchDetailQuery(tournamentId, matchId);
   return mapQuery(query, query.data?.record && buildMatchData(query.data));
 }

@@ -1,10 +1,8 @@
 import { useMemo } from 'react';
 import { mapQuery, useDerivedQuery } from '../core/combineQueries.js';
 import { useCommandQuery } from '../core/useCommandQuery.js';
-import { useRosterQuery } from '../tournament/tournamentQueries.js';
+import { indexById, useRosterQuery } from '../tournament/tournamentQueries.js';
 import { useBlockedUserIds } from './blockQueries.js';
-
-const indexById = (entries) => new Map(entries.map((entry) => [entry.id, entry]));
 
 /** The roster, with a `photoUrl` on each entry whose photo no block hides. The names never wait for the photos. */
 export function useRosterWithPhotosQuery(tournamentId) {

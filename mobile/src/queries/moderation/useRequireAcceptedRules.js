@@ -1,6 +1,6 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useSession } from '../session/SessionContext.js';
+import { useActionOnReturn } from '../session/useActionOnReturn.js';
 import { useRequireRegistration } from '../session/useRequireRegistration.js';
 
 /**
@@ -9,22 +9,13 @@ import { useRequireRegistration } from '../session/useRequireRegistration.js';
  */
 export function useRequireAcceptedRules() {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const hasAccepted = Boolean(useSession().user?.rulesAcceptedAt);
-  const pendingActionRef = useRef(null);
-
-  useEffect(() => {
-    if (!isFocused) return;
-    const pendingAction = pendingActionRef.current;
-    pendingActionRef.current = null;
-    if (hasAccepted) pendingAction?.();
-  }, [isFocused, hasAccepted]);
-
-  // Its effect must run after the one above, which would otherwise discard the action that registration resumes.
+  const deferAction = useActionOnReturn(hasAccepted);
+  // Its effect must run after that of `useActionOnReturn`, which would otherwise discard the action that registration resumes.
   const requireRegistration = useRequireRegistration();
 
   function openRules(action) {
-    pendingActionRef.current = action;
+    deferAction(action);
     navigation.navigate('CommunityRules', { isAcceptanceRequired: true });
   }
 

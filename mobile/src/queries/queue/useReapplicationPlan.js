@@ -10,7 +10,7 @@ import { useQueueState } from './useQueueState.js';
 const RELOADED_COLLECTION_NAMES = ['events', 'roster', 'teams'];
 
 /** Fetches all that a rebase reads. It fails without a connection, although the cache has data. */
-export function useTournamentReload() {
+export function useReloadTournamentMutation() {
   const { api } = useAdapters();
   const { queryClient } = useSession();
   const fetchPath = (path) => queryClient.fetchQuery({ ...getLiveQueryOptions(api, { path }), staleTime: 0 });

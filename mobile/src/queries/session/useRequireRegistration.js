@@ -1,6 +1,6 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useSession } from './SessionContext.js';
+import { useActionOnReturn } from './useActionOnReturn.js';
 
 /**
  * Returns `requireRegistration(action)`. A registered user's `action` runs at once. A guest is sent to Register, and
@@ -8,24 +8,16 @@ import { useSession } from './SessionContext.js';
  */
 export function useRequireRegistration() {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { user } = useSession();
   const isRegistered = Boolean(user) && !user.isGuest;
-  const pendingActionRef = useRef(null);
-
-  useEffect(() => {
-    if (!isFocused) return;
-    const pendingAction = pendingActionRef.current;
-    pendingActionRef.current = null;
-    if (isRegistered) pendingAction?.();
-  }, [isFocused, isRegistered]);
+  const deferAction = useActionOnReturn(isRegistered);
 
   return function requireRegistration(action) {
     if (isRegistered) {
       action();
       return;
     }
-    pendingActionRef.current = action;
+    deferAction(action);
     navigation.navigate('SignIn', { mode: 'register' });
   };
 }

@@ -3,7 +3,7 @@ import { getTournamentPath } from '../core/paths.js';
 import { useLiveQuery } from '../core/useLiveQuery.js';
 import { useSession } from '../session/SessionContext.js';
 
-const indexById = (documents) => new Map(documents.map((document) => [document.id, document]));
+export const indexById = (documents) => new Map(documents.map((document) => [document.id, document]));
 const sortBySeed = (teams) => [...teams].sort((first, second) => first.seed - second.seed);
 const listActiveVenues = (venues) =>
   venues.filter((venue) => !venue.isDeleted).sort((first, second) => first.name.localeCompare(second.name));

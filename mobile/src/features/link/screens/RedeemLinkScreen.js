@@ -7,7 +7,7 @@ import { Header } from '../../../components/Header.js';
 import { PageScroll } from '../../../components/PageScroll.js';
 import { Screen } from '../../../components/Screen.js';
 import { usePendingLink } from '../../../queries/link/usePendingLink.js';
-import { isUnanswered, useRedeemLinkMutation } from '../../../queries/link/useRedeemLinkMutation.js';
+import { isNetworkError, useRedeemLinkMutation } from '../../../queries/link/useRedeemLinkMutation.js';
 import { useTheme } from '../../../theme/ThemeContext.js';
 import { RedemptionFailure } from '../components/RedemptionFailure.js';
 import { useShowRedemption } from '../hooks/useShowRedemption.js';
@@ -26,7 +26,7 @@ function Redemption({ navigation, token }) {
   const { clearPendingLink } = usePendingLink();
   const { mutate, error, isIdle } = useRedeemLinkMutation({
     onSettled(_result, failure) {
-      if (!isUnanswered(failure)) clearPendingLink();
+      if (!isNetworkError(failure)) clearPendingLink();
     },
   });
 
@@ -37,13 +37,13 @@ function Redemption({ navigation, token }) {
 
   const redeemLink = () => mutate({ token }, { onSuccess: handleSuccess });
   const handleConnectionChange = useEffectEvent(() => {
-    if (isIdle || (isOnline && isUnanswered(error))) redeemLink();
+    if (isIdle || (isOnline && isNetworkError(error))) redeemLink();
   });
   useEffect(() => {
     handleConnectionChange();
   }, [isOnline]);
 
-  if (error) return <RedemptionFailure error={error} isOffline={isUnanswered(error)} onRetry={redeemLink} />;
+  if (error) return <RedemptionFailure error={error} isOffline={isNetworkError(error)} onRetry={redeemLink} />;
   return (
     <PageScroll>
       <EmptyState icon="ticket-confirmation-outline" title={t('link.checking')}>

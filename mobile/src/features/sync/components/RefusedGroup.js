@@ -37,7 +37,8 @@ function getReapplyLabel(t, { rebased, impossible }) {
 export function RefusedGroup({ group }) {
   const { t } = useTranslation();
   const { problem, entries, resolvableEntries } = group;
-  const { plan, needsReload, isReloading, reloadError, reload, discard, reapply } = useGroupDecision(group);
+  const { plan, needsReload, isReloading, reloadError, reloadTournament, confirmDiscard, confirmReapply } =
+    useGroupDecision(group);
   const isPlanShown = problem === 'refused' || (problem === 'conflict' && !needsReload);
   const canReapply = isPlanShown && plan.rebased.length > 0;
   const isErrorShown = (error) => isPlanShown && !entries.some((entry) => entry.error?.code === error.code);
@@ -64,7 +65,7 @@ export function RefusedGroup({ group }) {
           key={entry.sequence}
           entry={entry}
           error={findError(entry)}
-          onDiscard={canDiscardAlone(entry) ? () => discard([entry]) : undefined}
+          onDiscard={canDiscardAlone(entry) ? () => confirmDiscard([entry]) : undefined}
         />
       ))}
       <Column padding="md" gap="xs">
@@ -73,12 +74,14 @@ export function RefusedGroup({ group }) {
             {getErrorMessage(reloadError)}
           </Text>
         )}
-        {needsReload && <Button icon="refresh" label={t('sync.reload')} isLoading={isReloading} onPress={reload} />}
-        {canReapply && <Button icon="check" label={getReapplyLabel(t, plan)} onPress={reapply} />}
+        {needsReload && (
+          <Button icon="refresh" label={t('sync.reload')} isLoading={isReloading} onPress={reloadTournament} />
+        )}
+        {canReapply && <Button icon="check" label={getReapplyLabel(t, plan)} onPress={confirmReapply} />}
         <Button
           variant={needsReload || canReapply ? 'destructiveText' : 'secondary'}
           label={t('sync.discard', { count: resolvableEntries.length })}
-          onPress={() => discard(resolvableEntries)}
+          onPress={() => confirmDiscard(resolvableEntries)}
         />
       </Column>
     </GroupCard>

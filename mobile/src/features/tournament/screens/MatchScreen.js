@@ -11,14 +11,7 @@ import { QueryState } from '../../../components/QueryState.js';
 import { Screen } from '../../../components/Screen.js';
 import { formatDayAndTime } from '../../../i18n/formatDates.js';
 import { formatMatchName } from '../../../i18n/matchNames.js';
-import { combineQueries } from '../../../queries/core/combineQueries.js';
-import { useMatchesQuery, useMatchRecordQuery } from '../../../queries/tournament/matchQueries.js';
-import {
-  useRosterByIdQuery,
-  useTeamsByIdQuery,
-  useTournamentQuery,
-  useVenuesByIdQuery,
-} from '../../../queries/tournament/tournamentQueries.js';
+import { useMatchDetailQuery } from '../../../queries/match/useMatchDetailQuery.js';
 import { MatchBackdrop } from '../components/MatchBackdrop.js';
 import { MatchDetail } from '../components/MatchDetail.js';
 import { useCanManageMatches } from '../hooks/useCanManageMatches.js';
@@ -54,14 +47,7 @@ export function MatchScreen({ navigation, route, headerActions }) {
   const { t } = useTranslation();
   const { tournamentId, matchId } = route.params;
   const canManage = useCanManageMatches(tournamentId);
-  const query = combineQueries({
-    tournament: useTournamentQuery(tournamentId),
-    record: useMatchRecordQuery(tournamentId, matchId),
-    matches: useMatchesQuery(tournamentId),
-    teamsById: useTeamsByIdQuery(tournamentId),
-    venuesById: useVenuesByIdQuery(tournamentId),
-    rosterById: useRosterByIdQuery(tournamentId),
-  });
+  const query = useMatchDetailQuery(tournamentId, matchId);
   const hasMatch = Boolean(query.data?.record);
 
   function renderMatch() {
