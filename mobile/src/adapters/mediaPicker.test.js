@@ -1,7 +1,10 @@
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { request, RESULTS } from 'react-native-permissions';
 import { mediaPicker } from './mediaPicker.js';
 
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
+jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
 
 const pickFromLibrary = () => mediaPicker.pickFile({ source: 'library', mediaType: 'mixed' });
@@ -16,6 +19,16 @@ test('cancelling resolves to null', async () => {
   launchImageLibrary.mockResolvedValue({ didCancel: true });
 
   expect(await pickFromLibrary()).toBeNull();
+});
+
+test('a blocked camera permission on iOS rejects with code=camera-denied', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'ios');
+  request.mockResolvedValueOnce(RESULTS.BLOCKED);
+
+  const pick = mediaPicker.pickFile({ source: 'camera', mediaType: 'photo' });
+  platform.restore();
+
+  await expect(pick).rejects.toMatchObject({ code: 'camera-denied' });
 });
 
 test.each([

@@ -7,6 +7,8 @@ import { SignedInServices } from './SignedInServices.js';
 import { TournamentGate } from './TournamentGate.js';
 
 const Stack = createNativeStackNavigator();
+// By default iOS 26 goes back on a swipe from anywhere, which competes with panning a map or dragging a story.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 /**
  * A route's `access` is `anyone`, `signedOut`, `unregistered`, `signedIn`, `accountHolder` (signed in or suspended),
@@ -37,7 +39,7 @@ export function RootNavigator() {
   return (
     <>
       {isSignedIn && <SignedInServices key={user.id} />}
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Group navigationKey={isSignedIn ? user.id : 'signedOut'}>
           {availableRoutes.map(({ name, component, access, options }) => (
             <Stack.Screen key={name} name={name} component={component} options={options} layout={getLayout(access)} />

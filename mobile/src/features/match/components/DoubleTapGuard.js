@@ -13,8 +13,14 @@ export function DoubleTapGuard({ resetKey = null, children, style }) {
     const timeoutId = setTimeout(() => setEnabledKey(resetKey), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timeoutId);
   }, [resetKey]);
+  // Without `collapsable={false}`, a change of `pointerEvents` reattaches the children, and an input loses its focus.
   return (
-    <View testID="double-tap-guard" pointerEvents={enabledKey === resetKey ? 'auto' : 'box-only'} style={style}>
+    <View
+      testID="double-tap-guard"
+      collapsable={false}
+      pointerEvents={enabledKey === resetKey ? 'auto' : 'box-only'}
+      style={style}
+    >
       {children}
     </View>
   );
