@@ -44,7 +44,7 @@ export function EmptyState({ artwork, icon, tone = 'brand', title, message, acti
         <IconArtwork icon={icon} tone={tone} />
       )}
       <Column gap="sm" style={styles.texts}>
-        <Text variant="headline" role="heading" align="center" maxFontSizeMultiplier={1.6}>
+        <Text variant="headline" role="heading" align="center">
           {title}
         </Text>
         {Boolean(message) && (

@@ -4,6 +4,13 @@ import { useTheme } from '../theme/ThemeContext.js';
 import { fontFamilies, textVariants } from '../theme/tokens.js';
 
 const LARGE_TEXT_SIZE = 22;
+const MAX_HEADING_SIZE = 40;
+
+/** Body text doubles. A large heading grows enough to stay above it, and a large numeral keeps to its column. */
+function getMaxFontScale(variant, fontSize) {
+  if (fontSize < LARGE_TEXT_SIZE) return 2;
+  return variant === 'numeral' ? 1.3 : Math.max(1.3, MAX_HEADING_SIZE / fontSize);
+}
 
 /** `false` fixes the size of every text below it, whatever the system's text size. */
 export const FontScalingContext = createContext(true);
@@ -34,7 +41,7 @@ export function Text({
   return (
     <NativeText
       allowFontScaling={allowFontScaling}
-      maxFontSizeMultiplier={fontSize >= LARGE_TEXT_SIZE ? 1.3 : 2}
+      maxFontSizeMultiplier={getMaxFontScale(variant, fontSize)}
       style={[textStyle, style]}
       {...props}
     />
