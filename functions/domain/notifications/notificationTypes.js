@@ -12,6 +12,7 @@ const CATEGORIES_BY_TYPE = {
   matchesPostponed: 'reminders',
   goal: 'goals',
   result: 'results',
+  withdrawal: 'results',
 };
 
 /** `null` for an inbox-only entry, which is never pushed or displayed. */

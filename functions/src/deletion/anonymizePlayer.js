@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createRosterEntry } from '@cupside/domain';
 import { movePlayerEvents } from '../firestore/playerMerges.js';
-import { getRosterRef } from '../firestore/refs.js';
+import { getPlayerRef, getRosterRef } from '../firestore/refs.js';
 import { runInTransaction } from '../firestore/runInTransaction.js';
 
 /** The user's own entries, and those that were merged into them. */
@@ -18,6 +18,8 @@ async function redirectEntries({ firestore, transaction, reader }, { tournamentI
   const teamId = entries.find((entry) => entry.teamId)?.teamId ?? null;
   const anonymousEntry = createRosterEntry({ tournamentId, playerId, teamId, name: '' });
   transaction.create(rosterRef.doc(playerId), { ...anonymousEntry, isDeleted: true });
+  // Members can read the new id, so it is reserved: a guest who entered with it would take over the events.
+  transaction.create(getPlayerRef(firestore, playerId), { id: playerId, userId: null });
   for (const { id } of entries) {
     transaction.update(rosterRef.doc(id), { name: '', teamId: null, isDeleted: true, mergedIntoPlayerId: playerId });
   }

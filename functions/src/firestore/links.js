@@ -1,3 +1,4 @@
+import { isCaptain } from '@cupside/domain';
 import { getLinksRef, getTeamsRef } from './refs.js';
 
 export async function listActiveLinks({ firestore, reader, now }, scope) {
@@ -7,6 +8,13 @@ export async function listActiveLinks({ firestore, reader, now }, scope) {
 
 export function revokeLinks({ firestore, transaction }, links) {
   for (const link of links) transaction.update(getLinksRef(firestore, link).doc(link.id), { revoked: true });
+}
+
+/** The active captain links of `team` if `entry` is its captain, who could take the vacant captaincy back with one. */
+export async function listCaptainLinks(context, { entry, team }) {
+  if (!isCaptain(entry, team)) return [];
+  const links = await listActiveLinks(context, entry);
+  return links.filter((link) => link.kind === 'captain' && link.teamId === team.id);
 }
 
 /**

@@ -1,7 +1,6 @@
-import { grantVacantCaptaincy } from '../firestore/captaincy.js';
 import { getRosterRef } from '../firestore/refs.js';
 import { runInTransaction } from '../firestore/runInTransaction.js';
-import { notifyCaptaincyClaims } from '../notifications/notifyCaptaincyClaims.js';
+import { submitCaptaincyClaim } from '../firestore/submitCaptaincyClaim.js';
 
 async function markClaimPending(context, entryRef) {
   await runInTransaction(context, async ({ transaction, reader }) => {
@@ -17,7 +16,6 @@ export async function activateCaptaincyClaims(context) {
   const entries = await reader.listDocuments(firestore.collectionGroup('roster').where('userId', '==', params.userId));
   for (const entry of entries.filter(({ teamId, captaincyClaim }) => teamId && captaincyClaim)) {
     await markClaimPending(context, getRosterRef(firestore, entry).doc(entry.id));
-    await grantVacantCaptaincy(firestore, entry);
-    await notifyCaptaincyClaims(context, entry);
+    await submitCaptaincyClaim(context, entry);
   }
 }

@@ -8,6 +8,7 @@ export { notifyGoal } from './notifyGoal.js';
 export { notifyReminder } from './notifyReminder.js';
 export { notifyResult } from './notifyResult.js';
 export { notifyScheduleChange } from './notifyScheduleChange.js';
+export { notifyWithdrawal } from './notifyWithdrawal.js';
 export { recomputeStats } from './recomputeStats.js';
 export { removeMediaFiles } from './removeMediaFiles.js';
 export { syncProfileCopies } from './syncProfileCopies.js';

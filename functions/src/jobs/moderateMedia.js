@@ -25,7 +25,8 @@ export async function moderateMedia(context) {
   if (!applyVerdict) return;
 
   await runInTransaction(context, async (transactionContext) => {
-    // A human moderator's decision during the check stands.
-    if (await findPendingPreviewUrl(transactionContext, target)) await applyVerdict(transactionContext, target);
+    // A human moderator's decision during the check stands, and a verdict applies only to the checked file.
+    if ((await findPendingPreviewUrl(transactionContext, target)) === previewUrl)
+      await applyVerdict(transactionContext, target);
   });
 }

@@ -1,4 +1,4 @@
-import { getEditTopic } from '@cupside/domain';
+import { getEditTopic, hasResult } from '@cupside/domain';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 
 const getJobScope = ({ params, userId }) => ({ tournamentId: params.tournamentId, actorId: userId });
@@ -6,6 +6,15 @@ const getJobScope = ({ params, userId }) => ({ tournamentId: params.tournamentId
 /** Tells each follower of the new schedule of `matchIds` in one message. It only writes, so it can follow other writes. */
 export function enqueueScheduleNotification(context, matchIds) {
   if (matchIds.length > 0) enqueueJob(context, 'notifyScheduleChange', { ...getJobScope(context), matchIds });
+}
+
+/** Tells each follower in one message of the results that the withdrawal of `params.teamId` has awarded. */
+export function enqueueWithdrawalNotification(context, { recordsById, changedRecords }) {
+  const matchIds = changedRecords
+    .filter(({ id, match }) => hasResult(match) && !hasResult(recordsById.get(id).match))
+    .map(({ id }) => id);
+  if (matchIds.length > 0)
+    enqueueJob(context, 'notifyWithdrawal', { ...getJobScope(context), teamId: context.params.teamId, matchIds });
 }
 
 /** Tells followers of the `editMatch` command that turned `previousMatch` into `match`, if it is news. */

@@ -27,6 +27,7 @@ export const enNotificationTexts = {
     },
     forfeit: { title: 'Forfeit: {{homeName}} {{homeScore}}–{{awayScore}} {{awayName}}' },
     noshow: { title: 'No-show: {{homeName}} {{homeScore}}–{{awayScore}} {{awayName}}' },
+    withdrawal: { title: '{{teamName}} has withdrawn', body: 'Their remaining matches are forfeited.' },
     accessRequested: {
       title: 'Someone asked to join',
       namedTitle: '{{requesterName}} asked to join',

@@ -4,9 +4,9 @@ import { getMembershipsRef, getPlayerRef, getRosterRef, getUserRef } from '../..
 import { requireActiveUser, requireRegisteredUser } from '../authorization.js';
 import { listPlayerTournaments, listVisibleRosterEntries } from './listPlayerTournaments.js';
 
-/** A record that was merged within the tournament opens the card of the player it was merged into. */
-async function resolvePlayerId({ firestore, reader, params, membership }) {
-  if (membership?.state !== 'approved') return params.playerId;
+/** A record that was merged within the tournament opens its target's card. The caller's own id always opens their own. */
+async function resolvePlayerId({ firestore, reader, params, user, membership }) {
+  if (membership?.state !== 'approved' || params.playerId === user.playerId) return params.playerId;
   const entry = await reader.findDocument(getRosterRef(firestore, params).doc(params.playerId));
   return entry?.mergedIntoPlayerId ?? params.playerId;
 }

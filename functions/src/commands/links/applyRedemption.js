@@ -6,10 +6,9 @@ import {
   getRoleAfterRedemption,
   isOnRoster,
   planRedemption,
-  requireWithinLimit,
 } from '@cupside/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import { createReader } from '../../firestore/createReader.js';
+import { getMemberCapacity, getTeamCapacity, requireBurstCapacity } from '../../firestore/capacity.js';
 import { buildMembership } from '../../firestore/memberships.js';
 import {
   getLinksRef,
@@ -32,19 +31,6 @@ async function readRedemptionState({ firestore, reader, userId, user: { playerId
     ...(link.teamId ? [getTeamsRef(firestore, link).doc(link.teamId)] : []),
   ]);
   return { link, user, tournament, membership, entry, team };
-}
-
-/** Counts outside the transaction, where a count would lock out every other join. Concurrent joins can overshoot. */
-async function requireCapacity(firestore, link, { grantsAccess, joinsTeam }) {
-  const reader = createReader(firestore);
-  if (grantsAccess) {
-    const membersQuery = getMembershipsRef(firestore, link).where('state', '==', 'approved');
-    requireWithinLimit('members', (await reader.countDocuments(membersQuery)) + 1);
-  }
-  if (joinsTeam) {
-    const playersQuery = getRosterRef(firestore, link).where('teamId', '==', link.teamId);
-    requireWithinLimit('playersPerTeam', (await reader.countDocuments(playersQuery)) + 1);
-  }
 }
 
 function writeMembership({ firestore, transaction, now }, { link, user, membership, entry }, plan) {
@@ -79,7 +65,8 @@ export async function applyRedemption(context, link) {
   if (state.tournament.isHidden) throw createInvalidLinkError();
   const plan = planRedemption({ ...state, isRejoining: params.isRejoining, now });
   if (!Object.values(plan).includes(true)) return;
-  await requireCapacity(firestore, link, plan);
+  if (plan.grantsAccess) await requireBurstCapacity(context, getMemberCapacity(firestore, link));
+  if (plan.joinsTeam) await requireBurstCapacity(context, getTeamCapacity(firestore, link));
 
   writeMembership(context, state, plan);
   if (plan.joinsTeam || plan.claimsCaptaincy) writeRosterEntry(context, state, plan);

@@ -1,10 +1,9 @@
-import { booleanSchema, createObjectSchema, getRedemptionOutcome, isOnRoster } from '@cupside/domain';
+import { booleanSchema, createObjectSchema, getRedemptionOutcome, isLinkActive, isOnRoster } from '@cupside/domain';
 import { string } from 'yup';
-import { grantVacantCaptaincy } from '../../firestore/captaincy.js';
 import { checkRateLimit, HOUR_MS } from '../../firestore/rateLimits.js';
 import { getRosterRef, getTeamsRef, getTournamentRef } from '../../firestore/refs.js';
 import { runInTransaction } from '../../firestore/runInTransaction.js';
-import { notifyCaptaincyClaims } from '../../notifications/notifyCaptaincyClaims.js';
+import { submitCaptaincyClaim } from '../../firestore/submitCaptaincyClaim.js';
 import { requireActiveUser } from '../authorization.js';
 import { applyRedemption, createInvalidLinkError } from './applyRedemption.js';
 
@@ -44,7 +43,7 @@ export const redeemLink = {
   authorizeCaller: requireActiveUser,
   runsWithoutTransaction: true,
   async executeCommand(context) {
-    const { firestore, reader, user, params } = context;
+    const { firestore, reader, user, params, now } = context;
     await recordAttempt(context);
     const [link] = await reader.listDocuments(
       firestore.collectionGroup('links').where('token', '==', params.token).limit(1),
@@ -52,10 +51,9 @@ export const redeemLink = {
     if (!link) throw createInvalidLinkError();
 
     await runInTransaction(context, (transactionContext) => applyRedemption(transactionContext, link));
-    if (link.kind === 'captain') {
-      await grantVacantCaptaincy(firestore, { ...link, playerId: user.playerId });
-      await notifyCaptaincyClaims(context, link);
-    }
+    // A member can reopen a link after its expiry or revocation, and must gain nothing by it.
+    if (link.kind === 'captain' && isLinkActive(link, now))
+      await submitCaptaincyClaim(context, { ...link, playerId: user.playerId });
     return buildResult(context, link);
   },
 };

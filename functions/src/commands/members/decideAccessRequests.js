@@ -1,11 +1,5 @@
-import {
-  createEnumSchema,
-  createListSchema,
-  createObjectSchema,
-  idSchema,
-  LIMITS,
-  requireWithinLimit,
-} from '@cupside/domain';
+import { createEnumSchema, createListSchema, createObjectSchema, idSchema, LIMITS } from '@cupside/domain';
+import { getMemberCapacity, requireCapacity } from '../../firestore/capacity.js';
 import { getMembershipsRef } from '../../firestore/refs.js';
 import { writeInboxEntries } from '../../notifications/inbox.js';
 import { requireOrganizer } from '../authorization.js';
@@ -25,10 +19,9 @@ export const decideAccessRequests = {
       [...new Set(params.userIds)].map((userId) => membershipsRef.doc(userId)),
     );
     const requests = memberships.filter((membership) => membership?.state === 'pending');
-    if (params.state === 'approved') {
-      const memberCount = await reader.countDocuments(membershipsRef.where('state', '==', 'approved'));
-      requireWithinLimit('members', memberCount + requests.length);
-    }
+    if (params.state === 'approved')
+      await requireCapacity(context, getMemberCapacity(firestore, params), requests.length);
+
     for (const { userId } of requests)
       transaction.update(membershipsRef.doc(userId), { state: params.state, decidedAt: now });
     const requesterIds = requests.map(({ userId }) => userId);

@@ -1,9 +1,9 @@
-import { booleanSchema, createObjectSchema, requireApprovedMember, requireNonOwner } from '@cupside/domain';
+import { booleanSchema, createObjectSchema } from '@cupside/domain';
 import { prepareMembershipEnd } from '../../firestore/endMembership.js';
 import { prepareLinkRevocation, revokeLinks } from '../../firestore/links.js';
 import { getLinksRef } from '../../firestore/refs.js';
 import { requireOrganizer, requireOwner } from '../authorization.js';
-import { getTargetMembershipRef, targetFields } from './targetMember.js';
+import { getTargetMembershipRef, requireNonOwnerMembership, targetFields } from './targetMember.js';
 
 async function listUsedLinks({ firestore, reader }, membership) {
   if (!membership.linkId) return [];
@@ -21,11 +21,8 @@ export const removeMember = {
     if (membership?.role === 'organizer') requireOwner(context);
   },
   async executeCommand(context) {
-    const { transaction, reader, tournament, params, now } = context;
-    const membershipRef = getTargetMembershipRef(context);
-    const membership = await reader.findDocument(membershipRef);
-    requireApprovedMember(membership, params.userId);
-    requireNonOwner(tournament, params.userId);
+    const { transaction, params, now } = context;
+    const membership = await requireNonOwnerMembership(context);
     const usedLinks = params.revokesUsedLink ? await listUsedLinks(context, membership) : [];
     const revokeManagedLinks = await prepareLinkRevocation(context, membership);
     const endMembership = await prepareMembershipEnd(context, membership);
@@ -33,6 +30,6 @@ export const removeMember = {
     revokeLinks(context, usedLinks);
     revokeManagedLinks();
     endMembership();
-    transaction.update(membershipRef, { state: 'removed', role: 'follower', decidedAt: now });
+    transaction.update(getTargetMembershipRef(context), { state: 'removed', role: 'follower', decidedAt: now });
   },
 };

@@ -1,5 +1,5 @@
-import { DomainError, requireWithinLimit } from '@cupside/domain';
-import { getMembershipsRef } from '../../firestore/refs.js';
+import { DomainError } from '@cupside/domain';
+import { getMemberCapacity, requireCapacity } from '../../firestore/capacity.js';
 import { requireOrganizer } from '../authorization.js';
 import { getTargetMembershipRef, targetParamsSchema } from './targetMember.js';
 
@@ -15,10 +15,7 @@ export const restoreMember = {
     if (membership?.state !== 'removed') {
       throw new DomainError('member-not-found', `userId=${params.userId} has no removed membership`);
     }
-    const memberCount = await reader.countDocuments(
-      getMembershipsRef(firestore, params).where('state', '==', 'approved'),
-    );
-    requireWithinLimit('members', memberCount + 1);
+    await requireCapacity(context, getMemberCapacity(firestore, params));
 
     transaction.update(membershipRef, { state: 'approved', role: 'follower', decidedAt: now, redeemedLinkIds: [] });
   },

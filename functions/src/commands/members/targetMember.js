@@ -1,4 +1,4 @@
-import { createObjectSchema, DomainError, idSchema, requireApprovedMember } from '@cupside/domain';
+import { createObjectSchema, DomainError, idSchema, requireApprovedMember, requireNonOwner } from '@cupside/domain';
 import { getMembershipsRef, getUserRef } from '../../firestore/refs.js';
 
 // The target is the user that a command acts on: `params.userId`.
@@ -7,6 +7,15 @@ export const targetParamsSchema = createObjectSchema(targetFields);
 
 export const getTargetMembershipRef = ({ firestore, params }) =>
   getMembershipsRef(firestore, params).doc(params.userId);
+
+/** Returns the target's membership, or throws unless they are a member other than the owner. */
+export async function requireNonOwnerMembership(context) {
+  const { reader, tournament, params } = context;
+  const membership = await reader.findDocument(getTargetMembershipRef(context));
+  requireApprovedMember(membership, params.userId);
+  requireNonOwner(tournament, params.userId);
+  return membership;
+}
 
 /** Returns the target's `{ membership, user }`, or throws unless they are a member with an active account. */
 export async function requireTargetMember(context) {

@@ -5,8 +5,8 @@ import {
   idSchema,
   playerFields,
   requireOpenTournament,
-  requireWithinLimit,
 } from '@cupside/domain';
+import { getTeamCapacity, requireCapacity } from '../../firestore/capacity.js';
 import { getPlayerRef, getRosterRef, getTeamsRef } from '../../firestore/refs.js';
 import { requireTeamManager } from '../authorization.js';
 
@@ -27,8 +27,7 @@ export const addPlayer = {
     await reader.requireDocument(getTeamRef(context), 'team-not-found');
     if (await reader.findDocument(playerRef))
       throw new DomainError('duplicate-id', `playerId=${params.playerId} is already in use`);
-    const playerCount = await reader.countDocuments(rosterRef.where('teamId', '==', params.teamId));
-    requireWithinLimit('playersPerTeam', playerCount + 1);
+    await requireCapacity(context, getTeamCapacity(firestore, params));
 
     transaction.create(playerRef, { id: params.playerId, userId: null });
     transaction.create(rosterRef.doc(params.playerId), createRosterEntry(params));

@@ -1,4 +1,5 @@
 import { createObjectSchema, idSchema, requireOnRoster, requireOpenTournament } from '@cupside/domain';
+import { listCaptainLinks, revokeLinks } from '../../firestore/links.js';
 import { clearCaptaincy, findPlayerWithTeam, releasePlayers } from '../../firestore/rosterEntries.js';
 import { requireTeamManager } from '../authorization.js';
 
@@ -12,8 +13,10 @@ export const removePlayer = {
     const { entry, team } = await findPlayerWithTeam(context);
     requireOpenTournament(context.tournament);
     requireOnRoster(entry, context.params.playerId);
+    const captainLinks = await listCaptainLinks(context, { entry, team });
 
     await releasePlayers(context, [entry]);
     clearCaptaincy(context, entry, team);
+    revokeLinks(context, captainLinks);
   },
 };

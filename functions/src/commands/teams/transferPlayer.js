@@ -1,10 +1,6 @@
-import {
-  createObjectSchema,
-  idSchema,
-  requireOnRoster,
-  requireOpenTournament,
-  requireWithinLimit,
-} from '@cupside/domain';
+import { createObjectSchema, idSchema, requireOnRoster, requireOpenTournament } from '@cupside/domain';
+import { getTeamCapacity, requireCapacity } from '../../firestore/capacity.js';
+import { listCaptainLinks, revokeLinks } from '../../firestore/links.js';
 import { getRosterRef, getTeamsRef } from '../../firestore/refs.js';
 import { clearCaptaincy, findPlayerWithTeam } from '../../firestore/rosterEntries.js';
 import { requireOrganizer } from '../authorization.js';
@@ -23,10 +19,11 @@ export const transferPlayer = {
     requireOnRoster(entry, playerId);
     if (entry.teamId === teamId) return;
     await reader.requireDocument(getTeamsRef(firestore, params).doc(teamId), 'team-not-found');
-    const playerCount = await reader.countDocuments(rosterRef.where('teamId', '==', teamId));
-    requireWithinLimit('playersPerTeam', playerCount + 1);
+    await requireCapacity(context, getTeamCapacity(firestore, params));
+    const captainLinks = await listCaptainLinks(context, { entry, team: previousTeam });
 
     transaction.update(rosterRef.doc(playerId), { teamId, captaincyClaim: null });
     clearCaptaincy(context, entry, previousTeam);
+    revokeLinks(context, captainLinks);
   },
 };

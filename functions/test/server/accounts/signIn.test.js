@@ -194,6 +194,20 @@ test('one network can request codes for more addresses than one address may', as
   for (let index = 0; index < 11; index += 1) await assert.doesNotReject(sendCode(createEmail(), { ipAddress }));
 });
 
+test('a web page’s request counts against the visitor’s address, not the proxy’s', async () => {
+  const ipAddress = '203.0.113.7';
+  const subject = getSignInCodeRef(backend.services, `ip:${ipAddress}`).id;
+  const params = { email: createEmail() };
+
+  await fetch(`${backend.environment.httpFunctionUrl}/api/commands`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', 'X-Forwarded-For': ipAddress },
+    body: JSON.stringify({ commandId: randomUUID(), commandName: 'sendSignInCode', params }),
+  });
+
+  assert.notEqual(await backend.readDocument(`rateLimits/codesPerNetwork-${subject}`), null);
+});
+
 test('a failed e-mail can be requested again at once', async () => {
   const email = createEmail();
   const mailer = { sendMail: () => Promise.reject(new Error('SMTP timeout')) };

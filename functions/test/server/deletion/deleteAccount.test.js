@@ -89,6 +89,14 @@ for (const [title, executeDeletion] of [
       assert.equal(entry.isDeleted, true);
     });
 
+    test('lets no guest enter with the deleted player’s id', async () => {
+      const [{ playerId }] = await readRows(fixture.league, 'players');
+      const client = backend.createSignedOutClient();
+      await client.api.signInAsGuest();
+
+      await assertRefused(client.runCommand('createGuest', { playerId }), 'duplicate-id');
+    });
+
     test('keeps the ban under the deleted player', async () => {
       const [{ playerId }] = await readRows(fixture.league, 'players');
 

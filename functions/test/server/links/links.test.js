@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
-import { groupClaimsByTeam, LIMITS } from '@cupside/domain';
+import { createRosterEntry, groupClaimsByTeam, LIMITS } from '@cupside/domain';
 import { registerAccount } from '../../../../dev/seed/accounts.js';
 import { createLink, expireLink, redeemLink, revokeLink } from '../../../../dev/seed/links.js';
 import { createTournament } from '../../../../dev/seed/tournaments.js';
@@ -144,6 +144,38 @@ describe('redeemLink', () => {
   });
 });
 
+describe('the player limit', () => {
+  /** Returns the link of a new team that has an entry with `fields` for each item of `fieldsList`. */
+  async function createFilledTeam(fieldsList) {
+    const link = await createTeamWithLink('team');
+    const batch = backend.firestore.batch();
+    for (const fields of fieldsList) {
+      const entry = createRosterEntry({ tournamentId, teamId: link.teamId, playerId: randomUUID(), name: 'Dan O' });
+      batch.create(backend.firestore.doc(`${tournamentPath}/roster/${entry.id}`), { ...entry, ...fields });
+    }
+    await batch.commit();
+    return link;
+  }
+
+  const ALL_BUT_ONE_PLAYER = Array.from({ length: LIMITS.playersPerTeam - 1 }, () => ({}));
+
+  test('of two simultaneous joins, one fills the team and the other is refused', async () => {
+    const link = await createFilledTeam(ALL_BUT_ONE_PLAYER);
+    const clients = await Promise.all([backend.createUserClient(), backend.createUserClient()]);
+
+    const results = await Promise.allSettled(clients.map((client) => redeemInProcess(client, link)));
+
+    const outcomes = results.map(({ value, reason }) => value?.outcome ?? reason.code);
+    assert.deepEqual(outcomes.sort(), ['joined', 'limit-exceeded']);
+  });
+
+  test('a deleted player does not count', async () => {
+    const link = await createFilledTeam([...ALL_BUT_ONE_PLAYER, { isDeleted: true }]);
+
+    assert.equal((await redeemLink(await backend.createUserClient(), link)).outcome, 'joined');
+  });
+});
+
 describe('captaincy', () => {
   async function createClaims() {
     const link = await createTeamWithLink('captain');
@@ -152,7 +184,7 @@ describe('captaincy', () => {
     const decideClaims = (playerId) =>
       organizer.runCommand('decideCaptaincyClaims', { tournamentId, teamId: link.teamId, playerId });
     const readCaptainId = async () => (await readDocument('teams', link.teamId)).captainId;
-    return { teamId: link.teamId, captain, claimants, decideClaims, readCaptainId };
+    return { link, teamId: link.teamId, captain, claimants, decideClaims, readCaptainId };
   }
 
   test('20 people opening a captain link at once make 20 players, one captain and one item to decide', async () => {
@@ -208,6 +240,54 @@ describe('captaincy', () => {
     await backend.waitForJobs({ userId: guest.userId });
 
     assert.equal((await readDocument('teams', link.teamId)).captainId, guest.userId);
+  });
+
+  test("a guest's registration grants no captaincy in a closed tournament", async () => {
+    const closed = await createTournament(organizer, { teamCount: 1, hasFixtures: false });
+    const scope = { tournamentId: closed.tournamentId, teamId: closed.teams[0].id };
+    const guest = await backend.createGuestClient();
+    await redeemLink(guest, await createLink(organizer, { ...scope, kind: 'captain' }));
+    await organizer.runCommand('setTournamentStatus', { tournamentId: scope.tournamentId, transition: 'cancel' });
+
+    const account = { email: `${guest.userId}@example.com`, firstName: 'Noor', lastName: 'Patel' };
+    await registerAccount(backend.environment, account, guest);
+    await backend.waitForJobs({ userId: guest.userId });
+
+    const team = await backend.readDocument(`tournaments/${scope.tournamentId}/teams/${scope.teamId}`);
+    assert.equal(team.captainId, null);
+  });
+
+  test('reopening a revoked link does not grant a claimant the vacant captaincy', async () => {
+    const { link, teamId, captain, claimants, readCaptainId } = await createClaims();
+    await revokeLink(organizer, link);
+    await captain.runCommand('leaveTeam', { tournamentId, teamId });
+
+    await redeemLink(claimants[0], link);
+
+    assert.equal(await readCaptainId(), null);
+  });
+
+  test('a captain who was taken off the team cannot return by the captain link', async () => {
+    const link = await createTeamWithLink('captain');
+    const captain = await joinByLink(link);
+
+    await organizer.runCommand('removePlayer', { tournamentId, playerId: captain.user.playerId });
+
+    await assertRefused(captain.runCommand('redeemLink', { token: link.token, isRejoining: true }), 'link-revoked');
+  });
+
+  test("transferring a captain revokes the team's captain link and keeps its team link", async () => {
+    const [captainLink, { teamId }] = [await createTeamWithLink('captain'), await createTeamWithLink('team')];
+    const teamLink = await createLink(organizer, { tournamentId, teamId: captainLink.teamId, kind: 'team' });
+    const captain = await joinByLink(captainLink);
+
+    await organizer.runCommand('transferPlayer', { tournamentId, playerId: captain.user.playerId, teamId });
+
+    const links = await Promise.all([captainLink, teamLink].map(({ id }) => readDocument('links', id)));
+    assert.deepEqual(
+      links.map(({ revoked }) => revoked),
+      [true, false],
+    );
   });
 
   test('a captain who leaves becomes a follower, and the team has no captain', async () => {

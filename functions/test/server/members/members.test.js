@@ -92,6 +92,43 @@ describe('removal', () => {
     assert.equal((await readDocument('links', link.id)).revoked, true);
   });
 
+  test('removing a captain keeps the links that they could not manage', async () => {
+    const captain = await addCaptain();
+    const link = await createLink(owner, { tournamentId, kind: 'access' });
+
+    await removeMember(owner, captain);
+
+    assert.equal((await readDocument('links', link.id)).revoked, false);
+  });
+
+  test('removing a former captain revokes the links that they created', async () => {
+    const formerCaptain = await addCaptain();
+    const link = await createLink(formerCaptain, { tournamentId, kind: 'team', teamId });
+    await addCaptain();
+
+    await removeMember(owner, formerCaptain);
+
+    assert.equal((await readDocument('links', link.id)).revoked, true);
+  });
+
+  test('removing a co-organizer revokes a link that the owner created', async () => {
+    const link = await createLink(owner, { tournamentId, kind: 'access' });
+
+    await removeMember(owner, await addMember({ role: 'organizer' }));
+
+    assert.equal((await readDocument('links', link.id)).revoked, true);
+  });
+
+  test('removing a claimant ends their claim and keeps the captain', async () => {
+    const [captain, claimant] = await Promise.all([addCaptain(), backend.createUserClient()]);
+    await redeemLink(claimant, await createLink(owner, { tournamentId, kind: 'captain', teamId }));
+
+    await removeMember(owner, claimant);
+
+    const { captaincyClaim } = await readDocument('roster', claimant.user.playerId);
+    assert.deepEqual([captaincyClaim, (await readDocument('teams', teamId)).captainId], [null, captain.userId]);
+  });
+
   test('a restored member has access again', async () => {
     const member = await addMember({ state: 'removed' });
 
@@ -160,6 +197,14 @@ describe('roles', () => {
     await actOnMember(owner, 'demoteMember', player);
 
     assert.equal((await readMembership(player)).role, 'player');
+  });
+
+  test('demoting a co-organizer revokes the links that they could read', async () => {
+    const link = await createLink(owner, { tournamentId, kind: 'access' });
+
+    await actOnMember(owner, 'demoteMember', await addMember({ role: 'organizer' }));
+
+    assert.equal((await readDocument('links', link.id)).revoked, true);
   });
 
   test('the owner cannot be demoted', async () => {

@@ -115,6 +115,17 @@ describe("an organizer's merge", () => {
     assert.deepEqual([await readTotals(league, playerId), await readTotals(otherLeague, playerId)], [null, [1, 1]]);
   });
 
+  test("a merged guest who returns does not get the member's card as their own", async () => {
+    const { tournamentId } = league;
+    const [guest, member] = await Promise.all([addGuestPlayer(), addMember()]);
+    await mergePlayer(guest.user.playerId, member);
+    await writeMembership(backend, { tournamentId, user: guest.user });
+
+    const card = await guest.runCommand('getPlayerCard', { tournamentId, playerId: guest.user.playerId });
+
+    assert.equal(card.userId, guest.userId);
+  });
+
   test("a registered player's record is refused", async () => {
     const [player, member] = await Promise.all([backend.createUserClient(), addMember()]);
     await addRosterUser(backend, { tournamentId: league.tournamentId, teamId: league.teamId, user: player.user });

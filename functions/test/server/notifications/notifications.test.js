@@ -249,6 +249,15 @@ describe('push registration', () => {
     assert.deepEqual([await readTokens(firstUser), await readTokens(secondUser)], [[], [token]]);
   });
 
+  test('a suspended user can unregister', async () => {
+    const token = randomUUID();
+    const client = await backend.createUserClient({ pushTokens: [token], suspendedAt: Date.now() });
+
+    await client.runCommand('unregisterPushToken', { token });
+
+    assert.deepEqual(await readTokens(client), []);
+  });
+
   test('unregistering removes the token', async () => {
     const token = randomUUID();
     const client = await createRegisteredClient(token);

@@ -12,4 +12,7 @@ export const deleteAnnouncement = {
 
 export const registerPushToken = { buildParams: () => ({ token: 'token-1' }), refusedRoles: ACTIVE_USERS_ONLY };
 
-export const unregisterPushToken = { buildParams: () => ({ token: 'token-1' }), refusedRoles: ACTIVE_USERS_ONLY };
+export const unregisterPushToken = {
+  buildParams: () => ({ token: 'token-1' }),
+  refusedRoles: { signedOut: 'sign-in-required', deleted: 'sign-in-required' },
+};

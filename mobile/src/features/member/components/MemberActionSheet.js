@@ -15,7 +15,7 @@ import { ConsequenceList } from './ConsequenceList.js';
 /** For each action, the icon of each consequence by its translation key. */
 const CONSEQUENCE_ICONS = {
   promote: { manages: 'whistle-outline', limits: 'lock-outline' },
-  demote: { stays: 'account-check-outline', stops: 'whistle-outline' },
+  demote: { stays: 'account-check-outline', stops: 'whistle-outline', links: 'link-variant-off' },
   transfer: { owner: 'crown-outline', previousOwner: 'whistle-outline', isFinal: 'lock-outline' },
   remove: { access: 'eye-off-outline', team: 'tshirt-crew-outline', links: 'link-variant-off', results: 'soccer' },
   restore: { access: 'eye-outline', team: 'tshirt-crew-outline' },

@@ -3,6 +3,7 @@ import { IconTile } from '../../../components/IconTile.js';
 const TILES_BY_TYPE = {
   goal: { icon: 'soccer', tone: 'success' },
   result: { icon: 'whistle', tone: 'brand' },
+  withdrawal: { icon: 'flag-outline', tone: 'warning' },
   reminder: { icon: 'alarm', tone: 'info' },
   rescheduled: { icon: 'calendar-clock', tone: 'info' },
   matchesRescheduled: { icon: 'calendar-clock', tone: 'info' },
