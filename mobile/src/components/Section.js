@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { spacing } from '../theme/tokens.js';
 import { Column, Row } from './Stack.js';
 import { Text } from './Text.js';
 
@@ -6,7 +7,7 @@ import { Text } from './Text.js';
 export function Section({ title, detail, trailing, children }) {
   return (
     <Column gap="sm">
-      <Row gap="sm">
+      <Row isWrapped={Boolean(detail)} style={styles.header}>
         <Text variant="heading" role="heading" style={styles.title}>
           {title}
         </Text>
@@ -22,4 +23,4 @@ export function Section({ title, detail, trailing, children }) {
   );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 } });
+const styles = StyleSheet.create({ header: { columnGap: spacing.sm }, title: { flexGrow: 1, flexShrink: 1 } });

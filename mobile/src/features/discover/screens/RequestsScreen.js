@@ -16,7 +16,7 @@ import { useTournamentQuery } from '../../../queries/tournament/tournamentQuerie
 import { spacing } from '../../../theme/tokens.js';
 import { RequestRow } from '../components/RequestRow.js';
 
-export function RequestsScreen({ route }) {
+export function RequestsScreen({ navigation, route }) {
   const { tournamentId } = route.params;
   const { t } = useTranslation();
   const { showToast, showErrorToast } = useToast();
@@ -68,6 +68,11 @@ export function RequestsScreen({ route }) {
                 icon="account-check-outline"
                 title={t('discover.requests.emptyTitle')}
                 message={t('discover.requests.emptyMessage')}
+                action={{
+                  label: t('discover.requests.invite'),
+                  icon: 'link-variant',
+                  onPress: () => navigation.navigate('Links', { tournamentId }),
+                }}
               />
             }
           />

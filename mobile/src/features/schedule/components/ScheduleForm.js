@@ -11,7 +11,7 @@ import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Banner } from '../../../components/Banner.js';
 import { Button } from '../../../components/Button.js';
 import { RowGroup } from '../../../components/Card.js';
@@ -25,6 +25,8 @@ import { useSchedulingNotice } from '../useSchedulingNotice.js';
 import { ChipsOption, DateTimeOption, StepperOption, SwitchOption } from './optionFields.js';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+/** Seven touch targets between the page gutters. */
+const MIN_WIDTH_FOR_WEEK_ROW = 368;
 const SLOT_STEP_MINUTES = 5;
 
 function PaceOptions({ control, values, tournament }) {
@@ -69,6 +71,7 @@ function PaceOptions({ control, values, tournament }) {
 export function ScheduleForm({ data, openRoute, onRefresh }) {
   const { t } = useTranslation();
   const { tournament, venues, matches } = data;
+  const { width, fontScale } = useWindowDimensions();
   const notice = useSchedulingNotice(tournament.id);
   const [suggestedOptions] = useState(() =>
     suggestScheduleOptions({ ...data, today: formatFieldValue(Date.now(), 'date') }),
@@ -125,6 +128,7 @@ export function ScheduleForm({ data, openRoute, onRefresh }) {
           <ChipsOption
             control={control}
             name="weekdays"
+            isFlexible={width / fontScale >= MIN_WIDTH_FOR_WEEK_ROW}
             label={t('schedule.form.weekdays')}
             choices={WEEKDAYS.map((value) => ({ value, label: t(`schedule.weekdays.${value}`) }))}
           />

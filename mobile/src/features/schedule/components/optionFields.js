@@ -35,7 +35,7 @@ export function SwitchOption({ control, name, title, caption }) {
 }
 
 /** Any number of `choices`, each `{ value, label }`. The selection keeps their order. */
-export function ChipsOption({ control, name, label, choices }) {
+export function ChipsOption({ control, name, label, choices, isFlexible }) {
   const { value: selectedValues, onChange, errorMessage } = useOption(control, name);
 
   function toggleValue(toggledValue) {
@@ -47,11 +47,12 @@ export function ChipsOption({ control, name, label, choices }) {
   return (
     <Column gap="xs">
       <Text variant="label">{label}</Text>
-      <Row isWrapped role="group" aria-label={label} style={styles.chips}>
+      <Row isWrapped role="group" aria-label={label} style={!isFlexible && styles.chips}>
         {choices.map((choice) => (
           <Chip
             key={choice.value}
             role="checkbox"
+            isFlexible={isFlexible}
             label={choice.label}
             isSelected={selectedValues.includes(choice.value)}
             onPress={() => toggleValue(choice.value)}

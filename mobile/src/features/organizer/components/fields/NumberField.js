@@ -26,9 +26,15 @@ export function NumberField({ control, name, schema, label, presets, step, child
         {children}
       </Card>
       <FieldError message={errorMessage} />
-      <Row gap="sm" isWrapped role="radiogroup" aria-label={label}>
+      <Row isWrapped role="radiogroup" aria-label={label}>
         {presets.map((preset) => (
-          <Chip key={preset} label={String(preset)} isSelected={preset === value} onPress={() => onChange(preset)} />
+          <Chip
+            key={preset}
+            isFlexible
+            label={String(preset)}
+            isSelected={preset === value}
+            onPress={() => onChange(preset)}
+          />
         ))}
       </Row>
     </Column>

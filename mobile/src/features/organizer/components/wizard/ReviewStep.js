@@ -23,7 +23,11 @@ function listSummaries(values, t) {
       { stepName: 'dates', icon: 'calendar-blank-outline', title: formatDateRange(values) },
     ],
     privateRows: [
-      { stepName: 'format', icon: 'tournament', title: t(`organizer.formats.${values.format}.title`) },
+      {
+        stepName: 'format',
+        icon: values.format === 'league' ? 'format-list-numbered' : 'tournament',
+        title: t(`organizer.formats.${values.format}.title`),
+      },
       {
         stepName: 'maxTeams',
         icon: 'shield-outline',
