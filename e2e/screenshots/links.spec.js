@@ -159,6 +159,37 @@ test('an organizer manages links and claims', async ({ openPhone, backend }) => 
   await captureWhenVisible(phone, 'No links yet', 'links.empty');
 });
 
+test('links with long names, and after the tournament has ended', async ({ openPhone, backend }) => {
+  const organizer = await backend.createUserClient();
+  const { tournamentId, teams } = await createTournament(organizer, {
+    name: 'Ashcombe and District Veterans Sunday Morning Challenge Cup',
+    teamNames: ['Wolverhampton Metropolitan Waterworks Recreation Reserves FC', 'Canal Street'],
+    hasFixtures: false,
+  });
+  const teamLink = await createLink(organizer, { tournamentId, kind: 'team', teamId: teams[0].id });
+  const accessLink = await createLink(organizer, { tournamentId, kind: 'access', teamId: null });
+  const playerPhone = await openPhone({ user: await backend.createUserClient() });
+  await openLink(playerPhone, teamLink);
+  await captureWhenVisible(playerPhone, 'You’re on the team', 'link.long-names');
+
+  const phone = await openPhone({ user: organizer });
+  await phone.openScreen('Links', { tournamentId });
+  await tapRow(phone, /Team link/);
+  await captureWhenVisible(phone, 'Share link', 'links.long-names');
+  await phone.tapButton('Close');
+  await phone.tapButton('New link');
+  await phone.tapTab('Team');
+  await captureWhenVisible(phone, 'Create link', 'links.create-long-names');
+  await phone.tapButton('Close');
+
+  await organizer.runCommand('setTournamentStatus', { tournamentId, transition: 'cancel' });
+  await expect(phone.getButton('New link')).toBeHidden();
+  await captureScreen(phone, 'links.tournament-ended');
+  await playerPhone.tapButton('See the fixtures');
+  await openLink(playerPhone, accessLink);
+  await captureWhenVisible(playerPhone, 'It isn’t taking new players or followers.', 'link.tournament-ended');
+});
+
 test('the landing page', async ({ openPhone, backend }) => {
   const phone = await openPhone();
   const { joinUrl } = backend.environment;

@@ -49,7 +49,7 @@ test('stories and the viewer', async ({ openPhone, backend }) => {
   await holdStory(phone);
   await captureScreen(phone, 'story-viewer.paused');
   await phone.tapButton('Story options');
-  await captureWhenVisible(phone, 'Remove from tournament', 'story-viewer.menu');
+  await captureWhenVisible(phone, 'Remove story', 'story-viewer.menu');
   await phone.page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await phone.page.mouse.click(340, 400);
   await phone.page.waitForFunction(() => document.querySelector('video')?.currentTime > 1);
@@ -95,6 +95,28 @@ test('the composer and own posts', async ({ openPhone, backend }) => {
   await expect(phone.getText('Upload failed')).toBeVisible();
   await postSample(phone, 'kickoff.jpg');
   await captureWhenVisible(phone, 'Queued', 'stories.own-posts');
+});
+
+test('an upload in progress that the server then refuses', async ({ openPhone, backend }) => {
+  const { organizer, tournamentId } = await createLeague(backend);
+  const phone = await openPhone({ user: organizer });
+  await openStoriesTab(phone, tournamentId);
+  await expect(phone.getText('No stories yet')).toBeVisible();
+  let releaseRequest;
+  const releasePromise = new Promise((resolve) => (releaseRequest = resolve));
+  await phone.page.route('**/runCommand', async (route) => {
+    const { commandName, params } = route.request().postDataJSON()?.data ?? {};
+    if (commandName === 'createStory') {
+      await releasePromise;
+      await backend.services.mediaStore.remove(params.mediaUrl);
+    }
+    await route.continue();
+  });
+
+  await postSample(phone, 'celebration.jpg');
+  await captureWhenVisible(phone, 'Uploading', 'stories.uploading');
+  releaseRequest();
+  await captureWhenVisible(phone, 'Not posted', 'stories.not-posted');
 });
 
 test('stories of a guest', async ({ openPhone, backend }) => {

@@ -3,7 +3,7 @@ import { renderPage } from './renderPage.js';
 import { SIGN_IN_FORM_HTML } from './signInForm.js';
 
 const BODY_HTML = `
-<h1>Delete your account</h1>
+<h1 id="page-title">Delete your account</h1>
 <noscript><p class="error">This page needs JavaScript.</p></noscript>
 <div id="consequences" class="stack">
   <p class="secondary-text">You don’t need the app for this. Deleting your account is permanent.</p>
@@ -32,8 +32,8 @@ const BODY_HTML = `
   <button id="delete" class="destructive">Delete my account</button>
   <button id="sign-out" class="secondary">Keep it and sign out</button>
 </div>
-<section id="done" class="card stack" role="status" hidden>
-  <h2>Your account is deleted</h2>
+<section id="done" class="stack" role="status" hidden>
+  <h1>Your account is deleted</h1>
   <p class="secondary-text">You’re signed out on every phone. Your name and photos leave your tournaments in the next few minutes.</p>
 </section>
 <dialog id="confirmation" class="card" aria-labelledby="confirmation-title">

@@ -57,10 +57,12 @@ export function UploadStatus({ phase: givenPhase, progress, error, leading, onRe
           </Text>
         )}
       </Column>
-      {canRetry && <IconButton icon="refresh" label={t('upload.retry')} onPress={onRetry} />}
-      {onDiscard && (
-        <IconButton icon="trash-can-outline" variant="plain" label={t('upload.discard')} onPress={onDiscard} />
-      )}
+      <Column>
+        {canRetry && <IconButton icon="refresh" label={t('upload.retry')} onPress={onRetry} />}
+        {onDiscard && (
+          <IconButton icon="trash-can-outline" variant="plain" label={t('upload.discard')} onPress={onDiscard} />
+        )}
+      </Column>
     </Row>
   );
 }

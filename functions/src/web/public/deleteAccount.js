@@ -52,7 +52,7 @@ async function deleteAccount() {
   try {
     await runCommand('deleteAccount');
     await endSession();
-    setVisibility({ consequences: false, 'owned-tournaments': false, actions: false, done: true });
+    setVisibility({ 'page-title': false, consequences: false, 'owned-tournaments': false, actions: false, done: true });
   } catch (error) {
     if (error.code === 'sign-in-required') loadAccount();
     else showFailure(error);

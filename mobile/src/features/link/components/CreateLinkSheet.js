@@ -2,12 +2,13 @@ import { createObjectSchema, getLinkExpiry, LINK_KINDS, LINK_VALIDITY_DAYS, link
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
-import { Card } from '../../../components/Card.js';
-import { Chip } from '../../../components/Chip.js';
+import { Card, RowGroup } from '../../../components/Card.js';
+import { ChoiceRow } from '../../../components/ChoiceRow.js';
+import { Crest } from '../../../components/football/Crest.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { Sheet } from '../../../components/overlay/Sheet.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
-import { Column, Row } from '../../../components/Stack.js';
+import { Column } from '../../../components/Stack.js';
 import { Stepper } from '../../../components/Stepper.js';
 import { Text } from '../../../components/Text.js';
 import { FieldError } from '../../../components/TextField.js';
@@ -25,11 +26,17 @@ function TeamField({ control, teams }) {
     <Column gap="xs">
       <Text variant="label">{t('link.create.team')}</Text>
       <FieldError message={fieldState.error && t('link.create.teamRequired')} />
-      <Row role="radiogroup" gap="xs" isWrapped>
-        {teams.map(({ id, name }) => (
-          <Chip key={id} label={name} isSelected={id === field.value} onPress={() => field.onChange(id)} />
+      <RowGroup role="radiogroup" aria-label={t('link.create.team')}>
+        {teams.map((team) => (
+          <ChoiceRow
+            key={team.id}
+            leading={<Crest team={team} size={28} />}
+            title={team.name}
+            isSelected={team.id === field.value}
+            onPress={() => field.onChange(team.id)}
+          />
         ))}
-      </Row>
+      </RowGroup>
     </Column>
   );
 }
@@ -87,8 +94,8 @@ export function CreateLinkSheet({ tournamentId, teamId, teams, onCreated, onClos
         />
       )}
       <Text color="textSecondary">{t(`link.kinds.${kindField.value}.explanation`)}</Text>
-      {kindField.value !== 'access' && !teamId && <TeamField control={form.control} teams={teams} />}
       <ValidityField control={form.control} />
+      {kindField.value !== 'access' && !teamId && <TeamField control={form.control} teams={teams} />}
     </Sheet>
   );
 }

@@ -15,16 +15,18 @@ export function LinkTicket({ link, tournament, team }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  // Unbounded names would push the QR code out of view.
+  const nameProps = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
   return (
     <View style={styles.ticket}>
       <Row gap="md" padding="lg" style={styles.stub}>
         <Wedges color={colors.accentLight} />
         {team ? <Crest team={team} size={44} /> : <TournamentTile tournament={tournament} />}
         <Column isFlexible>
-          <Text variant="heading" weight={800} color="onAccent">
+          <Text variant="heading" weight={800} color="onAccent" {...nameProps}>
             {(team ?? tournament).name}
           </Text>
-          <Text variant="detail" weight={500} color="onAccentSecondary">
+          <Text variant="detail" weight={500} color="onAccentSecondary" {...nameProps}>
             {team ? tournament.name : tournament.town}
           </Text>
         </Column>

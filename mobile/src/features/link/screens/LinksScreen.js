@@ -2,6 +2,7 @@ import { getLinkStatus, isLinkActive, isTournamentOpen } from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import linkArtwork from '../../../assets/artwork/link.svg';
+import { Banner } from '../../../components/Banner.js';
 import { Button } from '../../../components/Button.js';
 import { EmptyState } from '../../../components/EmptyState.js';
 import { Footer } from '../../../components/Footer.js';
@@ -33,6 +34,14 @@ function LinkList({ data: { links, tournament, teamsById }, teamId, onRefresh })
 
   return (
     <>
+      {!isOpen && links.length > 0 && (
+        <Banner
+          isFullWidth
+          icon="flag-checkered"
+          title={t('link.failures.closed.title')}
+          message={t('link.failures.closed.message')}
+        />
+      )}
       <PageList
         data={activeFirstLinks}
         onRefresh={onRefresh}
@@ -40,7 +49,7 @@ function LinkList({ data: { links, tournament, teamsById }, teamId, onRefresh })
           <LinkRow
             link={link}
             team={teamsById.get(link.teamId)}
-            status={getLinkStatus(link, now)}
+            status={!isOpen && isLinkActive(link, now) ? 'closed' : getLinkStatus(link, now)}
             onPress={() => setSelectedLinkId(link.id)}
           />
         )}

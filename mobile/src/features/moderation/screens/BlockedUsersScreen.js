@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../../components/Avatar.js';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
@@ -8,34 +9,37 @@ import { ListRow } from '../../../components/ListRow.js';
 import { PageList } from '../../../components/PageScroll.js';
 import { QueryState } from '../../../components/QueryState.js';
 import { Screen } from '../../../components/Screen.js';
+import { Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { formatDay } from '../../../i18n/formatDates.js';
 import { useBlockActions, useBlockedUsersQuery } from '../../../queries/moderation/blockQueries.js';
+import { spacing } from '../../../theme/tokens.js';
 
 function BlockedUserRow({ block }) {
   const { t } = useTranslation();
   const { unblockUser } = useBlockActions();
   const name = block.name ?? t('moderation.blockedUsers.unknownName');
   return (
-    <Card>
-      <ListRow
-        leading={<Avatar id={block.playerId ?? block.blockedId} name={block.name} />}
-        title={name}
-        caption={
-          block.isWaiting
-            ? t('moderation.blockedUsers.waiting')
-            : t('moderation.blockedUsers.since', { day: formatDay(block.createdAt) })
-        }
-        trailing={
-          <Button
-            label={t('moderation.unblock.button')}
-            aria-label={t('moderation.unblock.action', { name })}
-            variant="secondary"
-            isCompact
-            onPress={() => unblockUser({ userId: block.blockedId, name })}
-          />
-        }
-      />
+    <Card padding="md">
+      <Row gap="sm" justify="flex-end" isWrapped>
+        <ListRow
+          leading={<Avatar id={block.playerId ?? block.blockedId} name={block.name} />}
+          title={name}
+          caption={
+            block.isWaiting
+              ? t('moderation.blockedUsers.waiting')
+              : t('moderation.blockedUsers.since', { day: formatDay(block.createdAt) })
+          }
+          style={styles.identity}
+        />
+        <Button
+          label={t('moderation.unblock.button')}
+          aria-label={t('moderation.unblock.action', { name })}
+          variant="secondary"
+          isCompact
+          onPress={() => unblockUser({ userId: block.blockedId, name })}
+        />
+      </Row>
     </Card>
   );
 }
@@ -55,7 +59,7 @@ export function BlockedUsersScreen() {
             onRefresh={query.refetch}
             ListHeaderComponent={
               blocks.length > 0 ? (
-                <Text variant="detail" color="textSecondary">
+                <Text variant="detail" color="textSecondary" style={styles.explanation}>
                   {t('moderation.block.message')}
                 </Text>
               ) : null
@@ -73,3 +77,9 @@ export function BlockedUsersScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // With less room than `flexBasis` beside it, the button wraps under the name.
+  identity: { flexGrow: 1, flexBasis: 210, minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
+  explanation: { marginBottom: spacing.sm },
+});

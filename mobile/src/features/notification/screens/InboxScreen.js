@@ -31,7 +31,7 @@ function InboxList({ notifications, onRefresh, onOpenPreferences }) {
     return (
       <>
         {isFirstOfDay && (
-          <Text variant="heading" role="heading" style={[styles.day, index > 0 && styles.laterDay]}>
+          <Text variant="heading" role="heading" style={styles.day}>
             {formatRelativeDay(notification.createdAt)}
           </Text>
         )}
@@ -94,4 +94,4 @@ export function InboxScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ day: { marginBottom: spacing.sm }, laterDay: { marginTop: spacing.md } });
+const styles = StyleSheet.create({ day: { marginVertical: spacing.sm } });

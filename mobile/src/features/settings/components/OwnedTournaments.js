@@ -3,7 +3,6 @@ import { Banner } from '../../../components/Banner.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { SkeletonBlock } from '../../../components/Skeleton.js';
 import { Column } from '../../../components/Stack.js';
-import { getErrorMessage } from '../../../i18n/errorMessages.js';
 import { radii } from '../../../theme/tokens.js';
 import { SettingsGroup } from './SettingsGroup.js';
 
@@ -16,17 +15,7 @@ const OUTCOME_TILES = {
 /** What deleting the account does to each tournament in the preview `query`. */
 export function OwnedTournaments({ query, canPromote }) {
   const { t } = useTranslation();
-  if (query.error) {
-    return (
-      <Banner
-        tone="error"
-        icon="alert-circle-outline"
-        title={t('settings.deletion.previewFailed')}
-        message={getErrorMessage(query.error)}
-        action={{ label: t('common.retry'), icon: 'refresh', onPress: () => query.refetch() }}
-      />
-    );
-  }
+  if (query.error) return null;
   if (!query.data) {
     return (
       <Column role="progressbar" aria-label={t('common.loading')} accessible>

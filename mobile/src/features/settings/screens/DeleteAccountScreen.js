@@ -41,7 +41,8 @@ function Consequences({ isGuest }) {
   );
 }
 
-function DeletionNotice({ isOnline, error }) {
+/** Why the deletion is unavailable or has failed. */
+function DeletionNotice({ isOnline, previewQuery, error }) {
   const { t } = useTranslation();
   if (!isOnline) {
     return (
@@ -50,6 +51,17 @@ function DeletionNotice({ isOnline, error }) {
         icon="cloud-off-outline"
         title={t('common.offline')}
         message={t('settings.deletion.offline')}
+      />
+    );
+  }
+  if (previewQuery.error) {
+    return (
+      <Banner
+        tone="error"
+        icon="alert-circle-outline"
+        title={t('settings.deletion.previewFailed')}
+        message={getErrorMessage(previewQuery.error)}
+        action={{ label: t('common.retry'), icon: 'refresh', onPress: () => previewQuery.refetch() }}
       />
     );
   }
@@ -101,7 +113,7 @@ export function DeleteAccountScreen() {
         {isOnline && <OwnedTournaments query={previewQuery} canPromote={!user.suspendedAt} />}
       </PageScroll>
       <Footer>
-        <DeletionNotice isOnline={isOnline} error={deletion.error} />
+        <DeletionNotice isOnline={isOnline} previewQuery={previewQuery} error={deletion.error} />
         <Button
           variant="destructive"
           label={t(deletion.isPending ? 'settings.deletion.inProgress' : 'settings.deletion.delete')}

@@ -25,10 +25,10 @@ export function WatchCard({ stories, onPress }) {
         <Image source={openingStory.previewUrl} accessibilityLabel="" style={styles.picture} />
       </View>
       <Column isFlexible>
-        <Text variant="subheadline" weight={800} color="white">
+        <Text variant="subheadline" weight={800} color="white" maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
-        <Text variant="detail" color={darkColors.textSecondary} numberOfLines={2}>
+        <Text variant="detail" color={darkColors.textSecondary} numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {hasUnseen ? t('story.watchFrom', { name: openingStory.author.name }) : t('story.watchAgain')}
         </Text>
       </Column>
