@@ -1,5 +1,7 @@
+import { buildLink } from '@cupside/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { parse } from 'csv-parse/sync';
+import QRCode from 'react-native-qrcode-svg';
 import { buildTournamentDocuments, TOURNAMENT_ID, TOURNAMENT_PATH } from '../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
 
@@ -50,6 +52,35 @@ test('a follower is not offered the join poster', async () => {
   await screen.findByText('Fixtures and results');
 
   expect(screen.queryByText('Join poster')).toBeNull();
+});
+
+test('the QR code of the join poster holds the current access link', async () => {
+  const linkFields = { id: 'link-1', token: 'abc123', kind: 'access', teamId: null, validityDays: 7, now: Date.now() };
+  await renderApp({
+    documents: {
+      ...buildTournamentDocuments({ role: 'organizer' }),
+      [`${TOURNAMENT_PATH}/links/link-1`]: buildLink({ ...linkFields, tournamentId: TOURNAMENT_ID }),
+    },
+    route: ['JoinPoster', { tournamentId: TOURNAMENT_ID }],
+  });
+
+  await screen.findByRole('button', { name: 'Share image' });
+
+  expect(screen.UNSAFE_getByType(QRCode).props.value).toBe('https://cupside.example/join#abc123');
+});
+
+test('a shared player card is named after the player', async () => {
+  const totals = { appearanceCount: 3, goalCount: 2, yellowCardCount: 1, redCardCount: 0 };
+  const { shareSheet } = await renderApp({
+    commands: { getPlayerCard: () => ({ accountType: 'registered', name: 'Tom Reyes', totals, tournaments: [] }) },
+    route: ['SharePlayerCard', { playerId: 'player-1' }],
+  });
+
+  await pressButton('Share image');
+
+  await waitFor(() =>
+    expect(shareSheet.shareFile).toHaveBeenCalledWith(expect.objectContaining({ fileName: 'Tom-Reyes.png' })),
+  );
 });
 
 test('the previewed result goes to the share sheet as an image', async () => {

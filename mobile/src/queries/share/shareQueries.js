@@ -48,8 +48,8 @@ export function useShareImageMutation(options) {
   const { exportFiles, shareSheet } = useAdapters();
   return useMutation({
     async mutationFn({ name, viewRef }) {
-      const uri = await exportFiles.captureImage(viewRef);
-      await shareSheet.shareFile({ uri, fileName: buildFileName(name, 'png'), mimeType: 'image/png' });
+      const file = { fileName: buildFileName(name, 'png'), mimeType: 'image/png' };
+      await shareSheet.shareFile({ ...file, uri: await exportFiles.captureImage(viewRef, file) });
     },
     ...options,
   });
