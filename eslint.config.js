@@ -8,6 +8,21 @@ import reactNative from 'eslint-plugin-react-native';
 import globals from 'globals';
 
 const TEST_FILES = ['**/*.test.js', '**/test/**'];
+const TEXT_PROP_NAMES = [
+  'label',
+  'title',
+  'subtitle',
+  'message',
+  'caption',
+  'detail',
+  'hint',
+  'note',
+  'text',
+  'placeholder',
+  'aria-label',
+  '\\w+(Label|Title|Message)',
+  'accessibilityHint',
+];
 const getSourcePath = (name) => `./mobile/src/${name}`;
 
 // A layer imports only the layers after it.
@@ -84,20 +99,8 @@ export default [
         'error',
         {
           mode: 'jsx-only',
-          'jsx-attributes': {
-            include: [
-              'label',
-              'title',
-              'subtitle',
-              'message',
-              'caption',
-              'detail',
-              'hint',
-              'placeholder',
-              'aria-label',
-            ],
-          },
-          'object-properties': { include: ['label', 'title', 'message', 'caption'] },
+          'jsx-attributes': { include: [...TEXT_PROP_NAMES, 'action'] },
+          'object-properties': { include: TEXT_PROP_NAMES },
           callees: { include: ['showToast'] },
           words: { exclude: ['[^a-zA-Z]*'] },
         },

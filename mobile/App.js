@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AdaptersContext, useAdapters } from './src/adapters/AdaptersContext.js';
 import { ErrorBoundary } from './src/components/ErrorBoundary.js';
 import { i18n } from './src/i18n/i18n.js';
+import { useAppLanguage } from './src/i18n/useAppLanguage.js';
 import { AppNavigation } from './src/navigation/AppNavigation.js';
 import { DeviceSettingsProvider, useDeviceSettings } from './src/queries/DeviceSettings.js';
 import { SessionProvider } from './src/queries/session/SessionProvider.js';
@@ -18,7 +19,8 @@ import { ThemeScope } from './src/theme/ThemeContext.js';
 preventAutoHideAsync();
 
 function ThemedApp() {
-  const { appearance } = useDeviceSettings().settings;
+  const { appearance, language } = useDeviceSettings().settings;
+  useAppLanguage(language);
   const { setNativeAppearance } = useAdapters();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   useLayoutEffect(() => {

@@ -2,10 +2,22 @@ import { findDelimiter, splitLine } from './splitLine.js';
 
 // Within a column, the most specific title comes first and wins.
 const COLUMN_TITLES = {
-  team: ['team', 'teamname', 'teams', 'teamnames', 'club', 'clubname'],
-  player: ['player', 'playername', 'players', 'fullname', 'name'],
+  team: ['team', 'teamname', 'teams', 'teamnames', 'club', 'clubname', 'equipo', 'equipos', 'squadra', 'squadre'],
+  player: [
+    'player',
+    'playername',
+    'players',
+    'fullname',
+    'name',
+    'jugador',
+    'jugadores',
+    'giocatore',
+    'giocatori',
+    'nombre',
+    'nome',
+  ],
   firstName: ['firstname'],
-  lastName: ['lastname', 'surname'],
+  lastName: ['lastname', 'surname', 'apellidos', 'apellido', 'cognome'],
   number: [
     'shirtnumber',
     'jerseynumber',
@@ -17,6 +29,10 @@ const COLUMN_TITLES = {
     'number',
     'shirt',
     'jersey',
+    'dorsal',
+    'número',
+    'numero',
+    'maglia',
     'no',
     'nr',
     'num',

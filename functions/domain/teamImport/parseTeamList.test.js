@@ -48,6 +48,8 @@ const TABLES = {
     'Shirt No.;PLAYER;Team\n#09;Tom Reyes;Red Lions\n-;Zoë Hart;red lions\n0.0;Li Wei;Canal Street',
   'first and last names':
     'Team,First name,Last name,#\nRed Lions,Tom,Reyes,9\nRed Lions,Zoë,Hart\nCanal Street,Li,Wei,0',
+  'Spanish column titles': CLEAN_TABLE.replace('team,player,number', 'Equipo,Jugador,Dorsal'),
+  'Italian column titles': CLEAN_TABLE.replace('team,player,number', 'Squadra,Giocatore,Numero'),
   'a header for each team': CLEAN_TABLE.replace('Canal', 'team,player,number\nCanal'),
 };
 

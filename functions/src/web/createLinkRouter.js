@@ -8,10 +8,11 @@ const APP_ID = 'app.cupside';
 const PLAY_STORE_URL = `https://play.google.com/store/apps/details?id=${APP_ID}`;
 
 /** The same page for every link: the token is in the fragment, which only `join.js` sees. */
-function renderLandingPage(t, { appStoreUrl }) {
+function renderLandingPage({ t, language }, { appStoreUrl }) {
   const getText = (key) => escapeHtml(t(`landingPage.${key}`));
   return renderPage({
     title: t('landingPage.title'),
+    language,
     scriptName: 'join.js',
     stylesheetName: 'join.css',
     bodyHtml: `
@@ -56,8 +57,8 @@ function buildAndroidAssociation({ androidCertificateFingerprints }) {
 export function createLinkRouter({ settings }) {
   const router = Router({ strict: true });
   router.get('/join', (request, response) => {
-    const { t } = getTranslator(request.acceptsLanguages()[0]);
-    response.vary('Accept-Language').send(renderLandingPage(t, settings));
+    const translator = getTranslator(...request.acceptsLanguages());
+    response.vary('Accept-Language').send(renderLandingPage(translator, settings));
   });
   router.get('/join/', (_request, response) => response.redirect('../join'));
   router.get('/.well-known/apple-app-site-association', (_request, response) =>

@@ -1,12 +1,20 @@
+import { DEFAULT_LANGUAGE } from '@cupside/domain';
 import escapeHtml from 'escape-html';
 
 /**
  * The shell of every web page. `bodyHtml` must hold no user text; `scriptName` and `stylesheetName` are files in `public/`.
  * Pages sit at top-level paths and use relative addresses, so they work under any path prefix.
  */
-export function renderPage({ title, bodyHtml, scriptName, stylesheetName, isWide = false }) {
+export function renderPage({
+  title,
+  bodyHtml,
+  scriptName,
+  stylesheetName,
+  isWide = false,
+  language = DEFAULT_LANGUAGE,
+}) {
   return `<!doctype html>
-<html lang="en">
+<html lang="${language}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">

@@ -5,7 +5,7 @@ import { logError } from '../adapters/logError.js';
 import { pickValidFields, readStoredValues, serializeValue } from '../offline/storedValues.js';
 
 const STORAGE_KEY = 'cupside/deviceSettings';
-const DEFAULT_SETTINGS = { appearance: 'system' };
+const DEFAULT_SETTINGS = { appearance: 'system', language: 'system' };
 const SETTING_SCHEMAS = {
   appearance: createEnumSchema(['system', 'light', 'dark']),
   pendingLink: createObjectSchema({ token: idSchema, openedAt: instantSchema }),

@@ -21,6 +21,8 @@ export const updateProfile = {
   refusedRoles: ACTIVE_USERS_ONLY,
 };
 
+export const setLanguage = { buildParams: () => ({ language: 'es' }), refusedRoles: ACTIVE_USERS_ONLY };
+
 export const getDeletionPreview = {
   buildParams: () => ({}),
   refusedRoles: { signedOut: 'sign-in-required', deleted: 'sign-in-required' },

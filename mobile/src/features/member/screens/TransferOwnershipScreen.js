@@ -50,6 +50,7 @@ function OwnerPicker({ query, navigation }) {
       />
       {selectedMember && (
         <MemberActionSheet
+          // eslint-disable-next-line i18next/no-literal-string -- an action name, not text
           action="transfer"
           member={selectedMember}
           directory={query.data}

@@ -9,6 +9,7 @@ import { Screen } from '../../../components/Screen.js';
 import { useDeviceSettings } from '../../../queries/DeviceSettings.js';
 import { useSession } from '../../../queries/session/SessionContext.js';
 import { AppearancePicker } from '../components/AppearancePicker.js';
+import { LanguagePicker } from '../components/LanguagePicker.js';
 import { SafetyGroup } from '../components/SafetyGroup.js';
 import { SettingsGroup } from '../components/SettingsGroup.js';
 import { SignOutRow } from '../components/SignOutRow.js';
@@ -42,6 +43,7 @@ export function SettingsScreen({ navigation }) {
         <SettingsGroup title={t('settings.appearance')}>
           <AppearancePicker value={settings.appearance} onChange={(appearance) => updateSettings({ appearance })} />
         </SettingsGroup>
+        <LanguagePicker value={settings.language} onChange={(language) => updateSettings({ language })} />
         <SafetyGroup />
         <SettingsGroup title={t('settings.account')}>
           {user.isGuest && (
