@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Icon } from '../../../../components/Icon.js';
 import { IconTile } from '../../../../components/IconTile.js';
 import { Section } from '../../../../components/Section.js';
 import { Row } from '../../../../components/Stack.js';
@@ -7,10 +8,14 @@ import { Text } from '../../../../components/Text.js';
 import { Touchable } from '../../../../components/Touchable.js';
 import { useStyles } from '../../../../theme/ThemeContext.js';
 
+/** Fits the longest title. With large text, each tile takes a row. */
+const MIN_TILE_WIDTH = 138;
+
 /** `tiles` come from `useManageTiles`. */
 export function ManageTiles({ tiles }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   return (
     <Section title={t('organizer.tiles.title')}>
       <Row gap="sm" align="stretch" isWrapped>
@@ -19,18 +24,22 @@ export function ManageTiles({ tiles }) {
             key={key}
             aria-label={[title, count, caption].filter((part) => part !== null).join(', ')}
             onPress={onPress}
-            style={styles.tile}
+            style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
           >
             <Row justify="space-between" style={styles.top}>
               <IconTile icon={icon} size={36} />
-              <Text variant="numeral" size={24}>
-                {count}
-              </Text>
+              {count ? (
+                <Text variant="numeral" size={24}>
+                  {count}
+                </Text>
+              ) : (
+                <Icon name="chevron-right" color="textTertiary" />
+              )}
             </Row>
-            <Text variant="bodyStrong" weight={700}>
+            <Text variant="bodyStrong" size={15} weight={700}>
               {title}
             </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
               {caption}
             </Text>
           </Touchable>
@@ -44,8 +53,8 @@ const createStyles = ({ colors, spacing, radii }) =>
   StyleSheet.create({
     tile: {
       flexGrow: 1,
-      flexBasis: '40%',
-      minWidth: 0,
+      flexShrink: 1,
+      minWidth: '40%',
       padding: spacing.md,
       borderRadius: radii.md,
       borderWidth: 1,

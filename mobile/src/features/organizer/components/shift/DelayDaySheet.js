@@ -1,14 +1,12 @@
 import { getEffectiveKickoff, getShiftedDelay, MAX_DELAY_MINUTES } from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card } from '../../../../components/Card.js';
 import { Chip } from '../../../../components/Chip.js';
 import { ListRow } from '../../../../components/ListRow.js';
 import { Row } from '../../../../components/Stack.js';
 import { Stepper } from '../../../../components/Stepper.js';
 import { formatTime } from '../../../../i18n/formatDates.js';
-import { spacing } from '../../../../theme/tokens.js';
 import { ShiftSheet } from './ShiftSheet.js';
 
 const PRESET_MINUTES = [15, 30, 45, 60];
@@ -35,10 +33,11 @@ export function DelayDaySheet({ data, matches, onClose }) {
       formatCaption={formatTimeChange}
       onClose={onClose}
     >
-      <Row isWrapped role="radiogroup" style={styles.presets}>
+      <Row isWrapped role="radiogroup">
         {PRESET_MINUTES.map((count) => (
           <Chip
             key={count}
+            isFlexible
             label={t('schedule.shift.delay.minutes', { count })}
             isSelected={count === minutes}
             onPress={() => setMinutes(count)}
@@ -63,5 +62,3 @@ export function DelayDaySheet({ data, matches, onClose }) {
     </ShiftSheet>
   );
 }
-
-const styles = StyleSheet.create({ presets: { columnGap: spacing.xs } });
