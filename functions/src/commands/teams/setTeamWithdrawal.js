@@ -12,6 +12,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { writeEditedRecords } from '../../firestore/matchRecords.js';
 import { getMatchRecordsRef, getTeamsRef } from '../../firestore/refs.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
+import { enqueueWithdrawalNotification } from '../../notifications/enqueueNotifications.js';
 import { requireOrganizer } from '../authorization.js';
 
 const expectedVersionSchema = createObjectSchema({
@@ -36,11 +37,13 @@ export const setTeamWithdrawal = {
     const records = await reader.listDocuments(getMatchRecordsRef(firestore, params));
 
     const recordsById = new Map(records.map((record) => [record.id, record]));
-    await writeEditedRecords(context, applyWithdrawal({ recordsById, commandId, params }));
+    const changedRecords = applyWithdrawal({ recordsById, commandId, params });
+    await writeEditedRecords(context, changedRecords);
     transaction.update(teamRef, {
       isWithdrawn: params.isWithdrawn,
       appliedCommandIds: FieldValue.arrayUnion(commandId),
     });
+    if (params.isWithdrawn) enqueueWithdrawalNotification(context, { recordsById, changedRecords });
     enqueueJob(context, 'recomputeStats', { tournamentId: params.tournamentId });
   },
 };

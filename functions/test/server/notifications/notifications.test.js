@@ -135,6 +135,35 @@ describe('a match with one goal', () => {
   }
 });
 
+describe('a withdrawal that forfeits two matches', () => {
+  let fixture;
+  let follower;
+
+  async function setWithdrawal(isWithdrawn) {
+    const { organizer, tournamentId, teams, waitForJobs } = fixture;
+    await organizer.runCommand('setTeamWithdrawal', { tournamentId, teamId: teams[0].id, isWithdrawn });
+    await waitForJobs();
+  }
+
+  before(async () => {
+    fixture = await createFixture({ teamNames: ['Foundry', 'Millbrook', 'Canal'] });
+    follower = await fixture.addSubscriber();
+    await setWithdrawal(true);
+  });
+
+  test('is one push that names the team', async () => {
+    const titles = (await listPushes(follower)).map(({ title }) => title);
+
+    assert.deepEqual(titles, ['Foundry has withdrawn']);
+  });
+
+  test('sends nothing more when it is undone', async () => {
+    await setWithdrawal(false);
+
+    assert.deepEqual(await listPushedTypes(follower), ['withdrawal']);
+  });
+});
+
 describe('reminders', () => {
   // Far from the kickoffs of other tests, which share the database.
   const KICKOFF = Date.UTC(2080, 0, 7, 14);

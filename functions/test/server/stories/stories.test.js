@@ -88,6 +88,16 @@ describe('moderation', () => {
     });
   }
 
+  test('a verdict does not apply to another file that took the story’s id during the check', async () => {
+    const story = await writePendingStory();
+    const storyRef = firestore.doc(`${storiesPath}/${story.id}`);
+    const check = () => storyRef.update({ previewUrl: `${story.previewUrl}-other` }).then(() => 'approved');
+
+    await runModeration(story, { check });
+
+    assert.equal((await readStory(story.id)).moderation, 'pending');
+  });
+
   test('a human approval during the check outranks the automatic rejection', async () => {
     const story = await writePendingStory();
     const check = () => decideMedia(approveMedia, getStoryTarget(story)).then(() => 'rejected');
