@@ -94,8 +94,8 @@ export function CreateLinkSheet({ tournamentId, teamId, teams, onCreated, onClos
         />
       )}
       <Text color="textSecondary">{t(`link.kinds.${kindField.value}.explanation`)}</Text>
-      <ValidityField control={form.control} />
       {kindField.value !== 'access' && !teamId && <TeamField control={form.control} teams={teams} />}
+      <ValidityField control={form.control} />
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../../components/Avatar.js';
 import { Icon } from '../../../components/Icon.js';
 import { useToast } from '../../../components/overlay/Toast.js';
@@ -9,10 +10,12 @@ import { describeMember } from '../describeMember.js';
 import { ConfirmationSheet } from './ConfirmationSheet.js';
 import { ConsequenceList } from './ConsequenceList.js';
 
+const AVATAR_SIZE = 56;
+
 function Identity({ avatar, caption }) {
   return (
     <Column isFlexible align="center" gap="xs">
-      <Avatar {...avatar} size={56} />
+      <Avatar {...avatar} size={AVATAR_SIZE} />
       <Text variant="bodyStrong" align="center">
         {avatar.name}
       </Text>
@@ -45,12 +48,14 @@ export function MergeSheet({ player, member, directory, onClose, onDone }) {
       onConfirm={() => mutation.mutate({ tournamentId, userId, playerId: player.id }, { onSuccess: handleSuccess })}
       onClose={onClose}
     >
-      <Row gap="sm">
+      <Row gap="sm" align="flex-start">
         <Identity
           avatar={{ id: player.id, name: player.name }}
           caption={t(player.userId ? 'member.merge.guestRecord' : 'member.merge.nameOnlyRecord')}
         />
-        <Icon name="arrow-right" color="accentText" />
+        <Column justify="center" style={styles.arrow}>
+          <Icon name="arrow-right" color="accentText" />
+        </Column>
         <Identity avatar={avatar} caption={t('member.merge.member')} />
       </Row>
       <ConsequenceList
@@ -67,3 +72,5 @@ export function MergeSheet({ player, member, directory, onClose, onDone }) {
     </ConfirmationSheet>
   );
 }
+
+const styles = StyleSheet.create({ arrow: { height: AVATAR_SIZE } });
