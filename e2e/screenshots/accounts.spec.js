@@ -3,15 +3,10 @@ import { addRosterUser } from '../../dev/backend/addRosterUser.js';
 import { listMail, readSignInCode } from '../../dev/backend/readSignInCode.js';
 import { buildEventEdit, createTournament, editMatch } from '../../dev/seed/tournaments.js';
 import { getSignInCodeRef } from '../../functions/src/signIn/signInCodes.js';
-import { captureScreen } from '../support/captureScreen.js';
-import { expect, test } from '../support/fixtures.js';
+import { captureScreen, captureWhenVisible } from '../support/captureScreen.js';
+import { test } from '../support/fixtures.js';
 
 const createEmail = () => `daniel.${randomUUID().slice(0, 4)}@example.com`;
-
-async function captureWithText(phone, text, name) {
-  await expect(phone.getText(text).first()).toBeVisible();
-  await captureScreen(phone, name);
-}
 
 /** A tournament in which `user` captains the first team and has one event of each of `eventTypes`. */
 async function createCareerTournament(backend, { user, eventTypes, ...fields }) {
@@ -31,16 +26,16 @@ test('welcome, register and code', async ({ openPhone, backend }) => {
   const phone = await openPhone();
   await captureScreen(phone, 'welcome.content');
   await phone.setOffline(true);
-  await captureWithText(phone, 'You’re offline', 'welcome.offline');
+  await captureWhenVisible(phone, 'You’re offline', 'welcome.offline');
 
   await phone.tapButton('Sign in / Register');
   await phone.getField('First name').fill('Daniel');
   await phone.getField('E-mail').fill(email);
   await phone.tapButton('Send my code');
-  await captureWithText(phone, 'Enter your last name', 'register.field-errors');
+  await captureWhenVisible(phone, 'Enter your last name', 'register.field-errors');
   await phone.tapTab('Sign in');
   await phone.tapButton('Send my code');
-  await captureWithText(phone, 'Try again', 'sign-in.failed');
+  await captureWhenVisible(phone, 'Try again', 'sign-in.failed');
   await phone.setOffline(false);
   await phone.tapButton('Try again');
 
@@ -48,16 +43,16 @@ test('welcome, register and code', async ({ openPhone, backend }) => {
   await phone.getField('Code').fill(code.slice(0, 3));
   await captureScreen(phone, 'code.countdown');
   await phone.getField('Code').fill(code === '481926' ? '481927' : '481926');
-  await captureWithText(phone, 'That code isn’t right. Check the e-mail and try again.', 'code.wrong');
+  await captureWhenVisible(phone, 'That code isn’t right. Check the e-mail and try again.', 'code.wrong');
   await phone.getField('Code').fill(code);
-  await captureWithText(phone, 'Nearly there', 'code.names');
+  await captureWhenVisible(phone, 'Nearly there', 'code.names');
 
   await getSignInCodeRef(backend.services, email).update({ expiresAt: 0 });
   await phone.page.clock.setFixedTime(Date.now() + 61_000);
   await phone.getField('First name').fill('Daniel');
   await phone.getField('Last name').fill('Okafor');
   await phone.tapButton('Create my account');
-  await captureWithText(phone, 'That code has expired. Ask for a new one.', 'code.expired');
+  await captureWhenVisible(phone, 'That code has expired. Ask for a new one.', 'code.expired');
 
   const [{ html }] = await listMail(backend.environment, email);
   const page = await phone.page.context().newPage();
@@ -73,12 +68,12 @@ test('a new account, then suspended and ended', async ({ openPhone, backend }) =
   const userRef = backend.firestore.doc(`users/${user.userId}`);
   const phone = await openPhone({ user, viewport: { width: 320, height: 700 } });
   await phone.tapTab('Profile');
-  await captureWithText(phone, 'Get on a team sheet', 'player-card.empty');
+  await captureWhenVisible(phone, 'Get on a team sheet', 'player-card.empty');
 
   await userRef.update({ suspendedAt: Date.now() });
-  await captureWithText(phone, 'Your account is suspended', 'welcome.suspended');
+  await captureWhenVisible(phone, 'Your account is suspended', 'welcome.suspended');
   await userRef.update({ deletedAt: Date.now() });
-  await captureWithText(phone, 'You’ve been signed out', 'welcome.session-ended');
+  await captureWhenVisible(phone, 'You’ve been signed out', 'welcome.session-ended');
 });
 
 test('player cards and settings', async ({ openPhone, backend }) => {
@@ -96,20 +91,20 @@ test('player cards and settings', async ({ openPhone, backend }) => {
   ]);
   const phone = await openPhone({ user: player });
   await phone.tapTab('Profile');
-  await captureWithText(phone, 'By tournament', 'player-card.own');
+  await captureWhenVisible(phone, 'By tournament', 'player-card.own');
   await phone.tapButton('Edit profile');
-  await captureWithText(phone, 'Only you can see your e-mail', 'edit-profile.content');
+  await captureWhenVisible(phone, 'Only you can see your e-mail', 'edit-profile.content');
   await phone.tapButton('Back');
   await phone.tapButton('Settings');
-  await captureWithText(phone, 'Appearance', 'settings.registered');
+  await captureWhenVisible(phone, 'Appearance', 'settings.registered');
 
   const viewerPhone = await openPhone({ user: organizer });
   await viewerPhone.openScreen('PlayerCard', { playerId: user.playerId, tournamentId });
-  await captureWithText(viewerPhone, 'Daniel Okafor', 'player-card.other');
+  await captureWhenVisible(viewerPhone, 'Daniel Okafor', 'player-card.other');
   await viewerPhone.openScreen('PlayerCard', { playerId: teams[1].players[0].playerId, tournamentId });
-  await captureWithText(viewerPhone, 'Added by name', 'player-card.name-only');
+  await captureWhenVisible(viewerPhone, 'Added by name', 'player-card.name-only');
   await viewerPhone.openScreen('PlayerCard', { playerId: randomUUID(), tournamentId });
-  await captureWithText(viewerPhone, 'This card isn’t available', 'player-card.unavailable');
+  await captureWhenVisible(viewerPhone, 'This card isn’t available', 'player-card.unavailable');
 });
 
 test('a guest’s profile, settings and name prompt', async ({ openPhone, backend }) => {
@@ -117,22 +112,22 @@ test('a guest’s profile, settings and name prompt', async ({ openPhone, backen
   const { organizer } = await createCareerTournament(backend, { user: guest.user, eventTypes: ['goal', 'goal'] });
   const phone = await openPhone({ user: guest });
   await phone.tapTab('Profile');
-  await captureWithText(phone, '2 goals and 1 appearance so far', 'player-card.locked');
+  await captureWhenVisible(phone, '2 goals and 1 appearance so far', 'player-card.locked');
   await phone.tapButton('Register to unlock');
-  await captureWithText(phone, 'Get your player card', 'register.guest');
+  await captureWhenVisible(phone, 'Get your player card', 'register.guest');
   await phone.tapButton('Back');
   await phone.tapButton('Settings');
-  await captureWithText(phone, 'Appearance', 'settings.guest');
+  await captureWhenVisible(phone, 'Appearance', 'settings.guest');
   await phone.tapButton('Sign out');
-  await captureWithText(phone, 'Sign out?', 'settings.sign-out');
+  await captureWhenVisible(phone, 'Sign out?', 'settings.sign-out');
   await phone.tapButton('Cancel');
   await phone.openScreen('PlayerCard', { playerId: organizer.user.playerId });
-  await captureWithText(phone, 'Player cards are locked', 'player-card.other-locked');
+  await captureWhenVisible(phone, 'Player cards are locked', 'player-card.other-locked');
 
   const { tournamentId } = await createTournament(organizer, { teamCount: 0, hasFixtures: false, name: 'Harvest Cup' });
   await phone.openScreen('Tournament', { tournamentId });
   await phone.tapButton('Request access');
-  await captureWithText(phone, 'What’s your name?', 'register.guest-name');
+  await captureWhenVisible(phone, 'What’s your name?', 'register.guest-name');
 });
 
 test('the crash fallback', async ({ openPhone, backend }) => {
@@ -140,5 +135,5 @@ test('the crash fallback', async ({ openPhone, backend }) => {
   await phone.tapTab('Profile');
   // The team screen throws during render when its route has no params.
   await phone.openScreen('Team');
-  await captureWithText(phone, 'Something went wrong', 'welcome.crash');
+  await captureWhenVisible(phone, 'Something went wrong', 'welcome.crash');
 });

@@ -1,18 +1,13 @@
 import { findFinal, hasTeam, isKnockoutMatch, listLeagueMatches } from '@cupside/domain';
 import { enterSeededResults } from '../../dev/seed/playOffs.js';
 import { addFollower, buildEventEdit, createTournament, editMatch, listMatches } from '../../dev/seed/tournaments.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, captureWhenVisible } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 import { chooseMatchOption, openMatchManagement } from '../support/matchSteps.js';
 
 const tapRow = (phone, title) => phone.page.getByRole('button', { name: title }).click();
 const tapSwitch = (phone, name) => phone.page.getByRole('switch', { name }).click();
 const buildScoreEdit = (homeScore, awayScore) => ({ type: 'enterFinalScore', homeScore, awayScore });
-
-async function captureWhenVisible(phone, text, name) {
-  await expect(phone.getText(text).first()).toBeVisible();
-  await captureScreen(phone, name);
-}
 
 async function waitForToastToLeave(phone, text) {
   await expect(phone.getText(text)).toBeVisible();

@@ -1,6 +1,6 @@
 import { startOfDay } from 'date-fns';
 import { createTournament, editMatch, getDateFromToday } from '../../dev/seed/tournaments.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, captureWhenVisible } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 
 const HOUR_MS = 3_600_000;
@@ -12,11 +12,6 @@ const ROSTER_CSV = [
   'St Bartholomew and All Angels Old Boys Athletic Association;Li Wei;1',
   'Bell Lane;Owen Bright;7',
 ].join('\n');
-
-async function captureWhenVisible(phone, text, name) {
-  await expect(phone.getText(text).first()).toBeVisible();
-  await captureScreen(phone, name);
-}
 
 test('team import', async ({ openPhone, backend }) => {
   const organizer = await backend.createUserClient();

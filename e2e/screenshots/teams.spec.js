@@ -1,15 +1,10 @@
 import { getOpponentId, hasTeam } from '@cupside/domain';
 import { writeCaptain } from '../../dev/backend/writeCaptain.js';
 import { addFollower, buildEventEdit, createTournament, editMatch } from '../../dev/seed/tournaments.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, captureWhenVisible } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 
 const tapRow = (phone, title) => phone.page.getByRole('button', { name: title }).click();
-
-async function captureWhenVisible(phone, text, name) {
-  await expect(phone.getText(text).first()).toBeVisible();
-  await captureScreen(phone, name);
-}
 
 async function playMatch(organizer, match, { teamId, scorerIds, concededCount }) {
   await editMatch(

@@ -1,7 +1,7 @@
 import { createRosterEntry } from '@cupside/domain';
 import { addDays, startOfHour } from 'date-fns';
 import { addFollower, buildEventEdit, createTournament, editMatch, listMatches } from '../../dev/seed/tournaments.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, captureWhenVisible } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 
 const MINUTE_MS = 60_000;
@@ -37,14 +37,9 @@ async function openTab(phone, tournamentId, tabName) {
   await phone.tapTab(tabName);
 }
 
-async function captureWithText(phone, text, name) {
-  await expect(phone.getText(text).first()).toBeVisible();
-  await captureScreen(phone, name);
-}
-
 async function captureMatch(phone, { tournamentId, id }, text, name) {
   await phone.openScreen('Match', { tournamentId, matchId: id });
-  await captureWithText(phone, text, name);
+  await captureWhenVisible(phone, text, name);
   await phone.tapButton('Back');
 }
 
@@ -114,11 +109,11 @@ test('league in progress', async ({ openPhone, backend }) => {
   const phone = await openPhone({ user: follower });
 
   await phone.openScreen('Tournament', { tournamentId });
-  await captureWithText(phone, 'My team', 'fixtures.content');
+  await captureWhenVisible(phone, 'My team', 'fixtures.content');
   await phone.page.getByRole('switch', { name: 'My team' }).click();
-  await captureWithText(phone, 'Round 2', 'fixtures.my-team');
+  await captureWhenVisible(phone, 'Round 2', 'fixtures.my-team');
   await phone.page.getByRole('radio', { name: 'Round 5' }).click();
-  await captureWithText(phone, /have a bye/, 'fixtures.unscheduled');
+  await captureWhenVisible(phone, /have a bye/, 'fixtures.unscheduled');
   await phone.page.getByRole('radio', { name: 'Round 4' }).click();
   await captureMatch(phone, liveMatch, 'Timeline', 'match.live');
   await captureMatch(phone, matches[0], 'Timeline', 'match.finished');
@@ -127,9 +122,9 @@ test('league in progress', async ({ openPhone, backend }) => {
   await captureMatch(phone, postponedMatch, 'Form', 'match.postponed');
   await captureMatch(phone, { tournamentId, id: 'deleted' }, 'This match is gone', 'match.gone');
   await phone.tapTab('Standings');
-  await captureWithText(phone, 'View team', 'standings.content');
+  await captureWhenVisible(phone, 'View team', 'standings.content');
   await phone.tapTab('Stats');
-  await captureWithText(phone, 'goals', 'stats.goals');
+  await captureWhenVisible(phone, 'goals', 'stats.goals');
   await phone.tapTab('Appearances');
   await captureScreen(phone, 'stats.appearances');
   await phone.tapTab('Cards');
@@ -143,12 +138,12 @@ test('league in progress', async ({ openPhone, backend }) => {
   await captureMatch(phone, liveMatch, 'Timeline', 'match.narrow');
   await phone.page.setViewportSize({ width: 390, height: 844 });
   await phone.tapButton('Tournament menu');
-  await captureWithText(phone, /Organized by/, 'fixtures.menu');
+  await captureWhenVisible(phone, /Organized by/, 'fixtures.menu');
 
   await phone.setOffline(true);
   await phone.restartApp();
   await phone.openScreen('Tournament', { tournamentId });
-  await captureWithText(phone, /Last updated/, 'fixtures.offline');
+  await captureWhenVisible(phone, /Last updated/, 'fixtures.offline');
 });
 
 test('league before the first result', async ({ openPhone, backend }) => {
@@ -157,11 +152,11 @@ test('league before the first result', async ({ openPhone, backend }) => {
   const phone = await openPhone({ user: organizer });
 
   await phone.openScreen('Tournament', { tournamentId });
-  await captureWithText(phone, 'No fixtures yet', 'fixtures.empty');
+  await captureWhenVisible(phone, 'No fixtures yet', 'fixtures.empty');
   await phone.tapTab('Standings');
-  await captureWithText(phone, 'Pts', 'standings.no-results');
+  await captureWhenVisible(phone, 'Pts', 'standings.no-results');
   await phone.tapTab('Stats');
-  await captureWithText(phone, 'No scorers yet', 'stats.empty');
+  await captureWhenVisible(phone, 'No scorers yet', 'stats.empty');
 });
 
 test('completed league', async ({ openPhone, backend }) => {
@@ -181,7 +176,7 @@ test('completed league', async ({ openPhone, backend }) => {
   await openTab(phone, tournamentId, 'Standings');
   await expect(phone.getText('Champions')).toBeVisible();
   await phone.page.getByRole('button', { name: /^2\. / }).click();
-  await captureWithText(phone, 'View team', 'standings.champion');
+  await captureWhenVisible(phone, 'View team', 'standings.champion');
 });
 
 test('knockout', async ({ openPhone, backend }) => {
@@ -195,25 +190,25 @@ test('knockout', async ({ openPhone, backend }) => {
   const phone = await openPhone({ user: follower });
 
   await openTab(phone, tournamentId, 'Standings');
-  await captureWithText(phone, 'Last 8', 'bracket.first-round');
+  await captureWhenVisible(phone, 'Last 8', 'bracket.first-round');
   await phone.page.getByRole('radio', { name: 'Last 8' }).click();
-  await captureWithText(phone, 'Winner of semi-final 2', 'bracket.undecided');
+  await captureWhenVisible(phone, 'Winner of semi-final 2', 'bracket.undecided');
 
   for (const [index, match] of matches.slice(0, -3).entries()) {
     await editMatch(organizer, match, index % 2 === 0 ? buildFinalScoreEdit(3, 0) : buildFinalScoreEdit(1, 2));
   }
   await editMatch(organizer, firstSemiFinal, buildFinalScoreEdit(2, 2, { homeScore: 5, awayScore: 4 }));
   await editMatch(organizer, final, { type: 'setSchedule', kickoff: getKickoff(13), venueId: null });
-  await captureWithText(phone, /win on pens/, 'bracket.content');
+  await captureWhenVisible(phone, /win on pens/, 'bracket.content');
   await captureMatch(phone, firstSemiFinal, 'Timeline', 'match.shoot-out');
   await captureMatch(phone, final, 'Form', 'match.undecided');
   await phone.tapTab('Fixtures');
-  await captureWithText(phone, 'Time TBC', 'fixtures.knockout');
+  await captureWhenVisible(phone, 'Time TBC', 'fixtures.knockout');
 
   await editMatch(organizer, secondSemiFinal, buildFinalScoreEdit(1, 0));
   await editMatch(organizer, final, buildFinalScoreEdit(2, 1));
   await phone.tapTab('Standings');
-  await captureWithText(phone, 'Champions', 'bracket.champion');
+  await captureWhenVisible(phone, 'Champions', 'bracket.champion');
 });
 
 test('knockout with byes', async ({ openPhone, backend }) => {
@@ -222,6 +217,6 @@ test('knockout with byes', async ({ openPhone, backend }) => {
   const phone = await openPhone({ user: organizer });
 
   await openTab(phone, tournamentId, 'Standings');
-  await captureWithText(phone, 'Bye', 'bracket.byes');
+  await captureWhenVisible(phone, 'Bye', 'bracket.byes');
   await captureMatch(phone, matches[0], 'Manage match', 'match.organizer');
 });

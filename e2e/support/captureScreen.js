@@ -58,3 +58,9 @@ export async function captureScreen({ page }, name) {
   expect.soft(findings.length, `${name}\n${findings.join('\n')}`).toBe(0);
   await saveLayoutScreenshots(page, name);
 }
+
+/** Waits until the phone shows `text`, and then runs `captureScreen`. */
+export async function captureWhenVisible(phone, text, name) {
+  await expect(phone.getText(text).first()).toBeVisible();
+  await captureScreen(phone, name);
+}

@@ -1,16 +1,18 @@
-import { compareMatchOrder, groupEventsByMatchId, hasStarted, hasTeam, isPlayed } from '../match/index.js';
+import {
+  compareKickoffOrder,
+  compareMatchOrder,
+  groupEventsByMatchId,
+  hasStarted,
+  hasTeam,
+  isPlayed,
+} from '../match/index.js';
 import { hasBans } from './discipline.js';
 import { sortByPlayingOrder } from './listTeamResults.js';
 
 const isCard = (event) => Boolean(event.playerId) && (event.type === 'yellow' || event.type === 'red');
-const getKickoffSortKey = (match) => match.kickoff ?? Number.MAX_SAFE_INTEGER;
 
 function compareUnplayedMatches(first, second) {
-  return (
-    (first.status === 'postponed') - (second.status === 'postponed') ||
-    getKickoffSortKey(first) - getKickoffSortKey(second) ||
-    compareMatchOrder(first, second)
-  );
+  return (first.status === 'postponed') - (second.status === 'postponed') || compareKickoffOrder(first, second);
 }
 
 /** The matches of `teamIds` in which a ban can be served, in playing order. An awarded match is not one. */

@@ -1,4 +1,6 @@
-const REQUEST_COOLDOWN_MS = 24 * 3_600_000;
+import { HOUR_MS } from '../durations.js';
+
+const REQUEST_COOLDOWN_MS = 24 * HOUR_MS;
 
 /** The instant from which a denied user can ask again, or `null` if no cooldown applies at `now`. */
 export function getRequestRetryAt(membership, now) {

@@ -1,7 +1,8 @@
+import { HOUR_MS } from '../durations.js';
 import { compareMatchOrder } from '../match/matchRecord.js';
 import { getEffectiveKickoff } from '../match/matchClock.js';
 
-const LATE_START_TOLERANCE_MS = 3 * 3_600_000;
+const LATE_START_TOLERANCE_MS = 3 * HOUR_MS;
 
 /** Of scheduled `matches`, the next to kick off; failing that, the first without a time; or else `null`. */
 export function findUpcomingMatch(matches, now) {

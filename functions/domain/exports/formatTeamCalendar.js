@@ -1,7 +1,6 @@
 import ICAL from 'ical.js';
+import { MINUTE_MS } from '../durations.js';
 import { getEffectiveKickoff, hasTeam, isAwarded } from '../match/index.js';
-
-const MINUTE_MS = 60_000;
 
 const formatInstant = (instant) => new Date(instant).toISOString().replace(/\.\d+Z$/, 'Z');
 

@@ -1,6 +1,5 @@
+import { DAY_MS } from '../durations.js';
 import { buildMessage, createEnumSchema, createIntegerSchema, idSchema, makeNullable } from '../schemas/index.js';
-
-const DAY_MS = 86_400_000;
 
 export const LINK_KINDS = ['access', 'team', 'captain'];
 export const LINK_VALIDITY_DAYS = { min: 1, max: 30, default: 7 };

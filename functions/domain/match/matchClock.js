@@ -1,4 +1,5 @@
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '../durations.js';
+
 export const MAX_EVENT_MINUTE = 200;
 
 export function getElapsedMs(match, now) {

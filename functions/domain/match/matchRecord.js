@@ -48,3 +48,9 @@ export function splitMatchRecords(records) {
 export function compareMatchOrder(first, second) {
   return first.round - second.round || first.position - second.position;
 }
+
+/** By kickoff without any delay, then by round. A match without a kickoff comes last. */
+export function compareKickoffOrder(first, second) {
+  const getSortKey = (match) => match.kickoff ?? Number.MAX_SAFE_INTEGER;
+  return getSortKey(first) - getSortKey(second) || compareMatchOrder(first, second);
+}

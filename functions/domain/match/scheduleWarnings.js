@@ -1,7 +1,6 @@
+import { MINUTE_MS } from '../durations.js';
 import { getEffectiveKickoff } from './matchClock.js';
 import { hasTeam, isAwarded } from './matchStatus.js';
-
-const MINUTE_MS = 60_000;
 
 /** An awarded match is not played, so it occupies neither its teams nor its venue. */
 const hasTimeSlot = (match) => match.kickoff !== null && !isAwarded(match);

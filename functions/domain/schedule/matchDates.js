@@ -1,5 +1,6 @@
+import { DAY_MS } from '../durations.js';
+
 // Dates are `YYYY-MM-DD`. They are counted in UTC, where every day has the same length.
-const DAY_MS = 86_400_000;
 const MAX_SCHEDULE_DAY_COUNT = 731;
 
 /** 0 is Sunday. */

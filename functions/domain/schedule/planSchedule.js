@@ -1,10 +1,9 @@
+import { MINUTE_MS } from '../durations.js';
 import { applyMatchEdit } from '../match/applyMatchEdit.js';
 import { getEffectiveKickoff } from '../match/matchClock.js';
 import { hasStarted, isAwarded } from '../match/matchStatus.js';
 import { listScheduleWarnings } from '../match/scheduleWarnings.js';
 import { assignMatchSlots } from './assignMatchSlots.js';
-
-const MINUTE_MS = 60_000;
 
 /** The matches that automatic scheduling gives a time. Every other match is fixed. */
 export function listSchedulableMatches(matches, { replacesKickoffs }) {

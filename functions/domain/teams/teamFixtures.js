@@ -1,4 +1,4 @@
-import { compareMatchOrder, hasResult, hasTeam } from '../match/index.js';
+import { compareKickoffOrder, hasResult, hasTeam } from '../match/index.js';
 
 /** The active teams that the generated `matches` omit, as after a late entry. Empty before generation. */
 export function listTeamsWithoutFixtures({ teams, matches }) {
@@ -7,7 +7,6 @@ export function listTeamsWithoutFixtures({ teams, matches }) {
 }
 
 const STATUS_ORDER = ['live', 'scheduled', 'postponed'];
-const getKickoffSortKey = (match) => match.kickoff ?? Number.MAX_SAFE_INTEGER;
 
 /** The live match of `teamId`, or else its earliest unplayed one; a postponed match comes last. */
 export function findNextTeamMatch({ matches, teamId }) {
@@ -15,9 +14,7 @@ export function findNextTeamMatch({ matches, teamId }) {
     .filter((match) => hasTeam(match, teamId) && !hasResult(match))
     .sort(
       (first, second) =>
-        STATUS_ORDER.indexOf(first.status) - STATUS_ORDER.indexOf(second.status) ||
-        getKickoffSortKey(first) - getKickoffSortKey(second) ||
-        compareMatchOrder(first, second),
+        STATUS_ORDER.indexOf(first.status) - STATUS_ORDER.indexOf(second.status) || compareKickoffOrder(first, second),
     );
   return nextMatch ?? null;
 }
