@@ -33,6 +33,7 @@ export const esNotificationTexts = {
       namedTitle: '{{requesterName}} pide acceso',
       body: 'Abre las solicitudes para responder.',
     },
+    withdrawal: { title: '{{teamName}} se ha retirado', body: 'Sus partidos pendientes se dan por perdidos.' },
     accessApproved: {
       title: 'Ya estás dentro',
       body: 'Ya puedes seguir los partidos, los resultados y la clasificación.',

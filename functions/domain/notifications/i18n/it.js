@@ -33,6 +33,7 @@ export const itNotificationTexts = {
       namedTitle: '{{requesterName}} chiede l’accesso',
       body: 'Apri le richieste per rispondere.',
     },
+    withdrawal: { title: '{{teamName}} si è ritirata', body: 'Le partite rimaste sono perse a tavolino.' },
     accessApproved: { title: 'Sei dentro', body: 'Ora puoi seguire partite, risultati e classifica.' },
     accessDenied: { title: 'La richiesta non è stata approvata', body: 'Puoi chiedere di nuovo tra 24 ore.' },
     captaincyClaimed: { title: 'Qualcuno chiede la fascia di {{teamName}}', body: 'Un organizzatore deve confermare.' },
