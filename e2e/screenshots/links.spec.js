@@ -1,16 +1,11 @@
 import { buildLinkUrl } from '@cupside/domain';
 import { createLink, expireLink, redeemLink, revokeLink } from '../../dev/seed/links.js';
 import { createTournament } from '../../dev/seed/tournaments.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, captureWhenVisible } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 import { openLink } from '../support/linkSteps.js';
 
 const tapRow = (phone, title) => phone.page.getByRole('button', { name: title }).first().click();
-
-async function captureWhenVisible(phone, text, name) {
-  await expect(phone.getText(text).first()).toBeVisible();
-  await captureScreen(phone, name);
-}
 
 async function createLeague(backend) {
   const organizer = await backend.createUserClient();

@@ -9,17 +9,12 @@ import { createTournament } from '../../dev/seed/tournaments.js';
 import { buildMembership } from '../../functions/src/firestore/memberships.js';
 import { getMembershipsRef } from '../../functions/src/firestore/refs.js';
 import { buildUser } from '../../functions/src/firestore/users.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, captureWhenVisible } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 import { createScoringGuest, enterSignInCode } from '../support/guestMergeSteps.js';
 
 const tapRow = (phone, name) => phone.page.getByRole('button', { name }).click();
 const tapSheetButton = (phone, name) => phone.page.getByRole('dialog').getByRole('button', { name }).click();
-
-async function captureWhenVisible(phone, text, name) {
-  await expect(phone.getText(text).first()).toBeVisible();
-  await captureScreen(phone, name);
-}
 
 /** A league with a member in each role, and its `owner`. */
 async function createLeagueWithMembers(backend) {

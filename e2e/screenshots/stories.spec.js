@@ -1,6 +1,6 @@
 import { createPostingMember, uploadSample, writeStory } from '../../dev/seed/stories.js';
 import { addFollower, createTournament } from '../../dev/seed/tournaments.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, captureWhenVisible } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 import {
   chooseFromLibrary,
@@ -19,11 +19,6 @@ const STORIES = [
   { firstName: 'Ren', lastName: 'Kimura', fileName: 'goal.mp4', ageMinutes: 8 },
   { firstName: 'Maximiliana', lastName: 'Featherstonehaugh-Cholmondeley', fileName: 'kickoff.jpg', ageMinutes: 2 },
 ];
-
-async function captureWhenVisible(phone, text, name) {
-  await expect(phone.getText(text).first()).toBeVisible();
-  await captureScreen(phone, name);
-}
 
 async function createLeague(backend) {
   const organizer = await backend.createUserClient({ rulesAcceptedAt: 1 });

@@ -7,6 +7,7 @@ import {
   TOURNAMENT_PATH,
 } from '../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
+import { expectText } from '../../../test/screenSteps.js';
 import { ApiError } from '../../api/ApiError.js';
 import { navigationRef } from '../../navigation/navigationRef.js';
 
@@ -37,7 +38,6 @@ async function pressButton(name) {
   });
 }
 
-const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const findSentParams = (api, name) => api.sentCommands.find(({ commandName }) => commandName === name)?.params;
 
 test.each(['Members', 'TransferOwnership', 'MergePlayer'])(

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildTournamentDocuments, buildUser, TOURNAMENT_ID, USER_ID } from '../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
-import { navigationRef } from '../../navigation/navigationRef.js';
+import { expectRoute, expectText, pressButton } from '../../../test/screenSteps.js';
 
 const USER_PATH = `users/${USER_ID}`;
 const BLOCK_PATH = `${USER_PATH}/blocks/user-2`;
@@ -15,10 +15,7 @@ const CARD = {
   tournaments: [],
 };
 
-const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
-const expectRoute = (name) => waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe(name));
 const pressText = async (text) => void fireEvent.press(await screen.findByText(text));
-const pressButton = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
 const listSentReports = (api) => api.sentCommands.filter(({ commandName }) => commandName === 'createReport');
 
 describe('report', () => {

@@ -9,6 +9,7 @@ import {
   USER_ID,
 } from '../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
+import { expectText, pressButton } from '../../../test/screenSteps.js';
 import { ApiError } from '../../api/ApiError.js';
 import { navigationRef } from '../../navigation/navigationRef.js';
 import { getUserKeyPrefix, serializeValue } from '../../offline/storedValues.js';
@@ -30,12 +31,7 @@ const DRAFT_VALUES = {
 };
 
 const typeText = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const listCommandNames = (api) => api.sentCommands.map(({ commandName }) => commandName);
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openWizard({ stepIndex, values, ...options } = {}) {
   const storage = createMemoryStorage();

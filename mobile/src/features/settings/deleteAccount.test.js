@@ -1,13 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildUser, USER_ID } from '../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
+import { expectText } from '../../../test/screenSteps.js';
 import { ApiError } from '../../api/ApiError.js';
 import { getUserKeyPrefix, listStorageKeys } from '../../offline/storedValues.js';
 
 const SHARED_TOURNAMENT = { id: 'shared', name: 'Sunday League', outcome: 'transferred', successorName: 'Tom B.' };
 const SOLO_TOURNAMENT = { id: 'solo', name: 'Harbour Cup', outcome: 'cancelled', successorName: null };
 
-const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const rejectCommand = () => Promise.reject(new ApiError('internal', 'code=internal'));
 
 function renderDeletion({ ownedTournaments = [], commands, ...options } = {}) {

@@ -1,9 +1,10 @@
 import { buildLink } from '@cupside/domain';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { parse } from 'csv-parse/sync';
 import QRCode from 'react-native-qrcode-svg';
 import { buildTournamentDocuments, TOURNAMENT_ID, TOURNAMENT_PATH } from '../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
+import { pressButton } from '../../../test/screenSteps.js';
 
 const GOAL = { id: 'goal-1', matchId: 'r1m1', type: 'goal', teamId: 'team-1', playerId: 'player-1', minute: 12 };
 
@@ -13,10 +14,6 @@ function openScreen(name, params) {
     events: { r1m1: [GOAL] },
   });
   return renderApp({ documents, route: [name, { tournamentId: TOURNAMENT_ID, ...params }] });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function readSharedFile({ exportFiles, shareSheet }) {

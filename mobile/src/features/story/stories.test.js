@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeMedia } from '../../../test/adapters/createFakeMedia.js';
 import { buildTournamentDocuments, buildUser, TOURNAMENT_ID, USER_ID } from '../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
+import { pressButton } from '../../../test/screenSteps.js';
 import { navigationRef } from '../../navigation/navigationRef.js';
 
 const params = { tournamentId: TOURNAMENT_ID };
@@ -34,20 +35,16 @@ function renderStories({ stories = [], route = STORIES_ROUTE, commands, user, ..
   });
 }
 
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function postPhoto() {
-  await press('Add a story');
-  await press(/Take a photo/);
-  await press('Post story');
+  await pressButton('Add a story');
+  await pressButton(/Take a photo/);
+  await pressButton('Post story');
 }
 
 async function blockFirstAuthor() {
-  await press('Story options');
-  await press('Block Author 1');
-  await press('Block');
+  await pressButton('Story options');
+  await pressButton('Block Author 1');
+  await pressButton('Block');
 }
 
 function createStalledMedia() {
@@ -87,7 +84,7 @@ describe('composer', () => {
   test('the community rules come before a first story', async () => {
     await renderStories({ user: { rulesAcceptedAt: null } });
 
-    await press('Add a story');
+    await pressButton('Add a story');
 
     expect(await screen.findByRole('button', { name: 'I accept the rules' })).toBeOnTheScreen();
   });
@@ -101,7 +98,7 @@ describe('composer', () => {
       durationMs: 45_000,
     });
 
-    await press(/Choose from library/);
+    await pressButton(/Choose from library/);
 
     expect(await screen.findByText('That video is too long. Trim it to 30 seconds or less.')).toBeOnTheScreen();
   });
@@ -119,7 +116,7 @@ describe('composer', () => {
     await postPhoto();
     await screen.findByText('Uploading');
 
-    await press('Watch stories');
+    await pressButton('Watch stories');
     await blockFirstAuthor();
 
     await waitFor(() => expect(api.getDocument(`users/${USER_ID}/blocks/author-1`)).not.toBeNull());
@@ -131,9 +128,9 @@ describe('composer', () => {
     await screen.findByText('Uploading');
     navigationRef.navigate('Settings');
 
-    await press(/Sign out/);
+    await pressButton(/Sign out/);
     await screen.findByText(/1 photo or video hasn’t been uploaded yet/);
-    await press('Sign out anyway');
+    await pressButton('Sign out anyway');
 
     await waitFor(() => expect(fileStore.listPaths()).toEqual([]));
   });
@@ -153,8 +150,8 @@ describe('viewer', () => {
   test('Report opens the report screen for the current story', async () => {
     await renderStories({ route, stories: [buildStory(1)] });
 
-    await press('Story options');
-    await press(/^Report/);
+    await pressButton('Story options');
+    await pressButton(/^Report/);
 
     await waitFor(() =>
       expect(navigationRef.getCurrentRoute().params).toMatchObject({ targetType: 'photo', targetId: 'story-1' }),
@@ -165,9 +162,9 @@ describe('viewer', () => {
     const deleteStory = jest.fn();
     await renderStories({ route, stories: [buildStory(1, { authorId: USER_ID })], commands: { deleteStory } });
 
-    await press('Story options');
-    await press('Delete story');
-    await press('Delete');
+    await pressButton('Story options');
+    await pressButton('Delete story');
+    await pressButton('Delete');
 
     await screen.findByText('Story deleted');
     expect(deleteStory).toHaveBeenCalledWith({ ...params, storyId: 'story-1' }, expect.anything());
@@ -178,8 +175,8 @@ test('a chosen profile photo is submitted for moderation', async () => {
   const submitProfilePhoto = jest.fn();
   await renderStories({ route: ['EditProfile'], commands: { submitProfilePhoto } });
 
-  await press('Add a photo');
-  await press('Choose from library');
+  await pressButton('Add a photo');
+  await pressButton('Choose from library');
 
   await waitFor(() =>
     expect(submitProfilePhoto).toHaveBeenCalledWith({ url: 'https://media.example/goal.jpg' }, expect.anything()),

@@ -1,9 +1,10 @@
 import { generateKnockoutFixtures } from '@cupside/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createMatchServer } from '../../../../test/createMatchServer.js';
 import { TOURNAMENT_ID, TOURNAMENT_PATH, USER_ID } from '../../../../test/factories.js';
 import { buildGoalEdit, openOrganizerData, START_EDIT } from '../../../../test/openOrganizerData.js';
 import { pullToRefresh, renderApp } from '../../../../test/renderApp.js';
+import { pressButton } from '../../../../test/screenSteps.js';
 import { navigationRef } from '../../../navigation/navigationRef.js';
 import { getLiveQueryOptions } from '../../../queries/core/getLiveQueryOptions.js';
 import { getUserPath } from '../../../queries/core/paths.js';
@@ -17,9 +18,6 @@ const SCORER_EDIT = {
 const buildScoreEdit = (homeScore, awayScore) => ({ type: 'enterFinalScore', homeScore, awayScore });
 
 /** The handler is not awaited, because it may be waiting for a dialog. */
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Returns the storage of a phone that queued `edits` without signal. */
 async function queueEdits(server, { matchId = MATCH_ID, edits = [START_EDIT, SCORER_EDIT] } = {}) {
