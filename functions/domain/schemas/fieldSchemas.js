@@ -79,7 +79,8 @@ export const createObjectSchema = (shape) => object(shape).exact().default(undef
 
 export const makeNullable = (schema) => schema.notRequired().default(null);
 
-export const idSchema = string()
+// A list casts its items even when they are strict, which would turn `7` into `'7'`.
+export const idSchema = createStringSchema((id) => id)
   .strict()
   .matches(/^[A-Za-z0-9][\w-]{0,127}$/)
   .required();
