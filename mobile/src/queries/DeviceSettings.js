@@ -1,4 +1,4 @@
-import { createEnumSchema, createObjectSchema, idSchema, instantSchema } from '@cupside/domain';
+import { createEnumSchema, createObjectSchema, idSchema, instantSchema, LANGUAGES } from '@cupside/domain';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { useAdapters } from '../adapters/AdaptersContext.js';
 import { logError } from '../adapters/logError.js';
@@ -8,6 +8,7 @@ const STORAGE_KEY = 'cupside/deviceSettings';
 const DEFAULT_SETTINGS = { appearance: 'system', language: 'system' };
 const SETTING_SCHEMAS = {
   appearance: createEnumSchema(['system', 'light', 'dark']),
+  language: createEnumSchema(['system', ...LANGUAGES]),
   pendingLink: createObjectSchema({ token: idSchema, openedAt: instantSchema }),
 };
 const DeviceSettingsContext = createContext(null);
