@@ -64,7 +64,7 @@ test('an organizer’s announcements', async ({ openPhone, backend }) => {
   const { tournamentId } = await createTournament(organizer, { teamCount: 2 });
   const phone = await openPhone({ user: organizer });
   await phone.openScreen('Tournament', { tournamentId });
-  await captureState(phone, 'fixtures.bell-off', 'Round 1');
+  await captureState(phone, 'fixtures.organizer', 'Round 1');
   await phone.tapButton('Organizer dashboard');
   await phone.page.getByRole('button', { name: /^Announcements/ }).click();
   await captureState(phone, 'announcements.empty', 'No announcements yet');

@@ -44,7 +44,10 @@ export function Header({ title, subtitle, actions, variant = 'plain', isModal, i
           variant={{ plain: 'outlined', band: 'onAccent', onImage: 'onImage' }[variant]}
           onPress={onBack ?? (() => navigation.goBack())}
         />
-        <Column isFlexible style={[styles.titles, isCentered && !actions && styles.balancedTitles]}>
+        <Column
+          isFlexible
+          style={[styles.titles, isCentered && (actions ? styles.centeredTitles : styles.balancedTitles)]}
+        >
           {Boolean(title) && (
             <Text
               variant="heading"
@@ -52,6 +55,7 @@ export function Header({ title, subtitle, actions, variant = 'plain', isModal, i
               weight={isBand ? 800 : 700}
               color={isBand ? 'onAccent' : 'text'}
               {...textProps}
+              size={isBand || variant === 'onImage' ? 17 : undefined}
               numberOfLines={2}
               style={styles.title}
             >
@@ -107,8 +111,9 @@ const createStyles = ({ colors, spacing }) =>
     band: { backgroundColor: colors.accent, overflow: 'hidden' },
     wedges: { position: 'absolute', top: 0, right: 0, bottom: 0, aspectRatio: 140 / 112, pointerEvents: 'none' },
     bar: { minHeight: 65, paddingHorizontal: spacing.md },
-    titles: { marginHorizontal: 6, paddingVertical: spacing.sm },
-    title: { lineHeight: 21, letterSpacing: -0.3 },
+    titles: { marginLeft: 6, paddingVertical: spacing.sm },
+    title: { letterSpacing: -0.4 },
+    centeredTitles: { marginRight: 6 },
     balancedTitles: { marginRight: 54 },
     rootTitle: { flex: 1, marginLeft: spacing.xs },
   });

@@ -4,7 +4,7 @@ import { TOUCH_TARGET } from '../theme/tokens.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-/** `options` is `[{ value, label }]`. */
+/** `options` is `[{ value, label }]`. Two share the width equally; more are sized by their labels, so that no word breaks. */
 export function SegmentedControl({ options, value, onChange }) {
   const styles = useStyles(createStyles);
   return (
@@ -17,7 +17,7 @@ export function SegmentedControl({ options, value, onChange }) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, options.length === 2 && styles.half]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -46,7 +46,8 @@ const createStyles = ({ colors, spacing, radii }) =>
       borderColor: colors.outline,
       backgroundColor: colors.inset,
     },
-    target: { flex: 1, minHeight: TOUCH_TARGET, padding: spacing.xs },
+    half: { flexBasis: 0 },
+    target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET, padding: spacing.xs },
     segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.sm },
     selected: { backgroundColor: colors.accent },
   });

@@ -116,7 +116,7 @@ const createStyles = ({ colors, spacing }) =>
     quarterFinal: { flex: 1 },
     semiFinal: { alignSelf: 'center', width: 256 },
     thirdPlace: { marginTop: spacing.xxl },
-    final: { width: 288 },
+    final: { width: 288, maxWidth: '100%' },
     connector: { alignSelf: 'center' },
     mirrored: { transform: [{ scaleY: -1 }] },
     pitchCenter: { zIndex: -1, alignItems: 'center', justifyContent: 'center' },

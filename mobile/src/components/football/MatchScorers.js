@@ -22,9 +22,9 @@ function ScorerList({ timeline, side, rosterById }) {
   return (
     <Column gap="xs" isFlexible>
       {listScorers({ timeline, side }).map((scorer) => (
-        <Text key={scorer.key} variant="detail" align={side === 'home' ? 'right' : 'left'}>
+        <Text key={scorer.key} variant="detail" align={side === 'home' ? 'right' : 'left'} maxFontSizeMultiplier={1.4}>
           {formatScorerName(scorer)}{' '}
-          <Text variant="detail" color="textSecondary">
+          <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.4}>
             {formatMinutes(scorer.minutes)}
           </Text>
         </Text>

@@ -15,7 +15,7 @@ function getScoreColor({ match, isMuted, isStale }) {
 export function MatchTeamRow({ match, side, team, name, myTeamId, isStale, isCompact }) {
   const winnerId = getWinnerId(match);
   const isMuted = !team || Boolean(winnerId && winnerId !== team.id);
-  const maxFontSizeMultiplier = isCompact ? 1.3 : 2;
+  const maxFontSizeMultiplier = isCompact ? 1.3 : 1.6;
   return (
     <Row gap="sm" style={isCompact ? styles.compactRow : styles.row}>
       <Crest team={team} />

@@ -1,0 +1,108 @@
+import { addFollower, buildEventEdit, createTournament, editMatch } from '../../dev/seed/tournaments.js';
+import { captureScreen } from '../support/captureScreen.js';
+import { expect, test } from '../support/fixtures.js';
+import { enterFinalScore, openMatchManagement } from '../support/matchSteps.js';
+
+const LONG_TOURNAMENT_NAME = 'The Ashcombe and District Licensed Victuallers Sunday League';
+const LONG_TEAM_NAMES = [
+  'Saint Bartholomew’s Old Boys and Veterans Football Club 1987',
+  'Wolverhampton Road Working Men’s Social Club and Institute B',
+];
+const LONG_PLAYER_NAME = 'Maximilian Alexander Featherstonehaugh-Cholmondeley de Souza';
+
+async function captureWithText(phone, text, name) {
+  await expect(phone.getText(text).first()).toBeVisible();
+  await captureScreen(phone, name);
+}
+
+async function openOrganizerPhone({ openPhone, backend }, options) {
+  const organizer = await backend.createUserClient();
+  const tournament = await createTournament(organizer, options);
+  return { ...tournament, organizer, phone: await openPhone({ user: organizer }) };
+}
+
+test('names of 60 characters in a cup of two teams', async ({ openPhone, backend }) => {
+  const { phone, organizer, tournamentId, teams, matches } = await openOrganizerPhone(
+    { openPhone, backend },
+    { name: LONG_TOURNAMENT_NAME, format: 'knockout', teamNames: LONG_TEAM_NAMES, playersPerTeam: 1 },
+  );
+  const [final] = matches;
+  const { playerId } = teams[0].players[0];
+  await backend.firestore.doc(`tournaments/${tournamentId}/roster/${playerId}`).update({ name: LONG_PLAYER_NAME });
+  const goalEdit = buildEventEdit({ teamId: teams[0].id, playerId, minute: 1 });
+  await editMatch(organizer, final, { type: 'start', startedAt: Date.now() }, goalEdit);
+
+  await phone.openScreen('Tournament', { tournamentId });
+  await captureWithText(phone, LONG_TEAM_NAMES[0], 'fixtures.long-names');
+  await phone.openScreen('Match', { tournamentId, matchId: final.id });
+  await captureWithText(phone, 'Timeline', 'match.long-names');
+  await openMatchManagement(phone, final);
+  await captureScreen(phone, 'match-management.long-names');
+  await phone.tapButton('Back');
+  await phone.tapButton('Back');
+
+  await editMatch(organizer, final, { type: 'finish' });
+  await organizer.runCommand('setTournamentStatus', { tournamentId, transition: 'finish' });
+  await phone.tapTab('Standings');
+  await captureWithText(phone, /Finished$/, 'bracket.two-teams');
+  await phone.tapTab('Stats');
+  await captureWithText(phone, LONG_PLAYER_NAME, 'stats.long-names');
+});
+
+test('cup of 32 teams', async ({ openPhone, backend }) => {
+  const { phone, tournamentId } = await openOrganizerPhone(
+    { openPhone, backend },
+    { format: 'knockout', teamCount: 32 },
+  );
+
+  await phone.openScreen('Tournament', { tournamentId });
+  await phone.tapTab('Standings');
+
+  await captureWithText(phone, 'Last 8', 'bracket.32-teams');
+});
+
+test('walkover, unsent result and cancellation', async ({ openPhone, backend }) => {
+  const { phone, organizer, tournamentId, teams, matches } = await openOrganizerPhone(
+    { openPhone, backend },
+    { teamCount: 6 },
+  );
+  const [unsentMatch, walkoverMatch, forfeitMatch] = matches;
+  const forfeitEdit = { type: 'recordForfeit', status: 'forfeit', absentTeamIds: [forfeitMatch.homeTeamId] };
+  await editMatch(organizer, forfeitMatch, forfeitEdit);
+  await organizer.runCommand('setTeamWithdrawal', {
+    tournamentId,
+    teamId: walkoverMatch.awayTeamId,
+    isWithdrawn: true,
+  });
+  await phone.openScreen('Tournament', { tournamentId });
+  await phone.page.getByRole('radio', { name: 'Round 1' }).click();
+  await openMatchManagement(phone, unsentMatch);
+  await phone.setOffline(true);
+  await enterFinalScore(phone, { [teams.find(({ id }) => id === unsentMatch.homeTeamId).name]: 2 });
+  await phone.tapButton('Back');
+  await captureWithText(phone, 'Waiting to send', 'fixtures.unsent');
+
+  await phone.setOffline(false);
+  await expect(phone.getText('Waiting to send')).toBeHidden();
+  await organizer.runCommand('setTournamentStatus', { tournamentId, transition: 'cancel' });
+  await captureWithText(phone, /Cancelled$/, 'fixtures.cancelled');
+});
+
+test('tournament that has not loaded', async ({ openPhone, backend }) => {
+  const follower = await backend.createUserClient();
+  const organizer = await backend.createUserClient();
+  const { tournamentId } = await createTournament(organizer);
+  await addFollower(organizer, follower, tournamentId);
+  const phone = await openPhone({ user: follower });
+  await phone.openScreen('Tournament', { tournamentId });
+  await expect(phone.getText('Time TBC').first()).toBeVisible();
+
+  // The route never answers, so the player stats stay in flight.
+  await phone.page.route('**/Listen/channel?*', () => {});
+  await phone.tapTab('Stats');
+  await expect(phone.page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(phone, 'stats.skeleton');
+
+  await phone.setOffline(true);
+  await captureWithText(phone, /^This page isn’t saved/, 'stats.nothing-cached');
+});
