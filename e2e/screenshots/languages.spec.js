@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays, subMinutes } from 'date-fns';
 import { buildEventEdit, createTournament, editMatch, listMatches } from '../../dev/seed/tournaments.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
@@ -41,8 +41,19 @@ async function createLeagueInPlay(organizer) {
       playerId: teams.find(({ id }) => id === homeTeamId).players[0].playerId,
       minute: 12,
     });
-  await editMatch(organizer, finishedMatch, { type: 'start' }, buildGoalEdit(finishedMatch), { type: 'finish' });
-  await editMatch(organizer, liveMatch, { type: 'start' }, buildGoalEdit(liveMatch));
+  await editMatch(
+    organizer,
+    finishedMatch,
+    { type: 'start', startedAt: subMinutes(Date.now(), 20).getTime() },
+    buildGoalEdit(finishedMatch),
+    { type: 'finish' },
+  );
+  await editMatch(
+    organizer,
+    liveMatch,
+    { type: 'start', startedAt: subMinutes(Date.now(), 20).getTime() },
+    buildGoalEdit(liveMatch),
+  );
   await editMatch(organizer, scheduledMatch, {
     type: 'setSchedule',
     kickoff: addDays(Date.now(), 3).getTime(),
