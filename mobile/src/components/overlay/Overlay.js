@@ -1,4 +1,5 @@
-import { createContext, Fragment, useContext, useId, useLayoutEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, useContext, useEffect, useEffectEvent, useId, useLayoutEffect, useState } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 const OverlayContext = createContext(null);
@@ -8,43 +9,65 @@ const OverlayContext = createContext(null);
  * refuses to present one while another is showing or closing.
  */
 export function OverlayProvider({ children }) {
-  const [elementsById, setElementsById] = useState({});
-  const overlays = Object.entries(elementsById);
+  const [overlaysById, setOverlaysById] = useState({});
+  const overlays = Object.values(overlaysById);
+  const topOverlay = overlays.findLast(({ isVisible }) => isVisible);
+  // Without `collapsable={false}`, a change of `aria-hidden` detaches and reattaches every native view below it.
   return (
-    <OverlayContext value={setElementsById}>
-      <View style={styles.app} aria-hidden={overlays.length > 0}>
+    <OverlayContext value={setOverlaysById}>
+      <View collapsable={false} aria-hidden={Boolean(topOverlay)} style={styles.app}>
         {children}
       </View>
-      {overlays.map(([id, element]) => (
-        <Fragment key={id}>{element}</Fragment>
+      {overlays.map(({ id, element, isVisible, onClose }) => (
+        <View
+          key={id}
+          collapsable={false}
+          aria-hidden={id !== topOverlay?.id}
+          onAccessibilityEscape={onClose}
+          style={isVisible ? StyleSheet.absoluteFill : styles.hidden}
+        >
+          {element}
+        </View>
       ))}
     </OverlayContext>
   );
 }
 
-/** `children` render under the provider, so they see app-wide contexts but not their screen's. Android's back button calls `onClose`. */
-export function Overlay({ onClose, children }) {
-  const id = useId();
-  const setElementsById = useContext(OverlayContext);
-
-  useLayoutEffect(() => {
-    setElementsById((elements) => ({ ...elements, [id]: children }));
-  }, [id, children, setElementsById]);
-
-  useLayoutEffect(() => {
-    Keyboard.dismiss();
-    return () => setElementsById(({ [id]: _removedElement, ...elements }) => elements);
-  }, [id, setElementsById]);
-
-  useLayoutEffect(() => {
+/** The newest subscription receives the press, so a render must not renew it: a sheet would overtake its own dialog. */
+function useBackButton(isEnabled, onPress) {
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (!isEnabled) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      handlePress();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, [isEnabled]);
+}
+
+/**
+ * `children` render under the provider, so they see app-wide contexts but not their screen's. They are hidden, with
+ * their state kept, while a link or a notification has opened another screen. Android's back button and VoiceOver's
+ * escape gesture call `onClose`.
+ */
+export function Overlay({ onClose, children }) {
+  const id = useId();
+  const setOverlaysById = useContext(OverlayContext);
+  const isVisible = useIsFocused();
+
+  useLayoutEffect(() => {
+    setOverlaysById((overlays) => ({ ...overlays, [id]: { id, element: children, isVisible, onClose } }));
+  }, [id, children, isVisible, onClose, setOverlaysById]);
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => setOverlaysById(({ [id]: _removedOverlay, ...overlays }) => overlays);
+  }, [id, setOverlaysById]);
+
+  useBackButton(isVisible, onClose);
 
   return null;
 }
 
-const styles = StyleSheet.create({ app: { flex: 1 } });
+const styles = StyleSheet.create({ app: { flex: 1 }, hidden: { display: 'none' } });
