@@ -8,6 +8,7 @@ import { useStyles } from '../../../theme/ThemeContext.js';
 import { AccessBadge } from './AccessBadge.js';
 
 const ARTWORK_HEIGHT = 249;
+const LONG_NAME_LENGTH = 30;
 const HEADER_BAR_HEIGHT = 65;
 
 export function PreviewHero({ name, accessState }) {
@@ -29,7 +30,12 @@ export function PreviewHero({ name, accessState }) {
         style={StyleSheet.absoluteFill}
       />
       <AccessBadge accessState={accessState} {...badgeProps} />
-      <Text variant="display" role="heading" color="white" style={styles.name}>
+      <Text
+        variant={name.length > LONG_NAME_LENGTH ? 'headline' : 'display'}
+        role="heading"
+        color="white"
+        style={styles.name}
+      >
         {name}
       </Text>
     </Column>

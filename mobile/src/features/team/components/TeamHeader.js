@@ -12,6 +12,7 @@ import { ThemeScope, useTheme } from '../../../theme/ThemeContext.js';
 import { spacing } from '../../../theme/tokens.js';
 
 const TILES_OVERLAP = 36;
+const LONG_NAME_LENGTH = 30;
 const STRIPES_SIZE = 400;
 // y = 0 is the edge between `TeamBar` and `TeamHeader`, so the stripes continue from one into the other.
 const STRIPES_PATH = 'M460-400h24L124 400h-24ZM500-400h64L204 400h-64Z';
@@ -52,10 +53,16 @@ export function TeamHeader({ team, tournamentName, tiles }) {
           <Crest team={team} size={68} />
         </ThemeScope>
         <Column isFlexible gap="xs" align="flex-start">
-          <Text variant="title" role="heading" color="white">
+          <Text
+            variant={team.name.length > LONG_NAME_LENGTH ? 'heading' : 'title'}
+            weight={800}
+            maxFontSizeMultiplier={1.3}
+            role="heading"
+            color="white"
+          >
             {team.name}
           </Text>
-          <Text variant="detail" weight={500} color="white">
+          <Text variant="detail" weight={500} color="white" numberOfLines={2}>
             {tournamentName}
           </Text>
           {team.isWithdrawn && <Badge tone="error" icon="flag-outline" label={t('football.withdrawn')} />}

@@ -82,11 +82,13 @@ function SetupPanel({ data, setup, openRoute }) {
       </Row>
       <Row gap="md" justify="space-between" isWrapped>
         <Column gap="xs">
-          <Row style={styles.crests}>
-            {Array.from({ length: crestCount }, (_, index) => (
-              <Crest key={index} team={teams[index]} size={19} />
-            ))}
-          </Row>
+          {currentStepName !== 'venues' && (
+            <Row style={styles.crests}>
+              {Array.from({ length: crestCount }, (_, index) => (
+                <Crest key={index} team={teams[index]} size={19} />
+              ))}
+            </Row>
+          )}
           <Text variant="caption" color="textSecondary">
             {caption}
           </Text>
