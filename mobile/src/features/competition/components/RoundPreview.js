@@ -68,7 +68,7 @@ function ByeRow({ team, hasSeeds }) {
     >
       <Crest team={team} />
       <SideName team={team} name={team.name} hasSeeds={hasSeeds} />
-      <Badge tone="accent" icon="coffee-outline" label={t('football.bracket.bye')} />
+      <Badge tone="brand" icon="coffee-outline" label={t('football.bracket.bye')} />
     </Row>
   );
 }
