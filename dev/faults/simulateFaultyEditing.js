@@ -16,6 +16,8 @@ const MAX_BACKLOG_LENGTH = 3;
 const RESTART_PROBABILITY = 0.05;
 const SHARED_MATCH_PROBABILITY = 0.15;
 const CLOCK_EDIT_PROBABILITY = 0.4;
+// One base for all matches, so that `clockStartedAt` identifies an edit.
+const CLOCK_BASE_MS = Date.UTC(2025, 0, 1);
 
 /** Unique for each edit, and unchanged when a conflict is applied again under a new `commandId`. */
 const getEditKey = (edit) => edit.event?.id ?? `clock-${edit.clockStartedAt}`;
@@ -38,7 +40,7 @@ async function createLeague(backend, clients) {
 /** Unlike an event, a clock edit has no id by which the server could recognize a repeat. */
 function drawEdit({ random, teams, match, editIndex }) {
   if (match.status === 'live' && random.drawBoolean(CLOCK_EDIT_PROBABILITY)) {
-    return { type: 'setClock', clockStartedAt: match.startedAt - editIndex, clockPausedAt: null };
+    return { type: 'setClock', clockStartedAt: CLOCK_BASE_MS + editIndex, clockPausedAt: null };
   }
   const teamId = random.drawItem([match.homeTeamId, match.awayTeamId]);
   const { playerId } = teams.find(({ id }) => id === teamId).players[0];
