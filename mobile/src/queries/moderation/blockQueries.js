@@ -35,9 +35,15 @@ export function useBlockedUsersQuery() {
     return { ...block, name: blockedUser?.name ?? queuedEntry?.label.values.name, playerId: blockedUser?.playerId };
   }
 
-  const blocks = namesQuery.isLoading
-    ? undefined
-    : blocksQuery.data?.map(attachName).sort((first, second) => second.createdAt - first.createdAt);
+  // The cached names can predate a block.
+  const isNameMissing = blocksQuery.data?.some(
+    ({ blockedId }) => !namesQuery.data?.some(({ userId }) => userId === blockedId),
+  );
+  const isFetchingNames = namesQuery.isFetching && !namesQuery.isFetchedAfterMount && isNameMissing;
+  const blocks =
+    namesQuery.isLoading || isFetchingNames
+      ? undefined
+      : blocksQuery.data?.map(attachName).sort((first, second) => second.createdAt - first.createdAt);
   return {
     ...mapQuery(blocksQuery, blocks),
     refetch: () => Promise.all([blocksQuery.refetch(), namesQuery.refetch()]),

@@ -108,6 +108,10 @@ nav a[aria-current] {
   text-transform: uppercase;
 }
 @media (width < 540px) {
+  nav a {
+    padding: 0 8px;
+    font-size: 14px;
+  }
   .initial {
     display: none;
   }

@@ -19,7 +19,7 @@ export function StoryTile({ story, now, onPress }) {
   return (
     <Touchable aria-label={getStoryLabel(story, now)} onPress={onPress} style={styles.cell}>
       <View style={styles.picture}>
-        <Image source={story.previewUrl} accessibilityLabel="" transition={150} style={StyleSheet.absoluteFill} />
+        <Image source={story.previewUrl} accessibilityLabel="" style={StyleSheet.absoluteFill} />
         <EdgeShade edge="bottom" height={100} />
         <Row gap="xs" isWrapped>
           {!story.isSeen && <Badge tone="brand" label={t('story.new')} />}
