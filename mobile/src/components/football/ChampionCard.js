@@ -7,6 +7,8 @@ import { Column, Row } from '../Stack.js';
 import { Text } from '../Text.js';
 import { Crest } from './Crest.js';
 
+const LONG_NAME_LENGTH = 24;
+
 export function ChampionCard({ team }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
@@ -27,7 +29,13 @@ export function ChampionCard({ team }) {
           <Text variant="label" weight={700} color="accentText">
             {t('football.champions')}
           </Text>
-          <Text variant="headline">{team.name}</Text>
+          <Text
+            variant={team.name.length > LONG_NAME_LENGTH ? 'heading' : 'headline'}
+            weight={800}
+            maxFontSizeMultiplier={1.3}
+          >
+            {team.name}
+          </Text>
         </Column>
         <Icon name="trophy" size={44} color="accent" />
       </Row>

@@ -42,7 +42,7 @@ export function LeaderRow({ leader, category, isFirst, isLast, onPress }) {
         </Text>
         <Avatar {...leader.avatar} />
         <Column isFlexible>
-          <Text variant="bodyStrong" color={leader.hasPlayerCard ? 'text' : 'textSecondary'} numberOfLines={1}>
+          <Text variant="bodyStrong" color={leader.hasPlayerCard ? 'text' : 'textSecondary'} numberOfLines={2}>
             {leader.name}
           </Text>
           <Row gap="xs">
