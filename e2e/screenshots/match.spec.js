@@ -107,14 +107,14 @@ test('cup match', async ({ openPhone, backend }) => {
   await captureState(phone, 'scheduled');
   await chooseMatchOption(phone, 'Delay');
   await phone.page.getByRole('radio', { name: '15 min' }).click();
-  await captureAndCloseSheet(phone, 'Delay kick-off', 'delay');
+  await captureAndCloseSheet(phone, 'Delay kickoff', 'delay');
   await chooseMatchOption(phone, 'Postpone');
   await phone.page.getByRole('alertdialog').getByRole('button', { name: 'Postpone' }).click();
   await expect(phone.getText('Match postponed')).toBeVisible();
   await captureState(phone, 'postponed');
   await phone.tapButton('Reschedule');
   await pickDateTime(phone, 'Date', format(KICKOFF, 'yyyy-MM-dd'));
-  await pickDateTime(phone, 'Kick-off', '15:00');
+  await pickDateTime(phone, 'Kickoff', '15:00');
   await captureState(phone, 'time-and-venue');
   await phone.tapButton('Save anyway');
 

@@ -5,9 +5,9 @@ export const enNotificationTexts = {
     minute: '{{minute}}′',
     goalCount: '×{{goalCount}}',
     ownGoal: '{{name}} (own goal)',
-    reminder: { title: 'Coming up: {{homeName}} v {{awayName}}', body: 'Kick-off: {{time}}' },
-    rescheduled: { title: 'Fixture update: {{homeName}} v {{awayName}}', body: 'Kick-off: {{time}}' },
-    delayed: { title: 'Delayed: {{homeName}} v {{awayName}}', body: 'New kick-off: {{time}}' },
+    reminder: { title: 'Coming up: {{homeName}} v {{awayName}}', body: 'Kickoff: {{time}}' },
+    rescheduled: { title: 'Fixture update: {{homeName}} v {{awayName}}', body: 'Kickoff: {{time}}' },
+    delayed: { title: 'Delayed: {{homeName}} v {{awayName}}', body: 'New kickoff: {{time}}' },
     postponed: { title: 'Postponed: {{homeName}} v {{awayName}}', body: 'We’ll tell you when it has a new time.' },
     matchesRescheduled: {
       title_one: '{{count}} match has a new time',

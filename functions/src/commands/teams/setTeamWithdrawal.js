@@ -9,8 +9,8 @@ import {
   requireOpenTournament,
 } from '@cupside/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import { writeEditedRecords } from '../../firestore/matchRecords.js';
-import { getMatchRecordsRef, getTeamsRef } from '../../firestore/refs.js';
+import { listLaterRecords, writeEditedRecords } from '../../firestore/matchRecords.js';
+import { getMatchesRef, getMatchRecordsRef, getTeamsRef } from '../../firestore/refs.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { enqueueWithdrawalNotification } from '../../notifications/enqueueNotifications.js';
 import { requireOrganizer } from '../authorization.js';
@@ -19,6 +19,21 @@ const expectedVersionSchema = createObjectSchema({
   matchId: idSchema,
   version: editMatchParamsSchema.fields.expected.fields.version,
 });
+
+/** The records of the team's matches, and of the bracket matches that those lead to. */
+async function listTeamRecords(context) {
+  const { firestore, reader, params } = context;
+  const matchLists = await Promise.all(
+    ['homeTeamId', 'awayTeamId'].map((field) =>
+      reader.listDocuments(getMatchesRef(firestore, params).where(field, '==', params.teamId)),
+    ),
+  );
+  const records = await reader.findDocuments(
+    matchLists.flat().map(({ id }) => getMatchRecordsRef(firestore, params).doc(id)),
+  );
+  const laterRecords = await Promise.all(records.map(({ match }) => listLaterRecords(context, match)));
+  return [...records, ...laterRecords.flat()];
+}
 
 export const setTeamWithdrawal = {
   paramsSchema: createObjectSchema({
@@ -34,7 +49,7 @@ export const setTeamWithdrawal = {
     const teamRef = getTeamsRef(firestore, params).doc(params.teamId);
     requireOpenTournament(tournament);
     await reader.requireDocument(teamRef, 'team-not-found');
-    const records = await reader.listDocuments(getMatchRecordsRef(firestore, params));
+    const records = await listTeamRecords(context);
 
     const recordsById = new Map(records.map((record) => [record.id, record]));
     const changedRecords = applyWithdrawal({ recordsById, commandId, params });

@@ -42,6 +42,7 @@ export const Crest = memo(function Crest({ team, size = 26 }) {
   const { colors } = useTheme();
   const height = size * 1.15;
   const initials = team && size >= 26 ? getInitials(team.name, size >= 44 ? 3 : 2) : '';
+  const fontSize = size * (size >= 44 ? 0.32 : 0.44);
   return (
     <View style={{ width: size, height }} aria-hidden>
       <Svg width={size} height={height} viewBox="0 0 40 46">
@@ -56,9 +57,10 @@ export const Crest = memo(function Crest({ team, size = 26 }) {
           <Text
             variant="caption"
             weight={800}
-            size={size * (size >= 44 ? 0.32 : 0.44)}
+            size={fontSize}
             color="white"
             allowFontScaling={false}
+            style={{ lineHeight: fontSize, backgroundColor: getKit(team.id).primary }}
           >
             {initials}
           </Text>

@@ -220,7 +220,7 @@ describe('scheduling', () => {
 
     await pressControl('Riverside Park', 'radio');
     await pickDateTime('Date', '2027-04-11');
-    await pickDateTime('Kick-off', '10:30');
+    await pickDateTime('Kickoff', '10:30');
 
     expect(await screen.findByText('Riverside Park is in use then')).toBeOnTheScreen();
   });
@@ -230,7 +230,7 @@ describe('scheduling', () => {
 
     await pressButtons('Reschedule', 'Save');
 
-    expect(await screen.findByText('The kick-off needs a date')).toBeOnTheScreen();
+    expect(await screen.findByText('The kickoff needs a date')).toBeOnTheScreen();
   });
 
   test('a new delay replaces the previous one', async () => {

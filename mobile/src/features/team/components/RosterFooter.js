@@ -22,13 +22,15 @@ export function RosterFooter({ team }) {
 
   return (
     <Footer>
-      <Button
-        icon="share-variant"
-        label={t('link.team.inviteTeammates')}
-        onPress={() =>
-          navigation.navigate('Invite', { tournamentId: team.tournamentId, teamId: team.id, kind: 'team' })
-        }
-      />
+      {!team.isWithdrawn && (
+        <Button
+          icon="share-variant"
+          label={t('link.team.inviteTeammates')}
+          onPress={() =>
+            navigation.navigate('Invite', { tournamentId: team.tournamentId, teamId: team.id, kind: 'team' })
+          }
+        />
+      )}
       <Button
         variant="text"
         icon="account-plus"
