@@ -39,6 +39,7 @@ export async function enqueueEveryJob(backend) {
   await editMatch(organizer, matches[0], { type: 'finish' });
   await editMatch(organizer, matches[1], { type: 'setSchedule', kickoff: Date.now() + KICKOFF_LEAD_MS, venueId: null });
   await enqueueDueReminders(backend.services, Date.now());
+  await organizer.runCommand('setTeamWithdrawal', { tournamentId, teamId: matches[0].awayTeamId, isWithdrawn: true });
   await organizer.runCommand('postAnnouncement', { tournamentId, announcementId: 'kits', text: 'Bring both kits.' });
   await postAndDeleteStories(backend, follower, tournamentId);
 
