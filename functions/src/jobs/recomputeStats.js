@@ -1,22 +1,23 @@
 import { computeBans, computePlayerStats, computeStandings, getBanRules, splitMatchRecords } from '@cupside/domain';
 import { GRPC_STATUS } from '../firestore/grpcStatus.js';
-import { getMatchRecordsRef, getStatsRef, getTeamsRef, getTournamentRef } from '../firestore/refs.js';
+import { readMatchRecords } from '../firestore/readMatchRecords.js';
+import { getStatsRef, getTeamsRef, getTournamentRef } from '../firestore/refs.js';
 
 const LOST_RACE_STATUSES = [GRPC_STATUS.ALREADY_EXISTS, GRPC_STATUS.FAILED_PRECONDITION];
 
 function readCompetition(firestore, params) {
   return firestore.runTransaction(
     async (transaction) => {
-      const [tournament, teams, records] = await Promise.all([
+      const [tournament, teams, { records, readTime }] = await Promise.all([
         transaction.get(getTournamentRef(firestore, params)),
         transaction.get(getTeamsRef(firestore, params)),
-        transaction.get(getMatchRecordsRef(firestore, params).select('match', 'events')),
+        readMatchRecords({ firestore, transaction }, params),
       ]);
       return {
         rules: getBanRules(tournament.data() ?? {}),
         teams: teams.docs.map((snapshot) => snapshot.data()),
-        ...splitMatchRecords(records.docs.map((snapshot) => snapshot.data())),
-        readTime: records.readTime,
+        ...splitMatchRecords(records),
+        readTime,
       };
     },
     { readOnly: true },
