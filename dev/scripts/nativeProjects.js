@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { CACHE_DIRECTORY, getBinaryPath, MOBILE_DIRECTORY } from './directories.js';
@@ -37,6 +37,16 @@ function listTrackedFiles() {
   return output.split('\0').filter(Boolean);
 }
 
+/** Prebuild also writes files that its own .gitignore keeps out of a clone. */
+function listIgnoredFiles(files) {
+  const { stdout } = spawnSync('git', ['check-ignore', '-z', '--stdin'], {
+    cwd: MOBILE_DIRECTORY,
+    input: files.join('\0'),
+    encoding: 'utf8',
+  });
+  return stdout.split('\0');
+}
+
 function isUpToDate(file) {
   const copies = [MOBILE_DIRECTORY, PREBUILD_DIRECTORY].map((directory) => path.join(directory, file));
   if (!copies.every(existsSync)) return false;
@@ -46,7 +56,9 @@ function isUpToDate(file) {
 /** The files of android/ and ios/ that differ from what app.json generates. */
 export async function listOutdatedFiles() {
   await runPrebuild();
-  return [...new Set([...listGeneratedFiles(), ...listTrackedFiles()])].filter((file) => !isUpToDate(file));
+  const files = [...new Set([...listGeneratedFiles(), ...listTrackedFiles()])];
+  const ignoredFiles = listIgnoredFiles(files);
+  return files.filter((file) => !ignoredFiles.includes(file) && !isUpToDate(file));
 }
 
 export async function writeNativeProjects() {
