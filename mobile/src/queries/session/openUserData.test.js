@@ -78,6 +78,20 @@ describe('data flow', () => {
     expect(listEventIds(phone.getShownRecord(MATCH_ID))).toEqual(['goal-1', 'goal-2']);
   });
 
+  test('an edit that the cache lists before its reply arrives holds up no later edit', async () => {
+    const server = createLiveServer();
+    const phone = await openOrganizerData(server);
+    const { runCommand } = server.api;
+    phone.storage.multiRemove = () => Promise.reject(new Error('busy'));
+    server.api.runCommand = (envelope) => runCommand(envelope).then(() => new Promise(() => {}));
+    await phone.enqueueEdit(MATCH_ID, buildGoalEdit('goal-1'));
+    await advanceTime();
+
+    await phone.enqueueEdit(MATCH_ID, buildGoalEdit('goal-2'));
+
+    expect(listEventIds(phone.getShownRecord(MATCH_ID))).toEqual(['goal-1', 'goal-2']);
+  });
+
   test('the next command waits for the reply to the one before it', async () => {
     const server = createLiveServer();
     const phone = await openOrganizerData(server);
