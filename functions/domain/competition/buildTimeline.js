@@ -1,11 +1,13 @@
+import { isVoidGoal } from '../match/index.js';
+
 /**
- * The goals, cards and incidents of a match, oldest first. A goal carries the `score` that it made.
+ * The valid goals, cards and incidents of a match, oldest first. A goal carries the `score` that it made.
  * An event without a minute stays after the event recorded before it; those of an abandoned match come first.
  */
 export function buildTimeline({ match, events }) {
   let lastMinute = 0;
   const sortedEvents = events
-    .filter((event) => event.type !== 'appearance')
+    .filter((event) => event.type !== 'appearance' && !isVoidGoal(match, event))
     .map((event) => {
       if (!event.isAbandoned) lastMinute = event.minute ?? lastMinute;
       return { event, sortKey: event.isAbandoned ? -1 : lastMinute };

@@ -31,3 +31,11 @@ test('a scorer is listed once, with every minute', () => {
 
   assert.deepEqual(minutesByScorer, [[5, 9]]);
 });
+
+test('an awarded match keeps its cards and omits its goals', () => {
+  const events = [buildGoal({ minute: 5 }), { type: 'yellow', teamId: 'A', minute: 9 }];
+
+  const types = buildTimeline({ match: { ...match, status: 'forfeit' }, events }).map(({ type }) => type);
+
+  assert.deepEqual(types, ['yellow']);
+});

@@ -98,3 +98,8 @@ export function computeBans({ matches, events, rules }) {
     })
     .filter((ban) => ban.remainingMatchCount > 0 || ban.matchIds.length > 0);
 }
+
+/** The players who must miss `matchId`. `bans` come from `computeBans`. */
+export function listBannedPlayerIds(bans, matchId) {
+  return bans.filter((ban) => ban.matchIds.includes(matchId)).map((ban) => ban.playerId);
+}

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { computeBans, hasTeam, NO_BAN_RULES } from '../index.js';
+import { computeBans, hasTeam, listBannedPlayerIds, NO_BAN_RULES } from '../index.js';
 import { createLeague } from '../test/createCompetition.js';
 
 const RULES = { redCardBanLength: 2, yellowCardLimit: 2 };
@@ -30,6 +30,15 @@ function createSeason() {
     findBan: (rules = RULES) => computeBans({ ...competition.getState(), rules }).find((ban) => ban.playerId === 'A1'),
   };
 }
+
+test('a player is listed as banned only for the matches of the ban', () => {
+  const season = createSeason();
+  season.playMatch(0, ['red']);
+
+  const playerIdsByMatch = season.matchIds.map((matchId) => listBannedPlayerIds([season.findBan()], matchId));
+
+  assert.deepEqual(playerIdsByMatch, [[], ['A1'], ['A1'], [], []]);
+});
 
 test('cards give no ban by default', () => {
   const season = createSeason();

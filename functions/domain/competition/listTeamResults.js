@@ -29,3 +29,9 @@ export function listTeamResults({ matches, teamId }) {
     };
   });
 }
+
+/** The other matches between the two teams of `match` that have a result, in playing order. */
+export function listPreviousMeetings({ matches, match }) {
+  const isMeeting = (other) => hasTeam(other, match.homeTeamId) && hasTeam(other, match.awayTeamId);
+  return sortByPlayingOrder(matches.filter((other) => other.id !== match.id && hasResult(other) && isMeeting(other)));
+}

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createMatch } from '../match/index.js';
-import { listTeamResults } from './listTeamResults.js';
+import { listPreviousMeetings, listTeamResults } from './listTeamResults.js';
 
 const buildMatch = (fields) =>
   createMatch({ id: 'm1', round: 1, position: 1, homeTeamId: 'A', awayTeamId: 'B', status: 'finished', ...fields });
@@ -28,4 +28,17 @@ test('a rescheduled match is ordered by its kickoff', () => {
   const matchIds = listTeamResults({ matches, teamId: 'A' }).map(({ matchId }) => matchId);
 
   assert.deepEqual(matchIds, ['m2', 'm1']);
+});
+
+test('previous meetings are the other results between the same two teams', () => {
+  const match = buildMatch({ status: 'forfeit' });
+  const reverseMatch = buildMatch({ id: 'm2', homeTeamId: 'B', awayTeamId: 'A' });
+  const matches = [
+    match,
+    reverseMatch,
+    buildMatch({ id: 'm3', awayTeamId: 'C' }),
+    buildMatch({ id: 'm4', status: 'scheduled' }),
+  ];
+
+  assert.deepEqual(listPreviousMeetings({ matches, match }), [reverseMatch]);
 });

@@ -55,6 +55,19 @@ export function resolveQualifiers(slots, pickedTeamIds = {}) {
   return teamIds;
 }
 
+/**
+ * The teams that can take `slots[index]`, given the `teamIds` of `resolveQualifiers`. A tie is decided from the top, so
+ * the list is empty while an earlier slot of the same tie is open.
+ */
+export function listSlotChoices({ slots, teamIds, index }) {
+  const { candidateTeamIds } = slots[index];
+  const earlierTeamIds = teamIds.slice(0, index);
+  const followsOpenTie = earlierTeamIds.some(
+    (teamId, earlierIndex) => !teamId && slots[earlierIndex].candidateTeamIds[0] === candidateTeamIds[0],
+  );
+  return followsOpenTie ? [] : candidateTeamIds.filter((teamId) => !earlierTeamIds.includes(teamId));
+}
+
 /** Whether the play-offs can follow the table. An open tie keeps the confirmed team, or else takes any candidate. */
 function canRefillSlots(matches, slots) {
   const teamIds = resolveQualifiers(slots).map((teamId, index) =>

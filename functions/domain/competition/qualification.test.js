@@ -6,6 +6,7 @@ import {
   listQualifyingTeamIds,
   listRanks,
   listSlotCandidates,
+  listSlotChoices,
   resolveQualifiers,
 } from '../index.js';
 import { createLeagueWithOptions } from '../test/createCompetition.js';
@@ -188,4 +189,14 @@ test('groups without play-offs have no champion', () => {
   [...GROUP_A_RESULTS, ...GROUP_B_RESULTS].forEach((result) => competition.enterResult(result));
 
   assert.equal(getChampionId(competition.getTableState()), null);
+});
+
+const THREE_WAY_TIE_SLOTS = [{ candidateTeamIds: ['A', 'D', 'E'] }, { candidateTeamIds: ['A', 'D', 'E'] }];
+
+test('a slot has no choices while the slot above it in the same tie is open', () => {
+  assert.deepEqual(listSlotChoices({ slots: THREE_WAY_TIE_SLOTS, teamIds: [undefined, undefined], index: 1 }), []);
+});
+
+test('the choices of a slot omit the team that was picked above it', () => {
+  assert.deepEqual(listSlotChoices({ slots: THREE_WAY_TIE_SLOTS, teamIds: ['D', undefined], index: 1 }), ['A', 'E']);
 });

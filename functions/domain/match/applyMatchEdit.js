@@ -12,9 +12,11 @@ import {
   startMatch,
 } from './edits/resultEdits.js';
 import { postponeMatch, setDelay, setSchedule } from './edits/scheduleEdits.js';
+import { isLevelKnockoutMatch } from './matchScore.js';
 import { settleMatch } from './walkover.js';
 
 export { getPlayerTeamId } from './edits/eventEdits.js';
+export { getDelayForKickoff } from './edits/scheduleEdits.js';
 export { isWalkover } from './walkover.js';
 
 // A handler returns `matchChanges`, the next `events`, or both.
@@ -40,8 +42,7 @@ export const changesSchedule = (edit) => isScheduleOnlyEdit(edit) || edit.type =
 
 /** A finished, level knockout match has a decisive shoot-out; no other match has one. */
 function applyShootout(match, shootout) {
-  const needsShootout =
-    match.stage === 'knockout' && match.status === 'finished' && match.homeScore === match.awayScore;
+  const needsShootout = match.status === 'finished' && isLevelKnockoutMatch(match);
   if (!needsShootout) {
     if (shootout) throw new DomainError('shootout-not-allowed', `matchId=${match.id} is not a level knockout result`);
     return { ...match, homeShootoutScore: null, awayShootoutScore: null };

@@ -8,6 +8,7 @@ export * from './matchEditSchema.js';
 export * from './matchRecord.js';
 export * from './matchScore.js';
 export * from './matchStatus.js';
+export * from './listAvailableActions.js';
 export * from './listEditPlayerIds.js';
 export * from './scheduleWarnings.js';
 export * from './scoringRules.js';

@@ -1,7 +1,7 @@
 import { isTournamentOpen } from '../tournaments/tournamentStatus.js';
 import { getPlayerTeamId } from './edits/eventEdits.js';
 import { getElapsedMs } from './matchClock.js';
-import { hasBothTeams } from './matchStatus.js';
+import { getOpponentId, hasBothTeams, isPlayed } from './matchStatus.js';
 import { isWalkover } from './walkover.js';
 
 /** Why no result can be recorded: `tournamentClosed`, `walkover` or `teamsUndecided`. Otherwise `null`. */
@@ -20,6 +20,23 @@ export function findHighestCard(events, playerId) {
 /** `events` are those recorded before `event`. */
 export function isSecondYellow(events, event) {
   return event.type === 'yellow' && findHighestCard(events, event.playerId) === 'yellow';
+}
+
+/** The `teamId` of an event by a player of `playerTeamId`. An own goal counts for the opponent. */
+export function getCreditedTeamId(match, { playerTeamId, isOwnGoal }) {
+  return isOwnGoal ? getOpponentId(match, playerTeamId) : playerTeamId;
+}
+
+/** Whether an `addEvent` edit can reverse the deletion of `event`. */
+export function canRestoreEvent(match, event) {
+  return !event.isAbandoned && (event.type === 'incident' || isPlayed(match));
+}
+
+/** The players of `teamId` who are checked in "Who played". */
+export function listRecordedAppearanceIds(events, teamId) {
+  return events
+    .filter((event) => event.type === 'appearance' && event.teamId === teamId)
+    .map((event) => event.playerId);
 }
 
 /** The players of `teamId` whose goal or card implies an appearance. */

@@ -2,7 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getElapsedMs } from './matchClock.js';
 import { createMatch } from './matchRecord.js';
-import { buildClockToggleEdit, findLockReason, isSecondYellow, listImpliedAppearanceIds } from './scoringRules.js';
+import {
+  buildClockToggleEdit,
+  canRestoreEvent,
+  findLockReason,
+  getCreditedTeamId,
+  isSecondYellow,
+  listImpliedAppearanceIds,
+  listRecordedAppearanceIds,
+} from './scoringRules.js';
 
 const match = createMatch({ id: 'match-1', homeTeamId: 'A', awayTeamId: 'B', status: 'live', clockStartedAt: 0 });
 const yellowCard = { type: 'yellow', teamId: 'A', playerId: 'X' };
@@ -33,6 +41,29 @@ test('an own goal implies an appearance for the conceding team', () => {
 
   assert.deepEqual(listImpliedAppearanceIds({ match, events }, 'B'), ['Y']);
 });
+
+test('recorded appearances omit other events and the other team', () => {
+  const events = [
+    yellowCard,
+    { type: 'appearance', teamId: 'A', playerId: 'Y' },
+    { type: 'appearance', teamId: 'B', playerId: 'Z' },
+  ];
+
+  assert.deepEqual(listRecordedAppearanceIds(events, 'A'), ['Y']);
+});
+
+test('an own goal is credited to the opponent', () => {
+  assert.equal(getCreditedTeamId(match, { playerTeamId: 'A', isOwnGoal: true }), 'B');
+});
+
+for (const [title, status, event, expected] of [
+  ['a deleted card of a live match can be restored', 'live', yellowCard, true],
+  ['a deleted card of an awarded match cannot be restored', 'forfeit', yellowCard, false],
+  ['a deleted card of an abandoned attempt cannot be restored', 'live', { ...yellowCard, isAbandoned: true }, false],
+  ['a deleted incident of a scheduled match can be restored', 'scheduled', { type: 'incident' }, true],
+]) {
+  test(title, () => assert.equal(canRestoreEvent({ ...match, status }, event), expected));
+}
 
 test('the clock excludes the time that it was paused', () => {
   const pausedMatch = { ...match, ...buildClockToggleEdit(match, 1000) };

@@ -145,6 +145,12 @@ describe('roster', () => {
     assert.deepEqual(listTeamPlayers(entries, 'A'), []);
   });
 
+  test('a transferred player is listed if extraPlayerIds names them', () => {
+    const entry = { ...buildEntry({ name: 'Ann' }), teamId: 'B' };
+
+    assert.deepEqual(listTeamPlayers([entry], 'A', [entry.playerId]), [entry]);
+  });
+
   test('an edit does not change the name of a member', () => {
     const entry = buildEntry({ name: 'Ann', userId: 'user' });
 

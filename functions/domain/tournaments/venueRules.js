@@ -1,5 +1,6 @@
 import { DomainError } from '../DomainError.js';
 import { requireWithinLimit } from '../limits.js';
+import { hasStarted } from '../match/matchStatus.js';
 import { requireOpenTournament } from './tournamentStatus.js';
 
 /** The scheduled and live matches at `venueId`, which prevent its deletion. */
@@ -34,4 +35,11 @@ export function clearDeletedVenue(match, venues) {
   const isUnplayed = ['scheduled', 'postponed'].includes(match.status);
   const isVenueDeleted = venues.some((venue) => venue.id === match.venueId && venue.isDeleted);
   return isUnplayed && isVenueDeleted ? { ...match, venueId: null } : match;
+}
+
+/** The venues that `match` can have, by name. A started match keeps its venue even if that was deleted. */
+export function listAssignableVenues({ match, venues }) {
+  return venues
+    .filter((venue) => !venue.isDeleted || (hasStarted(match) && venue.id === match.venueId))
+    .sort((first, second) => first.name.localeCompare(second.name));
 }

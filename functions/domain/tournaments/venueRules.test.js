@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { clearDeletedVenue, LIMITS, requireDeletableVenue, requireSavableVenue } from '../index.js';
+import {
+  clearDeletedVenue,
+  LIMITS,
+  listAssignableVenues,
+  requireDeletableVenue,
+  requireSavableVenue,
+} from '../index.js';
 
 const tournament = { id: 'tournament-1', status: 'active' };
 const buildMatch = (status, venueId = 'venue-1') => ({ id: `${status}-match`, status, venueId });
@@ -59,3 +65,14 @@ test('only a match that is still to be played loses a deleted venue', () => {
     [null, null, 'venue-1'],
   );
 });
+
+for (const [title, status, expectedCount] of [
+  ['a deleted venue stays assignable to the match that was played there', 'finished', 1],
+  ['a deleted venue is not assignable to an unplayed match', 'postponed', 0],
+]) {
+  test(title, () => {
+    const venues = [{ id: 'venue-1', name: 'Mill Meadow', isDeleted: true }];
+
+    assert.equal(listAssignableVenues({ match: buildMatch(status), venues }).length, expectedCount);
+  });
+}

@@ -1,5 +1,6 @@
 import { DomainError } from '../../DomainError.js';
 import { UNPLAYED_FIELDS } from '../matchRecord.js';
+import { getForfeitWinnerId } from '../matchScore.js';
 import { requireBothTeams, requireStatus, requireTeamInMatch } from '../matchStatus.js';
 import { isWalkover } from '../walkover.js';
 import { createEvent } from './createEvent.js';
@@ -67,8 +68,7 @@ export function recordForfeit({ match, edit: { status, absentTeamIds } }) {
   requireNoWalkover(match);
   requireBothTeams(match);
   absentTeamIds.forEach((teamId) => requireTeamInMatch(match, teamId));
-  const forfeitWinnerId =
-    [match.homeTeamId, match.awayTeamId].find((teamId) => !absentTeamIds.includes(teamId)) ?? null;
+  const forfeitWinnerId = getForfeitWinnerId(match, absentTeamIds);
   return { matchChanges: { status, forfeitWinnerId, absentTeamIds: [...new Set(absentTeamIds)] } };
 }
 

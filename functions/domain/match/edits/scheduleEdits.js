@@ -2,6 +2,9 @@ import { DomainError } from '../../DomainError.js';
 import { UNPLAYED_FIELDS } from '../matchRecord.js';
 import { requireStatus } from '../matchStatus.js';
 
+/** Rescheduling clears the delay. */
+export const getDelayForKickoff = (match, kickoff) => (kickoff === match.kickoff ? match.delayMinutes : 0);
+
 export function setSchedule({ match, edit: { kickoff, venueId } }) {
   const isRescheduled = match.status === 'postponed' && kickoff !== null;
   return {
@@ -9,7 +12,7 @@ export function setSchedule({ match, edit: { kickoff, venueId } }) {
       kickoff,
       venueId,
       status: isRescheduled ? 'scheduled' : match.status,
-      delayMinutes: kickoff === match.kickoff ? match.delayMinutes : 0,
+      delayMinutes: getDelayForKickoff(match, kickoff),
     },
   };
 }

@@ -1,4 +1,4 @@
-import { buildClockToggleEdit, hasResult, isAwarded, isPlayed, findLockReason } from '@cupside/domain';
+import { buildClockToggleEdit, isLevelKnockoutMatch, listAvailableActions } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../components/overlay/Dialog.js';
 import { createDraftEvent } from './eventActions.js';
@@ -22,33 +22,6 @@ const ICONS = {
   start: 'whistle',
 };
 
-function listAvailableActionNames({ match, tournament }) {
-  const lockReason = findLockReason({ match, tournament });
-  if (lockReason === 'tournamentClosed') return [];
-  const isUnlocked = lockReason === null;
-  const isLive = match.status === 'live';
-  const isScheduled = match.status === 'scheduled';
-  const availabilityByName = {
-    start: isUnlocked && isScheduled,
-    pauseClock: isLive && match.clockPausedAt === null,
-    restartClock: isLive && match.clockPausedAt !== null,
-    finish: isLive,
-    clock: isLive,
-    reschedule: match.status === 'postponed',
-    schedule: match.status !== 'postponed',
-    delay: (isScheduled || isLive) && match.kickoff !== null,
-    appearances: isUnlocked && (isScheduled || isPlayed(match)),
-    finalScore: isUnlocked && !isAwarded(match),
-    shootout: match.homeShootoutScore !== null,
-    incident: true,
-    forfeit: isUnlocked,
-    resume: match.status === 'finished',
-    postpone: isScheduled || isLive,
-    reset: isUnlocked && (isLive || hasResult(match)),
-  };
-  return Object.keys(availabilityByName).filter((name) => availabilityByName[name]);
-}
-
 /** What the organizer can do to the match in its current state: `{ icon, label, onPress }` by name. */
 export function useMatchActions(matchData, editor) {
   const { t } = useTranslation();
@@ -67,13 +40,16 @@ export function useMatchActions(matchData, editor) {
   const toggleClock = (name) =>
     editor.saveEdit(buildClockToggleEdit(match, Date.now()), { message: t(`match.saved.${name}`) });
   const finishOutcome = { message: t('match.saved.finish'), undoEdit: { type: 'resume' } };
-  const isLevelKnockout = match.stage === 'knockout' && match.homeScore === match.awayScore;
+
   const handlers = {
     start: () => editor.saveEdit({ type: 'start', startedAt: Date.now() }, { message: t('match.saved.start') }),
     pauseClock: () => toggleClock('pauseClock'),
     restartClock: () => toggleClock('restartClock'),
     finish: () =>
-      editor.openSheet(isLevelKnockout ? 'shootout' : 'finish', { edit: { type: 'finish' }, outcome: finishOutcome }),
+      editor.openSheet(isLevelKnockoutMatch(match) ? 'shootout' : 'finish', {
+        edit: { type: 'finish' },
+        outcome: finishOutcome,
+      }),
     clock: () => editor.openSheet('clock'),
     reschedule: () => editor.openSheet('schedule'),
     schedule: () => editor.openSheet('schedule'),
@@ -90,7 +66,7 @@ export function useMatchActions(matchData, editor) {
   };
 
   return Object.fromEntries(
-    listAvailableActionNames(matchData).map((name) => [
+    listAvailableActions(matchData).map((name) => [
       name,
       { icon: ICONS[name], label: t(`match.actions.${name}`), onPress: handlers[name] },
     ]),

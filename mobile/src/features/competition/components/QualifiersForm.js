@@ -1,4 +1,4 @@
-import { listSlotCandidates, resolveQualifiers, splitByGroup } from '@cupside/domain';
+import { listSlotCandidates, listSlotChoices, resolveQualifiers, splitByGroup } from '@cupside/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,16 +34,13 @@ export function QualifiersForm({ tournamentId, status, matches, standingsRows, t
 
   function renderSlot(slot) {
     const index = slots.indexOf(slot);
-    const followsOpenTie = slots
-      .slice(0, index)
-      .some((other, otherIndex) => other.candidateTeamIds[0] === slot.candidateTeamIds[0] && !teamIds[otherIndex]);
-    const remainingTeamIds = slot.candidateTeamIds.filter((teamId) => !teamIds.slice(0, index).includes(teamId));
+
     return (
       <QualifierRow
         key={index}
         slot={slot}
         teamId={teamIds[index]}
-        choiceTeamIds={followsOpenTie ? [] : remainingTeamIds}
+        choiceTeamIds={listSlotChoices({ slots, teamIds, index })}
         points={standingsRows.find((row) => row.teamId === teamIds[index])?.points}
         teamsById={teamsById}
         onPick={(teamId) => setPickedTeamIds({ ...pickedTeamIds, [index]: teamId })}

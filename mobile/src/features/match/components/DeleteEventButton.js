@@ -1,4 +1,4 @@
-import { isPlayed } from '@cupside/domain';
+import { canRestoreEvent } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
 import { useConfirmation } from '../../../components/overlay/Dialog.js';
@@ -8,7 +8,7 @@ import { pickEventFields } from '../eventActions.js';
 export function DeleteEventButton({ matchData, editor, event }) {
   const { t } = useTranslation();
   const confirmAction = useConfirmation();
-  const isUndoable = !event.isAbandoned && (event.type === 'incident' || isPlayed(matchData.match));
+  const isUndoable = canRestoreEvent(matchData.match, event);
 
   async function deleteEvent() {
     const dialog = {

@@ -1,4 +1,4 @@
-import { getPlayerTeamId, isAwarded, isPlayed } from '@cupside/domain';
+import { getPlayerTeamId, isPlayed, isVoidGoal } from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -31,7 +31,7 @@ function SyncMark({ isWaiting }) {
 
 function findCaptionKey(match, event) {
   if (event.isAbandoned) return 'match.events.abandoned';
-  if (event.type === 'goal' && isAwarded(match)) return 'match.events.notCounted';
+  if (isVoidGoal(match, event)) return 'match.events.notCounted';
   return event.isOwnGoal ? 'football.event.ownGoal' : null;
 }
 

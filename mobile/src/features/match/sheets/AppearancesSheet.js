@@ -1,4 +1,9 @@
-import { listImpliedAppearanceIds } from '@cupside/domain';
+import {
+  listBannedPlayerIds,
+  listImpliedAppearanceIds,
+  listRecordedAppearanceIds,
+  listTeamPlayers,
+} from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner.js';
@@ -9,28 +14,19 @@ import { Text } from '../../../components/Text.js';
 import { formatPlayerName } from '../../../i18n/matchNames.js';
 import { useBans } from '../../../queries/competition/disciplineQueries.js';
 import { ShirtGrid } from '../components/ShirtGrid.js';
-import { listTeamPlayers } from '../listTeamPlayers.js';
 import { EditorSheet } from './EditorSheet.js';
-
-function listAppearanceIds(events, teamId) {
-  return events
-    .filter((event) => event.type === 'appearance' && event.teamId === teamId)
-    .map(({ playerId }) => playerId);
-}
 
 export function AppearancesSheet({ matchData, editor }) {
   const { t } = useTranslation();
   const { tournament, match, events, homeTeam, awayTeam, rosterById } = matchData;
   const [teamId, setTeamId] = useState(homeTeam.id);
   const [changedIdsByTeamId, setChangedIdsByTeamId] = useState({});
-  const savedIds = listAppearanceIds(events, teamId);
+  const savedIds = listRecordedAppearanceIds(events, teamId);
   const impliedIds = listImpliedAppearanceIds(matchData, teamId);
   const checkedIds = changedIdsByTeamId[teamId] ?? savedIds;
-  const players = listTeamPlayers(rosterById, teamId, [...savedIds, ...impliedIds]);
+  const players = listTeamPlayers([...rosterById.values()], teamId, [...savedIds, ...impliedIds]);
   const selectedIds = [...new Set([...checkedIds, ...impliedIds])];
-  const bannedIds = useBans(tournament)
-    .filter((ban) => ban.matchIds.includes(match.id))
-    .map((ban) => ban.playerId);
+  const bannedIds = listBannedPlayerIds(useBans(tournament), match.id);
   const bannedPlayers = players.filter(({ playerId }) => bannedIds.includes(playerId));
   const eligiblePlayers = players.filter(({ playerId }) => !bannedIds.includes(playerId));
   const isEveryoneSelected = eligiblePlayers.every(({ playerId }) => selectedIds.includes(playerId));

@@ -1,4 +1,4 @@
-import { getOpponentId, getPlayerTeamId, minuteFormSchema } from '@cupside/domain';
+import { getCreditedTeamId, getPlayerTeamId, listTeamPlayers, minuteFormSchema } from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,7 +12,6 @@ import { DeleteEventButton } from '../components/DeleteEventButton.js';
 import { MinuteField } from '../components/MinuteField.js';
 import { ShirtGrid } from '../components/ShirtGrid.js';
 import { saveEvent } from '../eventActions.js';
-import { listTeamPlayers } from '../listTeamPlayers.js';
 import { getEventKind, getEventSubject, getEventSummary } from '../matchTexts.js';
 import { EditorSheet } from './EditorSheet.js';
 
@@ -37,7 +36,7 @@ export function CorrectionSheet({ matchData, editor, previousEvent }) {
   const recordedPlayerIds = playerTeamId === previousTeamId ? [previousEvent.playerId] : [];
 
   const handleSubmit = form.handleSubmit(({ minute }) => {
-    const teamId = kind === 'ownGoal' ? getOpponentId(match, playerTeamId) : playerTeamId;
+    const teamId = getCreditedTeamId(match, { playerTeamId, isOwnGoal: kind === 'ownGoal' });
     const event = { ...previousEvent, ...FIELDS_BY_KIND[kind], teamId, playerId, minute };
     return saveEvent({ editor, matchData, event, previousEvent });
   });
@@ -74,7 +73,7 @@ export function CorrectionSheet({ matchData, editor, previousEvent }) {
         role="radio"
         matchData={matchData}
         teamId={playerTeamId}
-        players={listTeamPlayers(rosterById, playerTeamId, recordedPlayerIds)}
+        players={listTeamPlayers([...rosterById.values()], playerTeamId, recordedPlayerIds)}
         selectedIds={[playerId]}
         onPress={(pressedId) => setPlayer({ playerTeamId, playerId: pressedId === playerId ? null : pressedId })}
       />

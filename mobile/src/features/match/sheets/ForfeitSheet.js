@@ -1,4 +1,4 @@
-import { computeMatchScore, isAwarded } from '@cupside/domain';
+import { computeMatchScore, getForfeitWinnerId, isAwarded } from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
@@ -17,7 +17,7 @@ export function ForfeitSheet({ matchData, editor }) {
   const [status, setStatus] = useState(isAwarded(match) ? match.status : 'forfeit');
   const [absentTeamIds, setAbsentTeamIds] = useState(match.absentTeamIds);
   const hasChoice = absentTeamIds.length > 0;
-  const winner = teams.find(({ id }) => !absentTeamIds.includes(id));
+  const winner = matchData.teamsById.get(getForfeitWinnerId(match, absentTeamIds));
   const score = computeMatchScore({ match: { ...match, status, forfeitWinnerId: winner?.id }, events });
   const saveForfeit = () =>
     editor.saveEdit({ type: 'recordForfeit', status, absentTeamIds }, { message: t(`match.saved.${status}`) });

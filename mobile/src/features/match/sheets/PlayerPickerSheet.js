@@ -1,4 +1,4 @@
-import { getPlayerTeamId, minuteFormSchema } from '@cupside/domain';
+import { getPlayerTeamId, getScoreAfterGoal, listTeamPlayers, minuteFormSchema } from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Crest } from '../../../components/football/Crest.js';
@@ -7,14 +7,8 @@ import { ButtonRow } from '../components/ButtonRow.js';
 import { MinuteField } from '../components/MinuteField.js';
 import { ShirtGrid } from '../components/ShirtGrid.js';
 import { saveEvent } from '../eventActions.js';
-import { listTeamPlayers } from '../listTeamPlayers.js';
 import { getEventKind } from '../matchTexts.js';
 import { EditorSheet } from './EditorSheet.js';
-
-function getScoreAfterGoal(match, teamId) {
-  const isHomeGoal = teamId === match.homeTeamId;
-  return { homeScore: match.homeScore + (isHomeGoal ? 1 : 0), awayScore: match.awayScore + (isHomeGoal ? 0 : 1) };
-}
 
 /** One tap on a shirt saves the goal or card. With `previousEvent`, it adds the scorer to that goal. */
 export function PlayerPickerSheet({ matchData, editor, event: initialEvent, previousEvent }) {
@@ -62,7 +56,7 @@ export function PlayerPickerSheet({ matchData, editor, event: initialEvent, prev
       <ShirtGrid
         matchData={matchData}
         teamId={playerTeamId}
-        players={listTeamPlayers(rosterById, playerTeamId)}
+        players={listTeamPlayers([...rosterById.values()], playerTeamId)}
         onPress={savePlayer}
       />
     </EditorSheet>

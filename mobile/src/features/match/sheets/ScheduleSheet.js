@@ -1,4 +1,4 @@
-import { hasStarted, listScheduleWarnings } from '@cupside/domain';
+import { getDelayForKickoff, listAssignableVenues, listScheduleWarnings } from '@cupside/domain';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,25 +30,18 @@ function parseKickoffFields({ date, time }, previousKickoff) {
     : parseISO(`${date}T${time}`).getTime();
 }
 
-/** A started match keeps its venue even if that was deleted. */
-function listVenueChoices({ match, venuesById }) {
-  return [...venuesById.values()]
-    .filter((venue) => !venue.isDeleted || (hasStarted(match) && venue.id === match.venueId))
-    .sort((first, second) => first.name.localeCompare(second.name));
-}
-
 export function ScheduleSheet({ matchData, editor }) {
   const { t } = useTranslation();
   const { match } = matchData;
   const [kickoffFields, setKickoffFields] = useState(() => formatKickoffFields(match.kickoff));
-  const venues = listVenueChoices(matchData);
+  const venues = listAssignableVenues({ match, venues: [...matchData.venuesById.values()] });
   const [venueId, setVenueId] = useState(venues.find(({ id }) => id === match.venueId)?.id ?? null);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isPostponed = match.status === 'postponed';
   const hasKickoffInput = Boolean(kickoffFields.date || kickoffFields.time);
   const needsKickoff = isPostponed || hasKickoffInput;
   const kickoff = parseKickoffFields(kickoffFields, match.kickoff);
-  const delayMinutes = kickoff === match.kickoff ? match.delayMinutes : 0;
+  const delayMinutes = getDelayForKickoff(match, kickoff);
   const warnings = listScheduleWarnings({ ...matchData, match: { ...match, kickoff, venueId, delayMinutes } });
 
   function saveSchedule() {

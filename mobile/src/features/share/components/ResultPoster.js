@@ -1,4 +1,4 @@
-import { buildTimeline, getEffectiveKickoff, isAwarded } from '@cupside/domain';
+import { buildTimeline, getEffectiveKickoff } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge.js';
@@ -36,7 +36,7 @@ export function ResultPoster({ data: { tournament, matches, teamsById, venuesByI
             <Badge tone={match.status === 'live' ? 'live' : 'brand'} label={formatMatchStatus(match)} />
           )}
         </Scoreboard>
-        {!isAwarded(match) && <MatchScorers timeline={buildTimeline(record)} rosterById={rosterById} />}
+        <MatchScorers timeline={buildTimeline(record)} rosterById={rosterById} />
       </Column>
     </PosterPreview>
   );

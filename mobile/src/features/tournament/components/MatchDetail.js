@@ -1,4 +1,4 @@
-import { buildTimeline, isAwarded, isPlayed } from '@cupside/domain';
+import { buildTimeline, isPlayed } from '@cupside/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -22,8 +22,7 @@ export function MatchDetail({ tournamentId, query }) {
   const { record, matches, teamsById, venuesById, rosterById } = query.data;
   const { match } = record;
   const sides = getMatchSides(match, { matches, teamsById });
-  // An awarded score replaces the goals that were recorded before it.
-  const timeline = buildTimeline(record).filter((event) => event.type !== 'goal' || !isAwarded(match));
+  const timeline = buildTimeline(record);
   useGoalAnnouncement(match, sides);
 
   return (

@@ -1,4 +1,4 @@
-import { dependsOnLeagueStage, hasBothTeams, hasResult, hasTeam, listTeamResults } from '@cupside/domain';
+import { dependsOnLeagueStage, hasBothTeams, hasResult, listPreviousMeetings, listTeamResults } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner.js';
@@ -16,9 +16,7 @@ export function MatchPreview({ match, sides, matches, teamsById, onMatchPress })
   const { t } = useTranslation();
   const teams = [sides.homeTeam, sides.awayTeam].filter(Boolean);
   const needsTable = dependsOnLeagueStage(match) && teams.length === 0;
-  const meetings = matches.filter(
-    (other) => other.id !== match.id && hasResult(other) && teams.every((team) => hasTeam(other, team.id)),
-  );
+  const meetings = listPreviousMeetings({ matches, match });
   return (
     <>
       {!hasBothTeams(match) && !hasResult(match) && (
