@@ -10,6 +10,7 @@ import { createAppMediaStore } from './fakes/mediaAdapters.js';
 import { createFakePushGateway } from './fakes/createFakePushGateway.js';
 import { createBrowserAdapters } from './web/adapters/createBrowserAdapters.js';
 import { createFixedLocation } from './web/adapters/createFixedLocation.js';
+import { createFontScaleSetter } from './web/createFontScaleSetter.js';
 
 const environment = getEnvironment(Number(window.location.port));
 const firebase = connectToEmulators({ environment, persistence: browserLocalPersistence });
@@ -36,7 +37,7 @@ async function signInFromAddress() {
 }
 
 const signInPromise = signInFromAddress();
-// Screenshots open a screen directly through this.
-window.cupside = { navigationRef, adapters };
+// Screenshots open a screen directly, and change the text size, through this.
+window.cupside = { navigationRef, adapters, setFontScale: createFontScaleSetter() };
 
 signInPromise.finally(() => registerRootComponent(() => <App adapters={adapters} />));

@@ -3,22 +3,19 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../dev/scripts/directories.js';
 import { emulateFontScale } from './emulateFontScale.js';
+import { listSmallTouchTargets } from './listSmallTouchTargets.js';
+import { waitForPaint } from './waitForPaint.js';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
-function waitForPaint(page) {
-  return page.evaluate(async () => {
-    // A lazy image on a hidden screen never loads, so its decode() would never settle.
-    const images = [...document.images].filter((image) => image.checkVisibility());
-    await Promise.allSettled([document.fonts.ready, ...images.map((image) => image.decode())]);
-    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-  });
-}
-
 async function saveScreenshot(page, fileName) {
   await waitForPaint(page);
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName), animations: 'disabled' });
+}
+
+function expectNoFindings(name, findings) {
+  expect.soft(findings.length, `${name}\n${findings.join('\n')}`).toBe(0);
 }
 
 async function saveLayoutScreenshots(page, name) {
@@ -29,6 +26,7 @@ async function saveLayoutScreenshots(page, name) {
   const viewport = page.viewportSize();
   await page.setViewportSize(NARROW_VIEWPORT);
   await saveScreenshot(page, `layout/${name}.narrow.png`);
+  expectNoFindings(name, await listSmallTouchTargets(page));
   await page.setViewportSize(viewport);
 }
 
@@ -46,7 +44,8 @@ async function listSeriousFindings(page) {
 
 /**
  * Saves what the phone shows as `<name>.light.png` and `<name>.dark.png`, and under `layout/` at 320 dp and at 200 % text.
- * `name` is `<screen>.<state>`. A serious accessibility finding fails the test without stopping it.
+ * `name` is `<screen>.<state>`. A serious accessibility finding, or a touch target under 48 dp at either width, fails
+ * the test without stopping it.
  */
 export async function captureScreen({ page }, name) {
   await page.mouse.move(0, 0);
@@ -54,8 +53,7 @@ export async function captureScreen({ page }, name) {
     await page.emulateMedia({ colorScheme });
     await saveScreenshot(page, `${name}.${colorScheme}.png`);
   }
-  const findings = await listSeriousFindings(page);
-  expect.soft(findings.length, `${name}\n${findings.join('\n')}`).toBe(0);
+  expectNoFindings(name, [...(await listSeriousFindings(page)), ...(await listSmallTouchTargets(page))]);
   await saveLayoutScreenshots(page, name);
 }
 

@@ -1,8 +1,7 @@
-/**
- * The browser ignores the system's text size, so this scales each text as a phone would, within the
- * `maxFontSizeMultiplier` and `allowFontScaling` props on its React element. A `fontScale` of 1 undoes it.
- */
-export function emulateFontScale(page, fontScale) {
+import { waitForPaint } from './waitForPaint.js';
+
+/** Scales each text within the `maxFontSizeMultiplier` and `allowFontScaling` props on its React element. */
+function scaleTexts(page, fontScale) {
   return page.evaluate((scale) => {
     function getScaleLimit(element) {
       const fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
@@ -14,7 +13,7 @@ export function emulateFontScale(page, fontScale) {
       return 1;
     }
 
-    for (const element of document.querySelectorAll('[dir], input, textarea')) {
+    for (const element of document.querySelectorAll('[dir], [dir] > span, input, textarea')) {
       const factor = Math.min(scale, getScaleLimit(element)) / (element.dataset.fontScale ?? 1);
       if (factor === 1) continue;
       const { fontSize, lineHeight } = getComputedStyle(element);
@@ -23,4 +22,16 @@ export function emulateFontScale(page, fontScale) {
       element.dataset.fontScale = factor * (element.dataset.fontScale ?? 1);
     }
   }, fontScale);
+}
+
+/**
+ * The browser ignores the system's text size, so this applies `fontScale` as a phone would: to `useWindowDimensions`
+ * and to every text. A `fontScale` of 1 undoes it.
+ */
+export async function emulateFontScale(page, fontScale) {
+  // React renders against unscaled texts; otherwise a size that it writes would be mistaken for a scaled one.
+  await scaleTexts(page, 1);
+  await page.evaluate((scale) => window.cupside.setFontScale(scale), fontScale);
+  await waitForPaint(page);
+  await scaleTexts(page, fontScale);
 }
