@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useStyles } from '../theme/ThemeContext.js';
 import { spacing } from '../theme/tokens.js';
+import { useToastClearance } from './overlay/useToastClearance.js';
 import { Column } from './Stack.js';
 import { useBottomInset } from './useBottomInset.js';
 
@@ -8,8 +9,9 @@ import { useBottomInset } from './useBottomInset.js';
 export function Footer({ children }) {
   const styles = useStyles(createStyles);
   const bottomInset = useBottomInset();
+  const handleLayout = useToastClearance();
   return (
-    <Column gap="sm" style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
+    <Column gap="sm" onLayout={handleLayout} style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
       {children}
     </Column>
   );

@@ -1,3 +1,5 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { useStyles } from '../theme/ThemeContext.js';
@@ -33,8 +35,13 @@ function Tab({ options: { title, icon, selectedIcon, tabBarBadge }, isSelected, 
 /** The `tabBar` of a bottom tab navigator. A screen's options are `{ title, icon, selectedIcon, tabBarBadge? }`. */
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles(createStyles);
+  const setTabBarHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
-    <View role="tablist" style={[styles.tabBar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+    <View
+      role="tablist"
+      onLayout={(event) => setTabBarHeight(event.nativeEvent.layout.height)}
+      style={[styles.tabBar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+    >
       {state.routes.map((route, index) => (
         <Tab
           key={route.key}

@@ -11,11 +11,13 @@ import { Column, Row } from '../Stack.js';
 import { Text } from '../Text.js';
 import { Overlay } from './Overlay.js';
 import { Scrim, useEntranceProgress } from './Scrim.js';
+import { useToastClearance } from './useToastClearance.js';
 
 function SheetPanel({ title, subtitle, leading, footer, errorMessage, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const handleLayout = useToastClearance();
   const progress = useEntranceProgress();
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - progress.get()) * 320 }] }));
   return (
@@ -30,6 +32,7 @@ function SheetPanel({ title, subtitle, leading, footer, errorMessage, onClose, c
           role="dialog"
           aria-modal
           aria-label={title}
+          onLayout={handleLayout}
           style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }, slideStyle]}
         >
           <View style={styles.handle} />

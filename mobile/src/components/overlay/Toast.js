@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../../i18n/errorMessages.js';
@@ -9,10 +10,12 @@ import { Icon } from '../Icon.js';
 import { Row } from '../Stack.js';
 import { Text } from '../Text.js';
 import { useEntranceProgress } from './Scrim.js';
+import { ToastClearanceContext } from './useToastClearance.js';
 
 const SUCCESS_DURATION_MS = 3000;
 const ERROR_DURATION_MS = 6000;
-const BOTTOM_CONTROLS_HEIGHT = 88;
+/** Clears a tab bar, or one row of controls. */
+const MIN_CLEARANCE = 76;
 const ToastContext = createContext(null);
 
 /** The dark pill, for use inside a layout too. `action` is the props of a `Button`. */
@@ -31,7 +34,8 @@ export function ToastBar({ message, isError, action }) {
   );
 }
 
-function FloatingToast({ toast }) {
+/** Floats above the largest of `clearances`, and stops under the status bar when a sheet fills the window. */
+function FloatingToast({ toast, clearances }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const progress = useEntranceProgress();
@@ -39,15 +43,24 @@ function FloatingToast({ toast }) {
     opacity: progress.get(),
     transform: [{ translateY: (1 - progress.get()) * 16 }],
   }));
+  const clearance = Math.max(insets.bottom + MIN_CLEARANCE, ...clearances);
   return (
-    <Animated.View style={[styles.floating, { bottom: insets.bottom + BOTTOM_CONTROLS_HEIGHT }, riseStyle]}>
-      <ToastBar {...toast} />
-    </Animated.View>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.layer, { paddingTop: insets.top }]}
+    >
+      <Animated.View style={[styles.floating, riseStyle]}>
+        <ToastBar {...toast} />
+      </Animated.View>
+      <View testID="toast-clearance" style={[styles.clearance, { height: clearance }]} />
+    </KeyboardAvoidingView>
   );
 }
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
+  const [clearancesById, setClearancesById] = useState({});
   const actions = useMemo(
     () => ({
       showToast: (message) => setToast({ message }),
@@ -65,8 +78,8 @@ export function ToastProvider({ children }) {
 
   return (
     <ToastContext value={actions}>
-      {children}
-      {toast && <FloatingToast key={toast.message} toast={toast} />}
+      <ToastClearanceContext value={setClearancesById}>{children}</ToastClearanceContext>
+      {toast && <FloatingToast key={toast.message} toast={toast} clearances={Object.values(clearancesById)} />}
     </ToastContext>
   );
 }
@@ -78,7 +91,9 @@ export function useToast() {
 
 const createStyles = ({ colors, spacing, radii }) =>
   StyleSheet.create({
-    floating: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'none' },
+    layer: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', pointerEvents: 'none' },
+    floating: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+    clearance: { flexShrink: 1 },
     bar: {
       minHeight: 52,
       paddingHorizontal: spacing.lg,

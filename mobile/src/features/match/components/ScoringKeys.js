@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Crest } from '../../../components/football/Crest.js';
 import { Icon } from '../../../components/Icon.js';
+import { useToastClearance } from '../../../components/overlay/useToastClearance.js';
 import { Column, Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
@@ -52,8 +53,14 @@ function TeamKeys({ team, isCompact, onPress }) {
 export function ScoringKeys({ teams, isCompact, onPress }) {
   const styles = useStyles(createStyles);
   const bottomInset = useBottomInset();
+  const handleLayout = useToastClearance();
   return (
-    <Row gap="lg" align="flex-end" style={[styles.panel, { paddingBottom: bottomInset + spacing.md }]}>
+    <Row
+      gap="lg"
+      align="flex-end"
+      onLayout={handleLayout}
+      style={[styles.panel, { paddingBottom: bottomInset + spacing.md }]}
+    >
       {teams.map((team) => (
         <TeamKeys key={team.id} team={team} isCompact={isCompact} onPress={onPress} />
       ))}
