@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 /** Files that outlive a restart. A `path` is relative, because iOS moves the app's directory at each update. */
 export const fileStore = {
@@ -6,6 +6,26 @@ export const fileStore = {
     const file = new File(Paths.document, path);
     file.parentDirectory.create({ intermediates: true, idempotent: true });
     await new File(sourceUri).copy(file);
+  },
+
+  /** Calls the synchronous `applyEdit` with random access to the file, which is never loaded whole. */
+  async editFile(path, applyEdit) {
+    const handle = new File(Paths.document, path).open(FileMode.ReadWrite);
+    try {
+      applyEdit({
+        byteCount: handle.size,
+        readBytes(offset, byteCount) {
+          handle.offset = offset;
+          return handle.readBytes(byteCount);
+        },
+        writeBytes(offset, bytes) {
+          handle.offset = offset;
+          handle.writeBytes(bytes);
+        },
+      });
+    } finally {
+      handle.close();
+    }
   },
 
   /** `null` if the file does not exist. */

@@ -1,3 +1,5 @@
+import { buildVideo, openMemoryFile } from '../videoFiles.js';
+
 /** The media adapters, in memory. A test sets what the user picks with `mediaPicker.pickFile.mockResolvedValue`. */
 export function createFakeMedia() {
   const urisByPath = new Map();
@@ -13,6 +15,7 @@ export function createFakeMedia() {
     fileStore: {
       listPaths: () => [...urisByPath.keys()],
       saveFile: async (sourceUri, path) => void urisByPath.set(path, `durable/${sourceUri}`),
+      editFile: async (_path, applyEdit) => applyEdit(openMemoryFile(buildVideo())),
       findUri: async (path) => urisByPath.get(path) ?? null,
       getByteCount: jest.fn().mockResolvedValue(1000),
       async removeDirectory(directoryPath) {

@@ -3,6 +3,7 @@ import { createQueue } from '../../offline/createQueue.js';
 import { getUserKeyPrefix } from '../../offline/storedValues.js';
 import { createId } from '../core/createId.js';
 import { createUploadSender } from './createUploadSender.js';
+import { eraseVideoMetadata } from './eraseVideoMetadata.js';
 
 export const getUploadsDirectory = (userId) => `uploads/${userId}`;
 
@@ -90,6 +91,8 @@ export async function openUploadQueue({ api, storage, fileStore, mediaStore, use
       savedFiles[role] = { name, contentType, path: `${getDirectory(uploadId)}/${role}` };
       await fileStore.saveFile(uri, savedFiles[role].path);
     }
+    // The copy is edited, because a picker can return the user's original file.
+    if (savedFiles.video) await fileStore.editFile(savedFiles.video.path, eraseVideoMetadata);
     return savedFiles;
   }
 
@@ -112,8 +115,9 @@ export async function openUploadQueue({ api, storage, fileStore, mediaStore, use
         const savedFiles = await saveFiles(uploadId, files);
         await queue.appendEntry(() => ({ ...fields, uploadId, commandId: createId(), files: savedFiles, urls: {} }));
       } catch (error) {
-        onError(error);
         await fileStore.removeDirectory(getDirectory(uploadId)).catch(onError);
+        if (error.code === 'media-unreadable') throw error;
+        onError(error);
         throw new DomainError('storage-failed', `the upload was not stored: ${error.message}`);
       }
     },

@@ -3,6 +3,7 @@ import { createFakeApi } from '../../../test/createFakeApi.js';
 import { createFakeNetwork } from '../../../test/createFakeNetwork.js';
 import { createMemoryStorage } from '../../../test/createMemoryStorage.js';
 import { advanceTime } from '../../../test/openOrganizerData.js';
+import { buildBox, buildVideo, openMemoryFile, VIDEO_LOCATION } from '../../../test/videoFiles.js';
 import { ApiError } from '../../api/ApiError.js';
 import { openUploadQueue } from './openUploadQueue.js';
 
@@ -39,6 +40,10 @@ function failVideoOnce({ mediaStore }) {
   mediaStore.upload.mockResolvedValueOnce('https://media.example/frame').mockRejectedValueOnce(new Error('timeout'));
 }
 
+function setVideoBytes({ fileStore }, bytes) {
+  fileStore.editFile = async (_path, applyEdit) => applyEdit(openMemoryFile(bytes));
+}
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
@@ -51,6 +56,26 @@ test('the durable copies are uploaded, not the temporary files', async () => {
     'durable/temporary/frame',
     'durable/temporary/goal',
   ]);
+});
+
+test('a video has lost its location once it is queued', async () => {
+  const phone = createPhone();
+  const video = buildVideo({ movieBoxes: [buildBox('udta', buildBox('©xyz', VIDEO_LOCATION))] });
+  setVideoBytes(phone, video);
+  const queue = await phone.openQueue();
+
+  await queue.enqueueUpload(VIDEO_STORY);
+
+  expect(video.includes(VIDEO_LOCATION)).toBe(false);
+});
+
+test('a video whose metadata cannot be erased is neither queued nor kept', async () => {
+  const phone = createPhone();
+  setVideoBytes(phone, new Uint8Array(100));
+  const queue = await phone.openQueue();
+
+  await expect(queue.enqueueUpload(VIDEO_STORY)).rejects.toMatchObject({ code: 'media-unreadable' });
+  expect([queue.getUploads(), phone.fileStore.listPaths()]).toEqual([[], []]);
 });
 
 test('a posted story leaves no file on the phone', async () => {
