@@ -62,6 +62,8 @@ export function createFakeApi({ documents = {}, commands = {}, userId = null, ne
 
   return {
     sentCommands,
+    listSentParams: (commandName) =>
+      sentCommands.filter((envelope) => envelope.commandName === commandName).map(({ params }) => params),
     setDocuments,
     getDocument: (path) => documentsByPath.get(path) ?? null,
     async readSource(source) {

@@ -1,7 +1,8 @@
 import { DEFAULT_FIXTURE_OPTIONS, generateCompetitionFixtures } from '@cupside/domain';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildTournamentDocuments, TOURNAMENT_ID, TOURNAMENT_PATH } from '../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
+import { pressControl } from '../../../test/screenSteps.js';
 
 const TEAM_PATH = `${TOURNAMENT_PATH}/teams/team-1`;
 const GROUP_OPTIONS = { ...DEFAULT_FIXTURE_OPTIONS, groupCount: 2, qualifierCount: 1 };
@@ -23,13 +24,6 @@ function openScreen(routeName, { params, documents, commands, ...options } = {})
     documents: { ...buildTournamentDocuments({ role: 'organizer', ...options }), ...documents },
     commands,
     route: [routeName, { tournamentId: TOURNAMENT_ID, ...params }],
-  });
-}
-
-async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => {
-    fireEvent.press(control);
   });
 }
 

@@ -4,6 +4,7 @@ import { createFakeDeepLinks } from '../../../test/adapters/createFakeDeepLinks.
 import { createMemoryStorage } from '../../../test/createMemoryStorage.js';
 import { buildTournamentDocuments, TOURNAMENT_ID, TOURNAMENT_PATH } from '../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
+import { pressButton } from '../../../test/screenSteps.js';
 import { ApiError } from '../../api/ApiError.js';
 
 const TOKEN = 'abc123';
@@ -19,17 +20,6 @@ const buildTeamLink = (fields) => ({
 
 function refuseAsExpired() {
   throw new ApiError('link-expired', 'the link has status=expired');
-}
-
-const listSentParams = (api, commandName) =>
-  api.sentCommands.filter((command) => command.commandName === commandName).map(({ params }) => params);
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  // The handler's promise is not returned to act(), because it can wait for a dialog's answer.
-  await act(async () => {
-    fireEvent.press(button);
-  });
 }
 
 function openAsOrganizer(routeName, { documents, commands, params } = {}) {
@@ -71,7 +61,7 @@ describe('opening a link', () => {
     await pressButton('Open link');
 
     await screen.findByText('Link expired');
-    expect(listSentParams(api, 'redeemLink')).toEqual([{ token: TOKEN }]);
+    expect(api.listSentParams('redeemLink')).toEqual([{ token: TOKEN }]);
   });
 
   test('"I’m not playing, just follow" leaves the team that the link joined', async () => {
@@ -86,7 +76,7 @@ describe('opening a link', () => {
 
     await pressButton('I’m not playing, just follow');
 
-    await waitFor(() => expect(listSentParams(api, 'leaveTeam')).toEqual([TEAM_PARAMS]));
+    await waitFor(() => expect(api.listSentParams('leaveTeam')).toEqual([TEAM_PARAMS]));
   });
 });
 
@@ -125,7 +115,7 @@ describe('managing links', () => {
     await pressButton('Create link');
 
     const expectedParams = { tournamentId: TOURNAMENT_ID, kind: 'access', teamId: null, validityDays: 8 };
-    await waitFor(() => expect(listSentParams(api, 'createLink')).toEqual([expectedParams]));
+    await waitFor(() => expect(api.listSentParams('createLink')).toEqual([expectedParams]));
   });
 
   test('"Invite teammates" creates a missing team link and shares it', async () => {
@@ -153,7 +143,7 @@ describe('managing links', () => {
 
     await pullToRefresh();
 
-    await waitFor(() => expect(listSentParams(api, 'createLink')).toEqual([{ ...TEAM_PARAMS, kind: 'team' }]));
+    await waitFor(() => expect(api.listSentParams('createLink')).toEqual([{ ...TEAM_PARAMS, kind: 'team' }]));
   });
 });
 
@@ -168,5 +158,5 @@ test('an organizer confirms a captaincy claim from the dashboard', async () => {
 
   await pressButton('Confirm Tom Reyes as captain');
 
-  expect(listSentParams(api, 'decideCaptaincyClaims')).toEqual([{ ...TEAM_PARAMS, playerId: 'player-1' }]);
+  expect(api.listSentParams('decideCaptaincyClaims')).toEqual([{ ...TEAM_PARAMS, playerId: 'player-1' }]);
 });

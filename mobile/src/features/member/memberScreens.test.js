@@ -7,7 +7,7 @@ import {
   TOURNAMENT_PATH,
 } from '../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
-import { expectText } from '../../../test/screenSteps.js';
+import { expectText, pressButton } from '../../../test/screenSteps.js';
 import { ApiError } from '../../api/ApiError.js';
 import { navigationRef } from '../../navigation/navigationRef.js';
 
@@ -29,16 +29,6 @@ function openScreen(routeName, { params, documents, commands, ...options } = {})
     route: [routeName, { tournamentId: TOURNAMENT_ID, ...params }],
   });
 }
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  // The handler's promise is not returned to act(), because it can wait for a dialog's answer.
-  await act(async () => {
-    fireEvent.press(button);
-  });
-}
-
-const findSentParams = (api, name) => api.sentCommands.find(({ commandName }) => commandName === name)?.params;
 
 test.each(['Members', 'TransferOwnership', 'MergePlayer'])(
   'pulling down on %s loads a new member',
@@ -74,7 +64,7 @@ test('removal offers to revoke the link that the member used', async () => {
   fireEvent.press(await screen.findByRole('switch', { name: 'Revoke the link they used' }));
   await pressButton('Remove');
 
-  await waitFor(() => expect(findSentParams(api, 'removeMember')).toEqual({ ...PRIYA, revokesUsedLink: true }));
+  await waitFor(() => expect(api.listSentParams('removeMember')[0]).toEqual({ ...PRIYA, revokesUsedLink: true }));
 });
 
 test('a refused transfer shows its reason in the sheet', async () => {
@@ -107,7 +97,7 @@ test('a merge sends the record and the chosen member', async () => {
 
   await pressButton('Merge players');
 
-  await waitFor(() => expect(findSentParams(api, 'mergePlayer')).toEqual({ ...PRIYA, playerId: 'player-1' }));
+  await waitFor(() => expect(api.listSentParams('mergePlayer')[0]).toEqual({ ...PRIYA, playerId: 'player-1' }));
 });
 
 test('leaving returns to the home screen', async () => {

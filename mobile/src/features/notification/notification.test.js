@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeNotifier } from '../../../test/adapters/createFakeNotifier.js';
 import { buildTournamentDocuments, TOURNAMENT_ID, TOURNAMENT_PATH, USER_ID } from '../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
+import { pressControl } from '../../../test/screenSteps.js';
 import { navigationRef } from '../../navigation/navigationRef.js';
 
 const SCOPE = { tournamentId: TOURNAMENT_ID };
@@ -37,11 +38,6 @@ function openApp({ role, documents, ...options } = {}) {
   const matchChanges = { r1m1: { status: 'live', homeScore: 1 } };
   const tournamentDocuments = buildTournamentDocuments({ role, matchChanges, events: { r1m1: [GOAL_EVENT] } });
   return renderApp({ documents: { ...tournamentDocuments, ...documents }, ...options });
-}
-
-async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  fireEvent.press(control);
 }
 
 async function openEmptyInbox(options) {

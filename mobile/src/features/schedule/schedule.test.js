@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { buildTournamentDocuments, TOURNAMENT_ID, TOURNAMENT_PATH } from '../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
+import { pressButton } from '../../../test/screenSteps.js';
 import { ApiError } from '../../api/ApiError.js';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
@@ -20,16 +21,6 @@ function openScreen(routeName, { commands, matchChanges } = {}) {
   });
 }
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-  });
-}
-
-const listSentParams = (api, name) =>
-  api.sentCommands.filter(({ commandName }) => commandName === name).map(({ params }) => params);
-
 describe('team import', () => {
   test('a pasted list is sent as one command, without the entered team', async () => {
     getStringAsync.mockResolvedValue('1. Dockside\n2. canal street\n3. Bell Lane');
@@ -40,7 +31,7 @@ describe('team import', () => {
     await pressButton('Add 2 teams');
 
     await waitFor(() =>
-      expect(listSentParams(api, 'importTeams')).toMatchObject([
+      expect(api.listSentParams('importTeams')).toMatchObject([
         { teams: [{ name: 'Dockside' }, { name: 'Bell Lane' }] },
       ]),
     );
@@ -135,7 +126,7 @@ describe('changes of plan', () => {
     await pressButton('Delay 1 match');
 
     await waitFor(() =>
-      expect(listSentParams(api, 'shiftMatches')).toMatchObject([
+      expect(api.listSentParams('shiftMatches')).toMatchObject([
         { shift: { type: 'delay', minutes: 15 }, targets: [{ matchId: 'r1m2' }] },
       ]),
     );

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildUser, USER_ID } from '../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
-import { expectText } from '../../../test/screenSteps.js';
+import { expectText, pressButton } from '../../../test/screenSteps.js';
 import { ApiError } from '../../api/ApiError.js';
 import { getUserKeyPrefix, listStorageKeys } from '../../offline/storedValues.js';
 
@@ -16,11 +16,6 @@ function renderDeletion({ ownedTournaments = [], commands, ...options } = {}) {
     commands: { getDeletionPreview: () => ({ ownedTournaments }), deleteAccount: () => null, ...commands },
     ...options,
   });
-}
-
-/** Does not await the handler, which stays pending until the dialog is answered. */
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function confirmDeletion() {

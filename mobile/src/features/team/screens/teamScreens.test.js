@@ -2,6 +2,7 @@ import { createRosterEntry } from '@cupside/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildTournamentDocuments, TOURNAMENT_ID, TOURNAMENT_PATH, USER_ID } from '../../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../../test/renderApp.js';
+import { pressButton } from '../../../../test/screenSteps.js';
 
 const TEAM_PATH = `${TOURNAMENT_PATH}/teams/team-1`;
 const NO_FIXTURES = { generateFixtures: () => [] };
@@ -26,14 +27,6 @@ async function openScreenOffline(routeName, options) {
   const adapters = await openScreen(routeName, options);
   await act(async () => adapters.network.setIsOnline(false));
   return adapters;
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  // The handler's promise is not returned to act(), because it can wait for a dialog's answer.
-  await act(async () => {
-    fireEvent.press(button);
-  });
 }
 
 async function addTeam(name) {

@@ -1,0 +1,76 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeLocation } from '../../../../test/adapters/createFakeLocation.js';
+import {
+  buildMembership,
+  buildTournament,
+  buildTournamentDocuments,
+  TOURNAMENT_PATH,
+  USER_ID,
+} from '../../../../test/factories.js';
+import { pullToRefresh, renderApp } from '../../../../test/renderApp.js';
+import { findButton } from '../../../../test/screenSteps.js';
+
+const MEMBERSHIP_PATH = `${TOURNAMENT_PATH}/memberships/${USER_ID}`;
+const PREVIEW_COMMANDS = { getTournamentPreview: () => buildTournament() };
+
+function openMyTournaments(documents) {
+  return renderApp({
+    documents,
+    commands: PREVIEW_COMMANDS,
+    adapters: { location: createFakeLocation({ permission: 'blocked' }) },
+    route: ['Home', { screen: 'MyTournaments' }],
+  });
+}
+
+test('lists a membership with location denied', async () => {
+  await openMyTournaments(buildTournamentDocuments());
+
+  expect(await screen.findByText('Ashcombe Sunday League')).toBeOnTheScreen();
+});
+
+test('a live match shows its latest scorer', async () => {
+  const goal = { id: 'goal-1', matchId: 'r1m1', type: 'goal', teamId: 'team-1', playerId: 'player-1', minute: 66 };
+  await openMyTournaments(
+    buildTournamentDocuments({ matchChanges: { r1m1: { status: 'live', homeScore: 1 } }, events: { r1m1: [goal] } }),
+  );
+
+  expect(await screen.findByText('Goal! Tom Reyes 66′')).toBeOnTheScreen();
+});
+
+test('a player sees their own next match ahead of an earlier one', async () => {
+  const kickoff = Date.now() + 3_600_000;
+  await openMyTournaments({
+    ...buildTournamentDocuments({
+      role: 'player',
+      matchChanges: { r1m1: { kickoff: kickoff + 1 }, r1m2: { kickoff } },
+    }),
+    [`${TOURNAMENT_PATH}/roster/player-me`]: { id: 'player-me', teamId: 'team-1' },
+  });
+
+  expect(await findButton(/^Foundry Athletic v Harbour Lions/)).toBeOnTheScreen();
+});
+
+test('an organizer sees the number of waiting requests', async () => {
+  await openMyTournaments({
+    ...buildTournamentDocuments({ role: 'organizer' }),
+    [`${TOURNAMENT_PATH}/memberships/user-2`]: buildMembership({ id: 'user-2', userId: 'user-2', state: 'pending' }),
+  });
+
+  expect(await screen.findByText('1 request waiting')).toBeOnTheScreen();
+});
+
+test('a pending request is listed by its public name', async () => {
+  await openMyTournaments({ [MEMBERSHIP_PATH]: buildMembership({ state: 'pending' }) });
+
+  expect(await findButton(/Ashcombe Sunday League.*Pending/)).toBeOnTheScreen();
+});
+
+test('pulling down moves a finished tournament to the past ones', async () => {
+  const { api } = await openMyTournaments(buildTournamentDocuments());
+  await screen.findByText('1 current');
+  api.setDocuments({ [TOURNAMENT_PATH]: buildTournament({ status: 'finished' }) }, { isSilent: true });
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Past tournaments')).toBeOnTheScreen();
+});
