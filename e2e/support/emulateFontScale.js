@@ -31,7 +31,8 @@ function scaleTexts(page, fontScale) {
 export async function emulateFontScale(page, fontScale) {
   // React renders against unscaled texts; otherwise a size that it writes would be mistaken for a scaled one.
   await scaleTexts(page, 1);
-  await page.evaluate((scale) => window.cupside.setFontScale(scale), fontScale);
+  // The web pages and the e-mail have no `window.cupside`.
+  await page.evaluate((scale) => window.cupside?.setFontScale(scale), fontScale);
   await waitForPaint(page);
   await scaleTexts(page, fontScale);
 }
