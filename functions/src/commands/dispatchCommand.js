@@ -2,11 +2,11 @@ import { createObjectSchema, DomainError, idSchema, parseParams } from '@cupside
 import { mixed } from 'yup';
 import { createReader } from '../firestore/createReader.js';
 import { getMembershipsRef, getTournamentRef, getUserRef } from '../firestore/refs.js';
+import { runInTransaction } from '../firestore/runInTransaction.js';
 import { logError } from '../logError.js';
 import { buildReceipt, getReceiptRef, recordRefusal, replayReceipt } from './commandReceipts.js';
 import { commandsByName } from './index.js';
 
-const MAX_TRANSACTION_ATTEMPTS = 10;
 const envelopeSchema = createObjectSchema({
   commandId: idSchema,
   commandName: idSchema,
@@ -24,16 +24,14 @@ function getContextRefs({ firestore, userId, params }) {
 }
 
 /** Loads the caller, the tournament and the membership, with the command's own documents in the same round trip. */
-async function loadContext(command, request, transaction, extraRefs = []) {
-  const reader = createReader(request.firestore, transaction);
+async function loadContext(command, request, extraRefs = []) {
+  const { reader } = request;
   const { userRef, tournamentRef, membershipRef } = getContextRefs(request);
   const commandRefs = command.listPrefetchRefs?.(request) ?? [];
   await reader.prefetchDocuments([userRef, tournamentRef, membershipRef, ...commandRefs, ...extraRefs].filter(Boolean));
   const findOptional = (ref) => (ref ? reader.findDocument(ref) : null);
   return {
     ...request,
-    transaction,
-    reader,
     user: await findOptional(userRef),
     tournament: await findOptional(tournamentRef),
     membership: await findOptional(membershipRef),
@@ -41,7 +39,7 @@ async function loadContext(command, request, transaction, extraRefs = []) {
 }
 
 async function executeWithoutTransaction(command, request) {
-  const context = await loadContext(command, request, null);
+  const context = await loadContext(command, { ...request, reader: createReader(request.firestore) });
   await command.authorizeCaller(context);
   return (await command.executeCommand(context)) ?? null;
 }
@@ -57,20 +55,20 @@ async function executeInTransaction(command, request) {
     afterCommitTask = task;
   }
 
-  async function executeAttempt(transaction) {
+  async function executeAttempt(transactionRequest) {
     afterCommitTask = null;
-    const context = await loadContext(command, request, transaction, [receiptRef]);
+    const context = await loadContext(command, transactionRequest, [receiptRef]);
     const receipt = await context.reader.findDocument(receiptRef);
     if (receipt) return replayReceipt(receipt);
     await command.authorizeCaller(context);
     hasExecuted = true;
     const result = (await command.executeCommand({ ...context, runAfterCommit })) ?? null;
-    transaction.create(receiptRef, buildReceipt(request, { result }));
+    context.transaction.create(receiptRef, buildReceipt(request, { result }));
     return result;
   }
 
   try {
-    const result = await request.firestore.runTransaction(executeAttempt, { maxAttempts: MAX_TRANSACTION_ATTEMPTS });
+    const result = await runInTransaction(request, executeAttempt);
     await afterCommitTask?.(request).catch((error) => logError('After-commit task failed', error));
     return result;
   } catch (error) {
