@@ -69,7 +69,7 @@ async function executeInTransaction(command, request) {
 
   try {
     const result = await runInTransaction(request, executeAttempt);
-    await afterCommitTask?.(request).catch((error) => logError('After-commit task failed', error));
+    await afterCommitTask?.().catch((error) => logError('After-commit task failed', error));
     return result;
   } catch (error) {
     if (hasExecuted && command.isQueued && error instanceof DomainError) return recordRefusal(request, error);

@@ -10,9 +10,9 @@ import {
 import { listLaterRecords, writeEditedRecords } from '../../firestore/matchRecords.js';
 import { getMatchRecordsRef, getRosterRef, getVenuesRef } from '../../firestore/refs.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
-import { refreshStats } from '../../jobs/recomputeStats.js';
 import { enqueueEditNotification } from '../../notifications/enqueueNotifications.js';
 import { requireOrganizer } from '../authorization.js';
+import { prepareStandingsRefresh } from './prepareStandingsRefresh.js';
 
 const getRecordRef = ({ firestore, params }) => getMatchRecordsRef(firestore, params).doc(params.matchId);
 const listRosterRefs = ({ firestore, params }, playerIds) =>
@@ -52,10 +52,13 @@ export const editMatch = {
 
     const recordsById = new Map(records.map((candidate) => [candidate.id, candidate]));
     const changedRecords = applyEditCommand({ recordsById, rosterEntries, commandId, params });
+    const [editedRecord] = changedRecords;
     await writeEditedRecords(context, changedRecords);
-    enqueueEditNotification(context, { previousMatch: record.match, match: changedRecords[0].match });
+    enqueueEditNotification(context, { previousMatch: record.match, match: editedRecord.match });
     if (isScheduleOnlyEdit(params.edit)) return;
     enqueueJob(context, 'recomputeStats', { tournamentId: params.tournamentId });
-    if (hasResult(record.match) || hasResult(changedRecords[0].match)) context.runAfterCommit(refreshStats);
+    if (hasResult(record.match) || hasResult(editedRecord.match)) {
+      context.runAfterCommit(prepareStandingsRefresh(context, editedRecord));
+    }
   },
 };
