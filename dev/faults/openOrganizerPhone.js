@@ -1,15 +1,12 @@
-import { register } from 'node:module';
+import { randomUUID } from 'node:crypto';
 import { QueryObserver } from '@tanstack/react-query';
 import { listHeldEntries } from '../../mobile/src/offline/listHeldEntries.js';
 import { getLiveQueryOptions } from '../../mobile/src/queries/core/getLiveQueryOptions.js';
 import { getTournamentPath } from '../../mobile/src/queries/core/paths.js';
+import { createQueuedEdits } from '../../mobile/src/queries/queue/createQueuedEdits.js';
+import { planReapplication } from '../../mobile/src/queries/queue/heldEntryResolution.js';
 import { openUserData } from '../../mobile/src/queries/session/openUserData.js';
 import { createMemoryStorage } from '../../mobile/test/createMemoryStorage.js';
-
-// The hook applies only to modules that are imported after it.
-register('./resolveExpoCrypto.js', import.meta.url);
-const { createQueuedEdits } = await import('../../mobile/src/queries/queue/createQueuedEdits.js');
-const { planReapplication } = await import('../../mobile/src/queries/queue/heldEntryResolution.js');
 
 const RETRY_DELAY_MS = 10;
 
@@ -20,7 +17,7 @@ export async function openOrganizerPhone(options, storedPairs = []) {
   await storage.multiSet(storedPairs);
   const userData = await openUserData({ api, storage, userId, onError, getRetryDelayMs: () => RETRY_DELAY_MS });
   const { queryClient, queue } = userData;
-  const edits = createQueuedEdits(userData);
+  const edits = createQueuedEdits({ ...userData, createId: randomUUID });
   for (const segments of [[], ['teams'], ['roster'], ['events']]) {
     const queryOptions = getLiveQueryOptions(api, { path: getTournamentPath(tournamentId, ...segments) });
     await queryClient.ensureQueryData(queryOptions);
@@ -39,7 +36,10 @@ export async function openOrganizerPhone(options, storedPairs = []) {
     /** As "Apply again" on the sync screen. */
     reapplyHeldEdits() {
       const commandIds = listHeldEntries(getEntries()).map(({ commandId }) => commandId);
-      const { impossible } = planReapplication({ queryClient, entries: getEntries() }, commandIds);
+      const { impossible } = planReapplication(
+        { queryClient, entries: getEntries(), createId: randomUUID },
+        commandIds,
+      );
       return edits.reapplyEdits({ commandIds, droppedCommandIds: impossible.map(({ entry }) => entry.commandId) });
     },
     /** The new process starts from a copy taken before `close`, as after a kill that leaves no time to flush. */

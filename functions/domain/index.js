@@ -1,4 +1,5 @@
 export * from './DomainError.js';
+export * from './durations.js';
 export * from './languages.js';
 export * from './limits.js';
 export * from './accounts/index.js';

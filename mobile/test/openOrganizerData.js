@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { QueryObserver } from '@tanstack/react-query';
 import { listHeldEntries } from '../src/offline/listHeldEntries.js';
 import { getLiveQueryOptions } from '../src/queries/core/getLiveQueryOptions.js';
@@ -24,7 +25,7 @@ export async function openOrganizerData({ api, network }, storage = createMemory
   const onError = jest.fn();
   const userData = await openUserData({ api, storage, userId: USER_ID, onError });
   const { queryClient, queue } = userData;
-  const edits = createQueuedEdits(userData);
+  const edits = createQueuedEdits({ ...userData, createId: randomUUID });
   const unsubscribeCallbacks = ORGANIZER_PATHS.map((path) =>
     new QueryObserver(queryClient, getLiveQueryOptions(api, { path })).subscribe(() => {}),
   );

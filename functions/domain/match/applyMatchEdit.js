@@ -15,10 +15,6 @@ import { postponeMatch, setDelay, setSchedule } from './edits/scheduleEdits.js';
 import { isLevelKnockoutMatch } from './matchScore.js';
 import { settleMatch } from './walkover.js';
 
-export { getPlayerTeamId } from './edits/eventEdits.js';
-export { getDelayForKickoff } from './edits/scheduleEdits.js';
-export { isWalkover } from './walkover.js';
-
 // A handler returns `matchChanges`, the next `events`, or both.
 const EDIT_HANDLERS = {
   addEvent,
@@ -68,10 +64,10 @@ function raiseVersions(previousMatch, match, edit) {
 
 /**
  * Applies one edit, on the phone and on the server alike, or throws a `DomainError`.
- * `laterMatches` are the bracket matches beyond `nextMatch`, which a walkover can reach.
+ * `laterMatches` are the bracket matches that the result can reach, directly or through a walkover.
  * `advancedMatches` in the result lists every other match that changed.
  */
-export function applyMatchEdit({ match, events, edit, nextMatch = null, laterMatches = [], rosterEntries = [] }) {
+export function applyMatchEdit({ match, events, edit, laterMatches = [], rosterEntries = [] }) {
   const { matchChanges, events: nextEvents = events } = EDIT_HANDLERS[edit.type]({
     match,
     events,
@@ -82,12 +78,6 @@ export function applyMatchEdit({ match, events, edit, nextMatch = null, laterMat
   const settledMatch = settleMatch({ ...match, ...matchChanges }, nextEvents);
   const editedMatch = raiseVersions(match, applyShootout(settledMatch, edit.shootout), edit);
 
-  const matchesById = new Map([nextMatch, ...laterMatches].filter(Boolean).map((later) => [later.id, later]));
-  const advancedMatches = propagateResult(editedMatch, matchesById);
-  return {
-    match: editedMatch,
-    events: nextEvents,
-    nextMatch: advancedMatches.find(({ id }) => id === nextMatch?.id) ?? nextMatch,
-    advancedMatches,
-  };
+  const matchesById = new Map(laterMatches.map((later) => [later.id, later]));
+  return { match: editedMatch, events: nextEvents, advancedMatches: propagateResult(editedMatch, matchesById) };
 }

@@ -12,3 +12,5 @@ export * from './listAvailableActions.js';
 export * from './listEditPlayerIds.js';
 export * from './scheduleWarnings.js';
 export * from './scoringRules.js';
+export { getPlayerTeamId } from './edits/eventEdits.js';
+export { isWalkover } from './walkover.js';

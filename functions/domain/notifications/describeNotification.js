@@ -1,4 +1,5 @@
 const joinParts = (parts, separator) => parts.filter(Boolean).join(separator);
+const createSectionTranslator = (translate) => (key, values) => translate(`notificationText.${key}`, values);
 
 function formatScorer({ name, isOwnGoal, minutes }, t) {
   const hasAllMinutes = minutes.every((minute) => minute !== null);
@@ -35,7 +36,7 @@ function formatBody({ type, match }, { scorers = [], announcementText }, values,
  * must not store: `{ scorers, requesterName, announcementText }`, each optional.
  */
 export function describeNotification(notification, details, { translate, formatKickoff }) {
-  const t = (key, values) => translate(`notificationText.${key}`, values);
+  const t = createSectionTranslator(translate);
   const { match, matchCount, teamName } = notification;
   const values = {
     ...match,

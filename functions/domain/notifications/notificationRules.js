@@ -1,8 +1,9 @@
 import { buildTimeline, listScorers } from '../competition/index.js';
+import { HOUR_MS, MINUTE_MS } from '../durations.js';
 import { changesSchedule, getEffectiveKickoff, hasResult, isAwarded } from '../match/index.js';
 
-export const REMINDER_LEAD_MS = 60 * 60_000;
-export const MAX_LIVE_DELAY_MS = 5 * 60_000;
+export const REMINDER_LEAD_MS = HOUR_MS;
+export const MAX_LIVE_DELAY_MS = 5 * MINUTE_MS;
 
 /** Whether followers still need this match's schedule: it is postponed, or yet to be played. */
 export function isScheduleRelevant(match, now) {

@@ -1,4 +1,6 @@
-export const NOTIFICATION_LIFETIME_MS = 30 * 24 * 3_600_000;
+import { DAY_MS } from '../durations.js';
+
+export const NOTIFICATION_LIFETIME_MS = 30 * DAY_MS;
 
 /** Each category is a field of the user's preferences and an Android channel. */
 export const NOTIFICATION_CATEGORIES = ['reminders', 'goals', 'results'];

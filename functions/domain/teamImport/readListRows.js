@@ -18,11 +18,11 @@ function readMarkedRow({ lineNumber, text }) {
 
 /** Rows of a list with one team a line, from `firstLineIndex` on. */
 export function readListRows(lines, firstLineIndex) {
-  const filledLines = lines
+  const nonBlankLines = lines
     .map((line, index) => ({ lineNumber: index + 1, text: line.trim() }))
     .slice(firstLineIndex)
     .filter(({ text }) => /[^\s,;"]/.test(text));
-  const bodyLines = filledLines[0]?.text.endsWith(':') ? filledLines.slice(1) : filledLines;
+  const bodyLines = nonBlankLines[0]?.text.endsWith(':') ? nonBlankLines.slice(1) : nonBlankLines;
   // In a mostly unmarked list, a marker is part of the name, as in "1. FC Köln".
   const isMarkedList = bodyLines.filter(hasMarker).length > bodyLines.length / 2;
   const rows = isMarkedList

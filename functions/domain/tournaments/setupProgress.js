@@ -1,4 +1,4 @@
-import { hasResult } from '../match/matchStatus.js';
+import { hasStarted } from '../match/matchStatus.js';
 
 const MIN_TEAM_COUNT = 2;
 
@@ -24,12 +24,11 @@ export function getSetupProgress({ tournament, venues, teams, matches }) {
     { name: 'fixtures', progress: hasFixtures ? 1 : 0 },
     { name: 'schedule', progress: hasFixtures ? 1 - unscheduledMatches.length / matches.length : 0 },
   ];
-  const isUnderWay = matches.some((match) => match.status === 'live' || hasResult(match));
   // Venues are optional, so they stop being the next step once the organizer has moved on to teams.
   const currentStep = steps.find(({ name, progress }) => progress < 1 && !(name === 'venues' && teams.length > 0));
   return {
     steps,
-    currentStepName: isUnderWay ? null : (currentStep?.name ?? null),
+    currentStepName: matches.some(hasStarted) ? null : (currentStep?.name ?? null),
     canGenerateFixtures: !hasFixtures && teams.length >= MIN_TEAM_COUNT,
     unscheduledMatches,
   };

@@ -20,20 +20,4 @@ export function convertToApiError(error) {
   return new ApiError(isNetworkFailure ? NETWORK_ERROR_CODE : (error.code ?? 'internal'), error.message);
 }
 
-/** Settles as `promise` does, with an `ApiError` on failure or after `timeoutMs`. */
-export async function awaitRequest(promise, timeoutMs) {
-  let timeoutId;
-  const timeout = new Promise((_resolve, reject) => {
-    timeoutId = setTimeout(
-      () => reject(new ApiError(NETWORK_ERROR_CODE, `no reply within timeoutMs=${timeoutMs}`)),
-      timeoutMs,
-    );
-  });
-  try {
-    return await Promise.race([promise, timeout]);
-  } catch (error) {
-    throw convertToApiError(error);
-  } finally {
-    clearTimeout(timeoutId);
-  }
-}
+export const isNetworkError = (error) => error?.code === NETWORK_ERROR_CODE;

@@ -1,6 +1,6 @@
 import { onAuthStateChanged, signInAnonymously, signInWithCustomToken, signOut } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';
-import { awaitRequest } from './ApiError.js';
+import { awaitRequest } from './awaitRequest.js';
 import { createDocumentApi } from './createDocumentApi.js';
 
 const DEFAULT_REQUEST_TIMEOUT_MS = 20_000;

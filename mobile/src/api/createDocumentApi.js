@@ -15,7 +15,8 @@ import {
   Timestamp,
   where,
 } from 'firebase/firestore';
-import { awaitRequest, convertToApiError } from './ApiError.js';
+import { convertToApiError } from './ApiError.js';
+import { awaitRequest } from './awaitRequest.js';
 import { isDocumentSource } from './isDocumentSource.js';
 
 function buildTarget(firestore, source) {

@@ -1,9 +1,9 @@
 import { findUpcomingMatch, hasTeam } from '@cupside/domain';
 import { getTournamentPath } from '../core/paths.js';
 import { useLiveQuery } from '../core/useLiveQuery.js';
+import { useLiveSources } from '../core/useLiveSources.js';
 import { useSession } from '../session/SessionContext.js';
 import { useMatchRecordQuery } from '../tournament/matchQueries.js';
-import { useLiveSources } from './useLiveSources.js';
 
 // More than one, because a match whose kickoff has long passed can still be `scheduled`.
 const UPCOMING_MATCH_LIMIT = 10;

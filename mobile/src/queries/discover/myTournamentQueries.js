@@ -2,12 +2,12 @@ import { isTournamentOpen } from '@cupside/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { getTournamentPath } from '../core/paths.js';
 import { useLiveQuery } from '../core/useLiveQuery.js';
+import { useLiveSources } from '../core/useLiveSources.js';
 import { applyOptimisticDocuments } from '../queue/optimisticDocuments.js';
 import { useQueueState } from '../queue/useQueueState.js';
 import { useSession } from '../session/SessionContext.js';
 import { isApproved, useMyMembershipsQuery } from '../tournament/membershipQueries.js';
 import { useMyTeamId } from '../tournament/tournamentQueries.js';
-import { useLiveSources } from './useLiveSources.js';
 
 function groupEntries(entries, memberships) {
   return {

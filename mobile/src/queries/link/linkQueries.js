@@ -47,10 +47,14 @@ export function useCurrentLinkQuery({ tournamentId, kind, teamId = null }) {
     if (link === null && isIdle) createLink({ tournamentId, kind, teamId });
   }, [link, isIdle, createLink, tournamentId, kind, teamId]);
 
-  async function refetch() {
+  async function refetchCurrentLink() {
     await linksQuery.refetch();
     resetCreation();
   }
 
-  return { ...mapQuery(linksQuery, link ?? undefined), error: linksQuery.error ?? (link ? null : error), refetch };
+  return {
+    ...mapQuery(linksQuery, link ?? undefined),
+    error: linksQuery.error ?? (link ? null : error),
+    refetch: refetchCurrentLink,
+  };
 }

@@ -1,6 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useAdapters } from '../../adapters/AdaptersContext.js';
-import { NETWORK_ERROR_CODE } from '../../api/ApiError.js';
 import { getLiveQueryOptions } from '../core/getLiveQueryOptions.js';
 import { getTournamentPath } from '../core/paths.js';
 import { useCommandMutation } from '../core/useCommandMutation.js';
@@ -22,5 +21,3 @@ export function useRedeemLinkMutation(options) {
     },
   });
 }
-
-export const isNetworkError = (error) => error?.code === NETWORK_ERROR_CODE;

@@ -22,8 +22,8 @@ export function useRosterWithPhotosQuery(tournamentId) {
     );
   }, [entries, photos, blockedUserIds]);
 
-  const refetch = () => Promise.all([rosterQuery.refetch(), hasPhotos && photosQuery.refetch()]);
-  return mapQuery({ ...rosterQuery, refetch }, entriesWithPhotos);
+  const refetchRosterAndPhotos = () => Promise.all([rosterQuery.refetch(), hasPhotos && photosQuery.refetch()]);
+  return mapQuery({ ...rosterQuery, refetch: refetchRosterAndPhotos }, entriesWithPhotos);
 }
 
 export const useRosterWithPhotosByIdQuery = (tournamentId) =>

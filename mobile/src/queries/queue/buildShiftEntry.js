@@ -1,18 +1,11 @@
-import {
-  DomainError,
-  getExpectedState,
-  isShiftable,
-  parseParams,
-  requireOpenTournament,
-  shiftMatchesParamsSchema,
-} from '@cupside/domain';
+import { DomainError, getExpectedState, isShiftable, parseParams, shiftMatchesParamsSchema } from '@cupside/domain';
+import { requireQueueableEntry } from './entryGuards.js';
 import { getContentKey, getMatchKey, getReopeningKey } from './entryKeys.js';
-import { requireNoHeldDependency } from './matchEntries.js';
 import { applyEntry } from './matchOverlay.js';
 
 /** `targets` is `[{ matchId }]`. Those that have started or lost their time are left out, as when it is applied again. */
 export function buildShiftEntry(localState, { commandId, tournamentId, shift, targets }) {
-  const { tournament, recordsById, heldEntries } = localState;
+  const { tournament, recordsById } = localState;
   const matches = targets
     .map(({ matchId }) => recordsById.get(matchId)?.match)
     .filter((match) => match && isShiftable(match));
@@ -35,8 +28,7 @@ export function buildShiftEntry(localState, { commandId, tournamentId, shift, ta
     resourceKeys: [getContentKey(tournamentId), ...matchKeys],
     dependencyKeys: [getReopeningKey(tournamentId), ...matchKeys],
   };
-  requireNoHeldDependency(heldEntries, entry);
-  if (tournament) requireOpenTournament(tournament);
+  requireQueueableEntry(localState, entry);
   applyEntry(localState, entry);
   return entry;
 }

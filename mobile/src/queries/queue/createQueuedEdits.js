@@ -1,4 +1,3 @@
-import { createId } from '../core/createId.js';
 import { buildShiftEntry } from './buildShiftEntry.js';
 import { buildCommandEntry, buildWriteEntry } from './documentEntries.js';
 import { discardEntries, reapplyEntries } from './heldEntryResolution.js';
@@ -7,9 +6,9 @@ import { readLocalState } from './readLocalState.js';
 
 /**
  * Edits that work offline. Each resolves once storage holds it, never waits for the network, and rejects with a coded error.
- * `label` is `{ key, values }`, the translation that names the edit on the sync screen.
+ * `label` is `{ key, values }`, the translation that names the edit on the sync screen. `createId` returns a new `commandId`.
  */
-export function createQueuedEdits({ queryClient, saveEntry, saveEntries }) {
+export function createQueuedEdits({ queryClient, saveEntry, saveEntries, createId }) {
   function saveMatchEntry(buildEntry, input) {
     const { tournamentId } = input;
     return saveEntry((entries) =>
@@ -36,6 +35,6 @@ export function createQueuedEdits({ queryClient, saveEntry, saveEntries }) {
     enqueueWrite: ({ path, fields, label }) =>
       saveEntry(() => buildWriteEntry({ commandId: createId(), path, fields, label })),
     discardEdits: (commandIds) => saveEntries((entries) => discardEntries(entries, commandIds)),
-    reapplyEdits: (decision) => saveEntries((entries) => reapplyEntries({ queryClient, entries }, decision)),
+    reapplyEdits: (decision) => saveEntries((entries) => reapplyEntries({ queryClient, entries, createId }, decision)),
   };
 }

@@ -1,8 +1,8 @@
 import { isTournamentOpen } from '@cupside/domain';
 import { listHeldEntries } from '../../offline/listHeldEntries.js';
 import { getTournamentPath } from '../core/paths.js';
+import { requireNoHeldDependency } from './entryGuards.js';
 import { getContentKey, getReopeningKey } from './entryKeys.js';
-import { requireNoHeldDependency } from './matchEntries.js';
 import { readLocalData } from './readLocalState.js';
 
 /** The keys that order an entry with the closing and reopening of its tournament. */

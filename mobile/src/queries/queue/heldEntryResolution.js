@@ -1,14 +1,9 @@
 import { DomainError, isScheduleOnlyEdit } from '@cupside/domain';
 import { listHeldEntries } from '../../offline/listHeldEntries.js';
-import { createId } from '../core/createId.js';
 import { buildShiftEntry } from './buildShiftEntry.js';
+import { requireNoHeldDependency } from './entryGuards.js';
 import { getMatchKey } from './entryKeys.js';
-import {
-  buildMatchEditEntry,
-  buildQualifiersEntry,
-  buildWithdrawalEntry,
-  requireNoHeldDependency,
-} from './matchEntries.js';
+import { buildMatchEditEntry, buildQualifiersEntry, buildWithdrawalEntry } from './matchEntries.js';
 import { changesMatchRecords, isListedInRecords } from './matchOverlay.js';
 import { readLocalState } from './readLocalState.js';
 
@@ -70,7 +65,7 @@ export function discardEntries(entries, commandIds) {
 }
 
 /** `entry` under a new `commandId`, as if it were made now, after `earlierEntries`. Throws if that is impossible. */
-function rebaseEntry({ queryClient, earlierEntries }, { error: _error, ...entry }) {
+function rebaseEntry({ queryClient, earlierEntries, createId }, { error: _error, ...entry }) {
   const renewedEntry = { ...entry, commandId: createId(), status: 'waiting' };
   if (!changesMatchRecords(entry)) {
     requireNoHeldDependency(listHeldEntries(earlierEntries), entry);
@@ -94,7 +89,7 @@ function hasOtherTeams({ entry, rebasedEntry }) {
  * What applying `commandIds` again, in order, would do: `rebased` is `[{ entry, rebasedEntry }]` and `impossible` is
  * `[{ entry, error }]`. An entry that depends on another held entry is in neither, and stays held.
  */
-export function planReapplication({ queryClient, entries }, commandIds) {
+export function planReapplication({ queryClient, entries, createId }, commandIds) {
   const selectedEntries = listResolvableEntries(entries, commandIds);
   const earlierEntries = [];
   const rebased = [];
@@ -105,7 +100,7 @@ export function planReapplication({ queryClient, entries }, commandIds) {
       continue;
     }
     try {
-      const rebasedEntry = rebaseEntry({ queryClient, earlierEntries }, entry);
+      const rebasedEntry = rebaseEntry({ queryClient, earlierEntries, createId }, entry);
       rebased.push({ entry, rebasedEntry });
       earlierEntries.push(rebasedEntry);
     } catch (error) {
@@ -122,10 +117,10 @@ export function planReapplication({ queryClient, entries }, commandIds) {
  * `droppedCommandIds`, or meets other teams without `allowsTeamChange`.
  */
 export function reapplyEntries(
-  { queryClient, entries },
+  { queryClient, entries, createId },
   { commandIds, droppedCommandIds = [], allowsTeamChange = false },
 ) {
-  const { rebased, impossible, hasTeamChange } = planReapplication({ queryClient, entries }, commandIds);
+  const { rebased, impossible, hasTeamChange } = planReapplication({ queryClient, entries, createId }, commandIds);
   const unexpectedDrop = impossible.find(({ entry }) => !droppedCommandIds.includes(entry.commandId));
   if (unexpectedDrop) throw unexpectedDrop.error;
   if (hasTeamChange && !allowsTeamChange) {

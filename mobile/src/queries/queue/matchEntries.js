@@ -8,20 +8,13 @@ import {
   listLeagueMatches,
   listNextMatchIds,
   parseParams,
-  requireOpenTournament,
   requireValidQualifiers,
   splitMatchRecords,
 } from '@cupside/domain';
 import { getTournamentPath } from '../core/paths.js';
+import { requireQueueableEntry } from './entryGuards.js';
 import { getContentKey, getMatchKey, getReopeningKey } from './entryKeys.js';
 import { applyEntry } from './matchOverlay.js';
-
-export function requireNoHeldDependency(heldEntries, { commandName, dependencyKeys }) {
-  const heldEntry = heldEntries.find(({ resourceKeys }) => resourceKeys.some((key) => dependencyKeys.includes(key)));
-  if (heldEntry) {
-    throw new DomainError('edits-held', `commandName=${commandName} depends on held commandId=${heldEntry.commandId}`);
-  }
-}
 
 /** Copied into the entry, because the sync screen must describe it after the match or the access is gone. */
 function buildNames({ tournament, teams, rosterEntries }, { teamIds, playerId }) {
@@ -43,7 +36,7 @@ function listEditDependencyKeys(tournamentId, matchId, edit) {
 
 /** Throws the `DomainError` that the server would answer with. */
 export function buildMatchEditEntry(localState, { commandId, tournamentId, matchId, edit, editedAt }) {
-  const { tournament, recordsById, heldEntries } = localState;
+  const { recordsById } = localState;
   if (!recordsById.has(matchId)) throw new DomainError('match-not-found', `matchId=${matchId} is not in the cache`);
   const { match, events } = recordsById.get(matchId);
   const expected = getExpectedState(match);
@@ -61,8 +54,7 @@ export function buildMatchEditEntry(localState, { commandId, tournamentId, match
     ],
     dependencyKeys: listEditDependencyKeys(tournamentId, matchId, edit),
   };
-  requireNoHeldDependency(heldEntries, entry);
-  if (tournament) requireOpenTournament(tournament);
+  requireQueueableEntry(localState, entry);
   applyEntry(localState, entry);
   return entry;
 }
@@ -89,14 +81,13 @@ export function buildWithdrawalEntry(localState, { commandId, tournamentId, team
     resourceKeys: [getContentKey(tournamentId), ...keys],
     dependencyKeys: [getReopeningKey(tournamentId), ...keys],
   };
-  requireNoHeldDependency(localState.heldEntries, entry);
-  if (localState.tournament) requireOpenTournament(localState.tournament);
+  requireQueueableEntry(localState, entry);
   return entry;
 }
 
 /** The entry depends on everything that the table is computed from. */
 export function buildQualifiersEntry(localState, { commandId, tournamentId, teamIds, expectedRanks }) {
-  const { tournament, teams, recordsById, heldEntries } = localState;
+  const { teams, recordsById } = localState;
   const params = parseParams(confirmQualifiersParamsSchema, { tournamentId, teamIds, expectedRanks });
   const command = { commandId, commandName: 'confirmQualifiers', params };
   const { matches, events } = splitMatchRecords([...recordsById.values()]);
@@ -116,7 +107,6 @@ export function buildQualifiersEntry(localState, { commandId, tournamentId, team
       ...teams.map(({ id }) => getTournamentPath(tournamentId, 'teams', id)),
     ],
   };
-  requireNoHeldDependency(heldEntries, entry);
-  if (tournament) requireOpenTournament(tournament);
+  requireQueueableEntry(localState, entry);
   return entry;
 }

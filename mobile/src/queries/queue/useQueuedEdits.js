@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { createId } from '../core/createId.js';
 import { useSession } from '../session/SessionContext.js';
 import { createQueuedEdits } from './createQueuedEdits.js';
 
@@ -6,7 +7,7 @@ import { createQueuedEdits } from './createQueuedEdits.js';
 export function useQueuedEdits() {
   const { queryClient, saveEntry, saveEntries } = useSession();
   return useMemo(
-    () => createQueuedEdits({ queryClient, saveEntry, saveEntries }),
+    () => createQueuedEdits({ queryClient, saveEntry, saveEntries, createId }),
     [queryClient, saveEntry, saveEntries],
   );
 }

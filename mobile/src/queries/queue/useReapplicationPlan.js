@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useAdapters } from '../../adapters/AdaptersContext.js';
+import { createId } from '../core/createId.js';
 import { getLiveQueryOptions } from '../core/getLiveQueryOptions.js';
 import { getTournamentPath } from '../core/paths.js';
 import { useSession } from '../session/SessionContext.js';
@@ -32,7 +33,7 @@ export function useReapplicationPlan({ tournamentId, matchId, commandIds }) {
   const { entries } = useQueueState();
   const { recordsById, teams, rosterEntries } = readLocalState({ queryClient, tournamentId, entries });
   return {
-    ...planReapplication({ queryClient, entries }, commandIds),
+    ...planReapplication({ queryClient, entries, createId }, commandIds),
     record: recordsById.get(matchId),
     teams,
     rosterEntries,

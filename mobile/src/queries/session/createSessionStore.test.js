@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createFakeMedia } from '../../../test/adapters/createFakeMedia.js';
 import { createFakeApi } from '../../../test/createFakeApi.js';
 import { createFakeNetwork } from '../../../test/createFakeNetwork.js';
@@ -33,7 +34,14 @@ async function startSession() {
     await advanceTime();
   }
 
-  return { api, store, storage, reply, switchUser, edits: createQueuedEdits(store.getState()) };
+  return {
+    api,
+    store,
+    storage,
+    reply,
+    switchUser,
+    edits: createQueuedEdits({ ...store.getState(), createId: randomUUID }),
+  };
 }
 
 beforeEach(() => jest.useFakeTimers());

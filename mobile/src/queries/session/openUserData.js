@@ -72,11 +72,11 @@ export async function openUserData({ api, storage, userId, onError, getRetryDela
   queue.start();
   removeConfirmedEntries();
 
-  async function close() {
+  async function closeUserData() {
     stopCallbacks.forEach((stop) => stop());
     await Promise.all([queue.stop(), persister.flushWrites().catch(onError)]);
     clearTimeout(confirmationTimeoutId);
   }
 
-  return { userId, queryClient, queue, saveEntry, saveEntries, close };
+  return { userId, queryClient, queue, saveEntry, saveEntries, close: closeUserData };
 }

@@ -16,17 +16,18 @@ function useAccessLossCleanup(memberships) {
 
   useEffect(() => {
     const approvedIds = new Set(memberships?.filter(isApproved).map((membership) => membership.tournamentId));
-    const isLost = (query) => !approvedIds.has(query.queryKey[1]) && isPrivateQuery(query, userId);
+    const isInaccessible = (query) => !approvedIds.has(query.queryKey[1]) && isPrivateQuery(query, userId);
     // A query in use is erased when its screen has closed. Until then, it may belong to access granted a moment ago.
-    const removeLostQueries = () =>
+    const removeInaccessibleQueries = () =>
       queryClient.removeQueries({
         queryKey: ['tournaments'],
-        predicate: (query) => query.getObserversCount() === 0 && isLost(query),
+        predicate: (query) => query.getObserversCount() === 0 && isInaccessible(query),
       });
     if (!memberships) return undefined;
-    removeLostQueries();
+    removeInaccessibleQueries();
     return queryClient.getQueryCache().subscribe(({ type, query }) => {
-      if (type === 'observerRemoved' && query.queryKey[0] === 'tournaments' && isLost(query)) removeLostQueries();
+      if (type === 'observerRemoved' && query.queryKey[0] === 'tournaments' && isInaccessible(query))
+        removeInaccessibleQueries();
     });
   }, [memberships, queryClient, userId]);
 }

@@ -1,6 +1,6 @@
 import { useQueries } from '@tanstack/react-query';
 import { useAdapters } from '../../adapters/AdaptersContext.js';
-import { getLiveQueryOptions } from '../core/getLiveQueryOptions.js';
+import { getLiveQueryOptions } from './getLiveQueryOptions.js';
 
 /** One live query for each of a varying number of sources, in the same order. */
 export function useLiveSources(sources) {
