@@ -1,7 +1,7 @@
 import { createObjectSchema, createTeam, idSchema, requireOpenTournament, teamFields } from '@cupside/domain';
 import { getTeamsRef } from '../../firestore/refs.js';
-import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { requireOrganizer } from '../authorization.js';
+import { enqueueStandingsUpdate } from './enqueueStandingsUpdate.js';
 
 export const addTeam = {
   paramsSchema: createObjectSchema({ tournamentId: idSchema, teamId: idSchema, ...teamFields }),
@@ -9,12 +9,12 @@ export const addTeam = {
   isQueued: true,
   async executeCommand(context) {
     const { firestore, transaction, reader, tournament, params } = context;
-    const { tournamentId, teamId, name } = params;
+    const { teamId, name } = params;
     const teamsRef = getTeamsRef(firestore, params);
     requireOpenTournament(tournament);
     const teams = await reader.listDocuments(teamsRef);
 
     transaction.create(teamsRef.doc(teamId), createTeam({ tournament, teams, teamId, name }));
-    if (tournament.status === 'active') enqueueJob(context, 'recomputeStats', { tournamentId });
+    enqueueStandingsUpdate(context);
   },
 };

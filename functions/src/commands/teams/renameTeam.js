@@ -6,8 +6,8 @@ import {
   teamFields,
 } from '@cupside/domain';
 import { getTeamsRef } from '../../firestore/refs.js';
-import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { requireOrganizer } from '../authorization.js';
+import { enqueueStandingsUpdate } from './enqueueStandingsUpdate.js';
 
 export const renameTeam = {
   paramsSchema: createObjectSchema({ tournamentId: idSchema, teamId: idSchema, ...teamFields }),
@@ -15,14 +15,13 @@ export const renameTeam = {
   isQueued: true,
   async executeCommand(context) {
     const { firestore, transaction, reader, tournament, params } = context;
-    const { tournamentId, teamId, name } = params;
+    const { teamId, name } = params;
     const teamsRef = getTeamsRef(firestore, params);
     requireOpenTournament(tournament);
     await reader.requireDocument(teamsRef.doc(teamId), 'team-not-found');
     requireUniqueTeamName({ teams: await reader.listDocuments(teamsRef), teamId, name });
 
     transaction.update(teamsRef.doc(teamId), { name });
-    // Teams that share a rank are stored in name order.
-    if (tournament.status === 'active') enqueueJob(context, 'recomputeStats', { tournamentId });
+    enqueueStandingsUpdate(context);
   },
 };

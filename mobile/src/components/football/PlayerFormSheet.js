@@ -1,9 +1,7 @@
 import { createObjectSchema, playerFields } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../Button.js';
 import { FormTextField } from '../FormTextField.js';
-import { Sheet } from '../overlay/Sheet.js';
-import { useDiscardConfirmation } from '../useDiscardConfirmation.js';
+import { FormSheet } from '../overlay/FormSheet.js';
 import { useSchemaForm } from '../useSchemaForm.js';
 import { Crest } from './Crest.js';
 
@@ -19,25 +17,19 @@ export function PlayerFormSheet({ team, player, submitLabel, onSubmit, onClose }
     name: player?.name ?? '',
     shirtNumber: String(player?.shirtNumber ?? ''),
   });
-  const handleClose = useDiscardConfirmation(form.formState.isDirty, onClose);
   const handleSubmit = form.createSubmitHandler(onSubmit);
   // A member's name is a copy of their profile's.
   const isNameEditable = !player?.userId;
 
   return (
-    <Sheet
+    <FormSheet
       title={t(player ? 'team.playerForm.editTitle' : 'team.playerForm.addTitle')}
       subtitle={isNameEditable ? team.name : player.name}
       leading={<Crest team={team} size={36} />}
-      errorMessage={form.submitErrorMessage}
-      onClose={handleClose}
-      footer={
-        <Button
-          label={submitLabel ?? t(player ? 'team.save' : 'team.playerForm.submit')}
-          isLoading={form.isSubmitting}
-          onPress={handleSubmit}
-        />
-      }
+      form={form}
+      submitLabel={submitLabel ?? t(player ? 'team.save' : 'team.playerForm.submit')}
+      onSubmit={handleSubmit}
+      onClose={onClose}
     >
       {isNameEditable && (
         <FormTextField
@@ -63,6 +55,6 @@ export function PlayerFormSheet({ team, player, submitLabel, onSubmit, onClose }
         maxLength={2}
         onSubmitEditing={handleSubmit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -5,8 +5,7 @@ import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { Crest } from '../../../components/football/Crest.js';
 import { FormTextField } from '../../../components/FormTextField.js';
-import { Sheet } from '../../../components/overlay/Sheet.js';
-import { useDiscardConfirmation } from '../../../components/useDiscardConfirmation.js';
+import { FormSheet } from '../../../components/overlay/FormSheet.js';
 import { useSchemaForm } from '../../../components/useSchemaForm.js';
 import { formatSignedPoints } from '../../../i18n/disciplineTexts.js';
 import { StepperRow } from './OptionRows.js';
@@ -35,16 +34,16 @@ function PointsField({ control }) {
 export function PointsAdjustmentSheet({ team, onSubmit, onRemove, onClose }) {
   const { t } = useTranslation();
   const form = useSchemaForm(pointsAdjustmentSchema, team.pointsAdjustment ?? INITIAL_ADJUSTMENT);
-  const handleClose = useDiscardConfirmation(form.formState.isDirty, onClose);
   const handleSubmit = form.createSubmitHandler(onSubmit);
   return (
-    <Sheet
+    <FormSheet
       title={t('competition.discipline.adjustPoints')}
       subtitle={team.name}
       leading={<Crest team={team} size={36} />}
-      errorMessage={form.submitErrorMessage}
-      onClose={handleClose}
-      footer={<Button label={t('competition.discipline.save')} isLoading={form.isSubmitting} onPress={handleSubmit} />}
+      form={form}
+      submitLabel={t('competition.discipline.save')}
+      onSubmit={handleSubmit}
+      onClose={onClose}
     >
       <PointsField control={form.control} />
       <FormTextField
@@ -59,6 +58,6 @@ export function PointsAdjustmentSheet({ team, onSubmit, onRemove, onClose }) {
       {team.pointsAdjustment && (
         <Button variant="destructiveText" label={t('competition.discipline.remove')} onPress={onRemove} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

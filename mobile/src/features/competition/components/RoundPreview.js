@@ -33,17 +33,19 @@ function SideName({ team, name, hasSeeds, align }) {
   );
 }
 
-function FixtureRow({ homeTeam, awayTeam, homeName, awayName, hasSeeds }) {
-  const { t } = useTranslation();
+function PreviewRow({ label, isInset, children }) {
   const styles = useStyles(createStyles);
   return (
-    <Row
-      gap="sm"
-      accessible
-      role="listitem"
-      aria-label={t('football.versus', { homeName, awayName })}
-      style={styles.row}
-    >
+    <Row gap="sm" accessible role="listitem" aria-label={label} style={[styles.row, isInset && styles.inset]}>
+      {children}
+    </Row>
+  );
+}
+
+function FixtureRow({ homeTeam, awayTeam, homeName, awayName, hasSeeds }) {
+  const { t } = useTranslation();
+  return (
+    <PreviewRow label={t('football.versus', { homeName, awayName })}>
       <SideName team={homeTeam} name={homeName} hasSeeds={hasSeeds} align="right" />
       <Crest team={homeTeam} />
       <Text variant="caption" color="textTertiary">
@@ -51,25 +53,18 @@ function FixtureRow({ homeTeam, awayTeam, homeName, awayName, hasSeeds }) {
       </Text>
       <Crest team={awayTeam} />
       <SideName team={awayTeam} name={awayName} hasSeeds={hasSeeds} />
-    </Row>
+    </PreviewRow>
   );
 }
 
 function ByeRow({ team, hasSeeds }) {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   return (
-    <Row
-      gap="sm"
-      accessible
-      role="listitem"
-      aria-label={t('competition.generation.byeLabel', { teamName: team.name })}
-      style={[styles.row, styles.bye]}
-    >
+    <PreviewRow label={t('competition.generation.byeLabel', { teamName: team.name })} isInset>
       <Crest team={team} />
       <SideName team={team} name={team.name} hasSeeds={hasSeeds} />
       <Badge tone="brand" icon="coffee-outline" label={t('football.bracket.bye')} />
-    </Row>
+    </PreviewRow>
   );
 }
 
@@ -117,5 +112,5 @@ const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
     row: { minHeight: 50, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
     subheading: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, backgroundColor: colors.inset },
-    bye: { backgroundColor: colors.inset },
+    inset: { backgroundColor: colors.inset },
   });

@@ -1,9 +1,7 @@
 import { announcementFields, createObjectSchema } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button.js';
 import { FormTextField } from '../../../components/FormTextField.js';
-import { Sheet } from '../../../components/overlay/Sheet.js';
-import { useDiscardConfirmation } from '../../../components/useDiscardConfirmation.js';
+import { FormSheet } from '../../../components/overlay/FormSheet.js';
 import { useSchemaForm } from '../../../components/useSchemaForm.js';
 
 const announcementSchema = createObjectSchema(announcementFields);
@@ -11,26 +9,20 @@ const announcementSchema = createObjectSchema(announcementFields);
 export function AnnouncementSheet({ onPost, onClose }) {
   const { t } = useTranslation();
   const form = useSchemaForm(announcementSchema, { text: '' });
-  const handleClose = useDiscardConfirmation(form.formState.isDirty, onClose);
   const handleSubmit = form.createSubmitHandler(async (fields) => {
     await onPost(fields);
     onClose();
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t('notification.announcements.create')}
       subtitle={t('notification.announcements.audience')}
-      errorMessage={form.submitErrorMessage}
-      footer={
-        <Button
-          icon="send"
-          label={t('notification.announcements.send')}
-          isLoading={form.isSubmitting}
-          onPress={handleSubmit}
-        />
-      }
-      onClose={handleClose}
+      form={form}
+      submitIcon="send"
+      submitLabel={t('notification.announcements.send')}
+      onSubmit={handleSubmit}
+      onClose={onClose}
     >
       <FormTextField
         control={form.control}
@@ -41,6 +33,6 @@ export function AnnouncementSheet({ onPost, onClose }) {
         multiline
         autoFocus
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -14,42 +14,51 @@ export function useAttentionItems({
   const { t } = useTranslation();
   const { heldEntries } = useUnsentEdits({ tournamentId: tournament.id });
   const qualificationStatus = useQualificationStatus(tournament.id, matches);
-  const isOpen = isTournamentOpen(tournament);
-  const teamClaims = isOpen ? groupClaimsByTeam({ teams, rosterEntries }) : [];
+  const teamClaims = groupClaimsByTeam({ teams, rosterEntries });
   const postponedMatches = matches.filter((match) => match.status === 'postponed');
   // Once a match has started, fixtures can no longer be regenerated.
   const teamsWithoutFixtures = matches.some(hasStarted) ? [] : listTeamsWithoutFixtures({ teams, matches });
 
+  function buildCountItem({ key, count, ...fields }) {
+    if (count === 0) return null;
+    return {
+      key,
+      title: t(`organizer.attention.${key}`, { count }),
+      caption: t(`organizer.attention.${key}Caption`),
+      ...fields,
+    };
+  }
+
+  const heldEditsItem = buildCountItem({
+    key: 'heldEdits',
+    count: heldEntries.length,
+    icon: 'sync-alert',
+    tone: 'error',
+    actionLabel: t('organizer.attention.resolve'),
+    onPress: () => openRoute('SyncQueue'),
+  });
+  if (!isTournamentOpen(tournament)) return heldEditsItem ? [heldEditsItem] : [];
+
   return [
-    heldEntries.length > 0 && {
-      key: 'heldEdits',
-      icon: 'sync-alert',
-      tone: 'error',
-      title: t('organizer.attention.heldEdits', { count: heldEntries.length }),
-      caption: t('organizer.attention.heldEditsCaption'),
-      actionLabel: t('organizer.attention.resolve'),
-      onPress: () => openRoute('SyncQueue'),
+    heldEditsItem,
+    ['ready', 'outdated'].includes(qualificationStatus) && {
+      key: 'qualifiers',
+      icon: 'tournament',
+      tone: qualificationStatus === 'ready' ? 'success' : 'warning',
+      title: t(`competition.qualifiers.attention.${qualificationStatus}`),
+      caption: t(`competition.qualifiers.attention.${qualificationStatus}Caption`),
+      actionLabel: t('organizer.attention.review'),
+      onPress: () => openRoute('Qualifiers'),
     },
-    isOpen &&
-      ['ready', 'outdated'].includes(qualificationStatus) && {
-        key: 'qualifiers',
-        icon: 'tournament',
-        tone: qualificationStatus === 'ready' ? 'success' : 'warning',
-        title: t(`competition.qualifiers.attention.${qualificationStatus}`),
-        caption: t(`competition.qualifiers.attention.${qualificationStatus}Caption`),
-        actionLabel: t('organizer.attention.review'),
-        onPress: () => openRoute('Qualifiers'),
-      },
-    isOpen &&
-      requests.length > 0 && {
-        key: 'requests',
-        icon: 'account-clock-outline',
-        tone: 'info',
-        title: t('organizer.attention.requests', { count: requests.length }),
-        caption: t('organizer.attention.requestsCaption', { time: formatDayAndTime(requests[0].requestedAt) }),
-        actionLabel: t('organizer.attention.review'),
-        onPress: () => openRoute('Requests'),
-      },
+    requests.length > 0 && {
+      key: 'requests',
+      icon: 'account-clock-outline',
+      tone: 'info',
+      title: t('organizer.attention.requests', { count: requests.length }),
+      caption: t('organizer.attention.requestsCaption', { time: formatDayAndTime(requests[0].requestedAt) }),
+      actionLabel: t('organizer.attention.review'),
+      onPress: () => openRoute('Requests'),
+    },
     ...teamClaims.map(({ team, claimants }) => ({
       key: `claims-${team.id}`,
       icon: 'star-outline',
@@ -59,28 +68,23 @@ export function useAttentionItems({
       actionLabel: t('organizer.attention.review'),
       onPress: () => openRoute('Team', { teamId: team.id }),
     })),
-    isOpen &&
-      teamsWithoutFixtures.length > 0 && {
-        key: 'teamsWithoutFixtures',
-        icon: 'calendar-refresh-outline',
-        tone: 'warning',
-        title: t('organizer.attention.teamsWithoutFixtures', { count: teamsWithoutFixtures.length }),
-        caption: t('organizer.attention.teamsWithoutFixturesCaption'),
-        actionLabel: t('organizer.attention.regenerate'),
-        onPress: () => openRoute('GenerateFixtures'),
-      },
-    isOpen &&
-      postponedMatches.length > 0 && {
-        key: 'postponed',
-        icon: 'calendar-clock-outline',
-        tone: 'warning',
-        title: t('organizer.attention.postponed', { count: postponedMatches.length }),
-        caption: t('organizer.attention.postponedCaption'),
-        actionLabel: t('organizer.attention.reschedule'),
-        onPress: () => openRoute('MatchManagement', { matchId: postponedMatches[0].id }),
-      },
-    isOpen &&
-      matches.length > 0 &&
+    buildCountItem({
+      key: 'teamsWithoutFixtures',
+      count: teamsWithoutFixtures.length,
+      icon: 'calendar-refresh-outline',
+      tone: 'warning',
+      actionLabel: t('organizer.attention.regenerate'),
+      onPress: () => openRoute('GenerateFixtures'),
+    }),
+    buildCountItem({
+      key: 'postponed',
+      count: postponedMatches.length,
+      icon: 'calendar-clock-outline',
+      tone: 'warning',
+      actionLabel: t('organizer.attention.reschedule'),
+      onPress: () => openRoute('MatchManagement', { matchId: postponedMatches[0].id }),
+    }),
+    matches.length > 0 &&
       matches.every(hasResult) && {
         key: 'finish',
         icon: 'flag-checkered',

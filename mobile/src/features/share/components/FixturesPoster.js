@@ -10,7 +10,7 @@ import { Column, Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { formatDay, formatTime } from '../../../i18n/formatDates.js';
 import { formatRoundName, formatScore, formatShortRoundName, getMatchSides } from '../../../i18n/matchNames.js';
-import { PosterPreview } from './PosterPreview.js';
+import { TournamentPosterPreview } from './TournamentPosterPreview.js';
 
 // An image outlives "Today", so the day is always spelled out.
 function FixtureRow({ match, homeTeam, awayTeam, homeName, awayName, venue }) {
@@ -57,12 +57,7 @@ export function FixturesPoster({ data: { tournament, matches, teamsById, venuesB
   return (
     <>
       <RoundChips options={options} selectedRound={round} onSelect={setRound} />
-      <PosterPreview
-        {...previewProps}
-        name={`${tournament.name} ${roundName}`}
-        title={tournament.name}
-        subtitle={roundName}
-      >
+      <TournamentPosterPreview {...previewProps} tournament={tournament} subtitle={roundName}>
         <RowGroup>
           {matches
             .filter((match) => match.round === round)
@@ -75,7 +70,7 @@ export function FixturesPoster({ data: { tournament, matches, teamsById, venuesB
               />
             ))}
         </RowGroup>
-      </PosterPreview>
+      </TournamentPosterPreview>
     </>
   );
 }

@@ -5,18 +5,12 @@ import { StandingsTable } from '../../../components/football/StandingsTable.js';
 import { Column } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { formatGroupName } from '../../../i18n/matchNames.js';
-import { PosterPreview } from './PosterPreview.js';
+import { TournamentPosterPreview } from './TournamentPosterPreview.js';
 
 export function TablePoster({ data: { tournament, matches, teamsById, standingsRows }, ...previewProps }) {
   const { t } = useTranslation();
-  const subtitle = t('share.images.table.title');
   return (
-    <PosterPreview
-      {...previewProps}
-      name={`${tournament.name} ${subtitle}`}
-      title={tournament.name}
-      subtitle={subtitle}
-    >
+    <TournamentPosterPreview {...previewProps} tournament={tournament} subtitle={t('share.images.table.title')}>
       {splitByGroup(standingsRows).map(({ groupIndex, items }) => (
         <Column key={groupIndex} gap="xs">
           {groupIndex !== null && <Text variant="heading">{formatGroupName(groupIndex)}</Text>}
@@ -28,21 +22,15 @@ export function TablePoster({ data: { tournament, matches, teamsById, standingsR
           />
         </Column>
       ))}
-    </PosterPreview>
+    </TournamentPosterPreview>
   );
 }
 
 export function BracketPoster({ data: { tournament, matches, teamsById }, ...previewProps }) {
   const { t } = useTranslation();
-  const subtitle = t('share.images.bracket.title');
   return (
-    <PosterPreview
-      {...previewProps}
-      name={`${tournament.name} ${subtitle}`}
-      title={tournament.name}
-      subtitle={subtitle}
-    >
+    <TournamentPosterPreview {...previewProps} tournament={tournament} subtitle={t('share.images.bracket.title')}>
       <Bracket matches={matches} teamsById={teamsById} />
-    </PosterPreview>
+    </TournamentPosterPreview>
   );
 }

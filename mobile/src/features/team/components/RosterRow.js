@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar.js';
 import { Badge } from '../../../components/Badge.js';
-import { IconButton } from '../../../components/IconButton.js';
 import { Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { formatBan } from '../../../i18n/disciplineTexts.js';
 import { useStyles } from '../../../theme/ThemeContext.js';
 import { TOUCH_TARGET } from '../../../theme/tokens.js';
+import { RowMenuButton } from './RowMenuButton.js';
 
 const MIN_WIDTH_FOR_AVATAR = 360;
 
@@ -82,14 +82,7 @@ export function RosterRow({ player, stats, ban, isCaptain, isOwnRow, onPress, on
           {goalCount}
         </CellText>
       </Touchable>
-      {onOpenMenu && (
-        <IconButton
-          icon="dots-vertical"
-          variant="plain"
-          label={t('team.menu.open', { name: player.name })}
-          onPress={onOpenMenu}
-        />
-      )}
+      {onOpenMenu && <RowMenuButton name={player.name} onPress={onOpenMenu} />}
     </Row>
   );
 }

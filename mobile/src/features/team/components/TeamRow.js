@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge.js';
 import { Crest } from '../../../components/football/Crest.js';
-import { IconButton } from '../../../components/IconButton.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { Row } from '../../../components/Stack.js';
+import { RowMenuButton } from './RowMenuButton.js';
 
 export function TeamRow({ team, playerCount, onPress, onOpenMenu }) {
   const { t } = useTranslation();
@@ -20,14 +20,7 @@ export function TeamRow({ team, playerCount, onPress, onOpenMenu }) {
         onPress={onPress}
         style={styles.main}
       />
-      {onOpenMenu && (
-        <IconButton
-          icon="dots-vertical"
-          variant="plain"
-          label={t('team.menu.open', { name: team.name })}
-          onPress={onOpenMenu}
-        />
-      )}
+      {onOpenMenu && <RowMenuButton name={team.name} onPress={onOpenMenu} />}
     </Row>
   );
 }

@@ -1,10 +1,8 @@
 import { createObjectSchema, venueFields } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../../components/Button.js';
 import { FormTextField } from '../../../../components/FormTextField.js';
-import { Sheet } from '../../../../components/overlay/Sheet.js';
+import { FormSheet } from '../../../../components/overlay/FormSheet.js';
 import { useSchemaForm } from '../../../../components/useSchemaForm.js';
-import { useDiscardConfirmation } from '../../../../components/useDiscardConfirmation.js';
 import { PointField } from '../fields/PointField.js';
 
 const venueSchema = createObjectSchema(venueFields);
@@ -14,7 +12,6 @@ export function VenueSheet({ venue, townPoint, onSave, onClose }) {
   const { t } = useTranslation();
   const { lat, lng } = venue ?? townPoint;
   const form = useSchemaForm(venueSchema, { name: venue?.name ?? '', lat, lng });
-  const handleClose = useDiscardConfirmation(form.formState.isDirty, onClose);
 
   const handleSubmit = form.createSubmitHandler(async (fields) => {
     await onSave(fields);
@@ -22,11 +19,12 @@ export function VenueSheet({ venue, townPoint, onSave, onClose }) {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t(venue ? 'organizer.venues.editTitle' : 'organizer.venues.addTitle')}
-      errorMessage={form.submitErrorMessage}
-      footer={<Button label={t('organizer.venues.save')} isLoading={form.isSubmitting} onPress={handleSubmit} />}
-      onClose={handleClose}
+      form={form}
+      submitLabel={t('organizer.venues.save')}
+      onSubmit={handleSubmit}
+      onClose={onClose}
     >
       <FormTextField
         control={form.control}
@@ -44,6 +42,6 @@ export function VenueSheet({ venue, townPoint, onSave, onClose }) {
         note={{ icon: 'lock-outline', message: t('organizer.venues.pointNote') }}
         height={220}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
