@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { readSignInCode } from '../../dev/backend/readSignInCode.js';
 import { expect, test } from '../support/fixtures.js';
+import { registerWithCode, signInWithCode } from '../support/signInSteps.js';
 
 test('acceptance 6: registering without a last name is blocked with a field error', async ({ openPhone }) => {
   const phone = await openPhone();
@@ -21,12 +21,7 @@ test('a guest survives a restart, registers, and returns to an unlocked profile'
   await phone.restartApp();
   await phone.tapTab('Profile');
   await phone.tapButton('Register to unlock');
-  await phone.getField('First name').fill('Daniel');
-  await phone.getField('Last name').fill('Okafor');
-  await phone.getField('E-mail').fill(email);
-  await phone.tapButton('Send my code');
-
-  await phone.getField('Code').fill(await readSignInCode(backend.environment, email));
+  await registerWithCode(phone, backend, { firstName: 'Daniel', lastName: 'Okafor', email });
 
   await expect(phone.getText('Daniel Okafor')).toBeVisible();
 });
@@ -36,9 +31,7 @@ test('a sign-in lasts through a restart, until sign-out', async ({ openPhone, ba
   const phone = await openPhone();
   await phone.tapButton('Sign in / Register');
   await phone.tapTab('Sign in');
-  await phone.getField('E-mail').fill(email);
-  await phone.tapButton('Send my code');
-  await phone.getField('Code').fill(await readSignInCode(backend.environment, email));
+  await signInWithCode(phone, backend, email);
   await phone.tapTab('Profile');
 
   await phone.restartApp();

@@ -1,7 +1,7 @@
 import { addRosterUser } from '../../dev/backend/addRosterUser.js';
 import { buildEventEdit, createTournament, editMatch } from '../../dev/seed/tournaments.js';
-import { signInToDeletionPage } from '../support/deletionSteps.js';
 import { expect, test } from '../support/fixtures.js';
+import { signInToWebPage } from '../support/webSignInSteps.js';
 
 test('acceptance 12: deleting an account removes the sign-in and keeps the goals as "Deleted player"', async ({
   openPhone,
@@ -41,7 +41,7 @@ test('the web page deletes an account after a code sign-in', async ({ page, back
   const owner = await backend.createUserClient();
   await createTournament(owner, { name: '<b>Harbour</b> Cup', teamCount: 0, hasFixtures: false });
   await page.goto(`${backend.environment.httpFunctionUrl}/delete-account`);
-  await signInToDeletionPage(page, backend, owner.user.email);
+  await signInToWebPage(page, backend, owner.user.email);
   await expect(page.getByText('<b>Harbour</b> Cup')).toBeVisible();
 
   await page.getByRole('button', { name: 'Delete my account' }).click();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { readSignInCode } from '../../dev/backend/readSignInCode.js';
 import { expect, test } from '../support/fixtures.js';
 import { finishMatch, recordGoal, startMatch } from '../support/matchSteps.js';
+import { registerWithCode } from '../support/signInSteps.js';
 import { fillWizard } from '../support/wizardSteps.js';
 
 // No other test lists a tournament around this point.
@@ -10,11 +10,7 @@ const GEOLOCATION = { latitude: 40.41, longitude: -3.7 };
 async function registerOrganizer(phone, backend) {
   const email = `${randomUUID()}@example.com`;
   await phone.tapButton('Sign in / Register');
-  await phone.getField('First name').fill('Maria');
-  await phone.getField('Last name').fill('Keane');
-  await phone.getField('E-mail').fill(email);
-  await phone.tapButton('Send my code');
-  await phone.getField('Code').fill(await readSignInCode(backend.environment, email));
+  await registerWithCode(phone, backend, { firstName: 'Maria', lastName: 'Keane', email });
 }
 
 async function createLeague(phone, name, teamNames) {

@@ -1,8 +1,8 @@
-import { readSignInCode } from '../../dev/backend/readSignInCode.js';
 import { createLink, expireLink } from '../../dev/seed/links.js';
 import { buildEventEdit, createTournament, editMatch } from '../../dev/seed/tournaments.js';
 import { expect, test } from '../support/fixtures.js';
 import { openLink, startAppByLink } from '../support/linkSteps.js';
+import { registerWithCode } from '../support/signInSteps.js';
 
 async function createLeagueWithLink(backend, kind) {
   const organizer = await backend.createUserClient();
@@ -60,11 +60,7 @@ test('acceptance 9: a guest with 2 goals registers, and the player card shows 2 
   await phone.restartApp();
   await phone.tapTab('Profile');
   await phone.tapButton('Register to unlock');
-  await phone.getField('First name').fill('Noor');
-  await phone.getField('Last name').fill('Patel');
-  await phone.getField('E-mail').fill(email);
-  await phone.tapButton('Send my code');
-  await phone.getField('Code').fill(await readSignInCode(backend.environment, email));
+  await registerWithCode(phone, backend, { firstName: 'Noor', lastName: 'Patel', email });
 
   await expect(phone.getText('Noor Patel')).toBeVisible();
   await expect(phone.page.getByLabel('2 goals', { exact: true }).first()).toBeVisible();

@@ -1,15 +1,10 @@
 import { TEAM_NAMES } from '../../dev/seed/names.js';
 import { createTournament, listMatches } from '../../dev/seed/tournaments.js';
 import { expect, test } from '../support/fixtures.js';
-import { pasteTeams, scheduleMatches } from '../support/setupSteps.js';
+import { openEmptyTeamsOffline, pasteTeams, scheduleMatches } from '../support/setupSteps.js';
 
 test('8 teams pasted offline reach the server after a restart', async ({ openPhone, backend }) => {
-  const organizer = await backend.createUserClient();
-  const { tournamentId } = await createTournament(organizer, { teamCount: 0, hasFixtures: false });
-  const phone = await openPhone({ user: organizer });
-  await phone.openScreen('Teams', { tournamentId });
-  await expect(phone.getText('No teams yet')).toBeVisible();
-  await phone.setOffline(true);
+  const { organizer, tournamentId, phone } = await openEmptyTeamsOffline({ openPhone, backend });
 
   await pasteTeams(phone, TEAM_NAMES.slice(0, 8));
   await expect(phone.getText(TEAM_NAMES[7])).toBeVisible();

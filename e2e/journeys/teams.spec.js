@@ -1,5 +1,6 @@
 import { createTournament, listMatches } from '../../dev/seed/tournaments.js';
 import { expect, test } from '../support/fixtures.js';
+import { openEmptyTeamsOffline } from '../support/setupSteps.js';
 
 test('acceptance 7: a league of 5 teams gets 5 rounds of 2 matches, with one bye each', async ({
   openPhone,
@@ -33,13 +34,7 @@ test('acceptance 7: a league of 5 teams gets 5 rounds of 2 matches, with one bye
 });
 
 test('a team and its player, added offline, reach the server after a restart', async ({ openPhone, backend }) => {
-  const organizer = await backend.createUserClient();
-  const { tournamentId } = await createTournament(organizer, { teamCount: 0, hasFixtures: false });
-  const phone = await openPhone({ user: organizer });
-  await phone.openScreen('Teams', { tournamentId });
-  await expect(phone.getText('No teams yet')).toBeVisible();
-
-  await phone.setOffline(true);
+  const { organizer, tournamentId, phone } = await openEmptyTeamsOffline({ openPhone, backend });
   await phone.getField('Team name').fill('Red Lions');
   await phone.tapButton('Add team');
   await expect(phone.getField('Team name')).toBeFocused();

@@ -1,7 +1,7 @@
 import { addFollower, createTournament } from '../../dev/seed/tournaments.js';
 import { captureScreen } from '../support/captureScreen.js';
-import { signInToDeletionPage } from '../support/deletionSteps.js';
 import { expect, test } from '../support/fixtures.js';
+import { signInToWebPage } from '../support/webSignInSteps.js';
 
 async function createOwner(backend) {
   const owner = await backend.createUserClient({ email: `martin.${Date.now() % 100_000}@example.com` });
@@ -71,7 +71,7 @@ test('account deletion on the web', async ({ page, backend }) => {
   await page.goto(`${backend.environment.httpFunctionUrl}/delete-account`);
   await expect(page.getByRole('textbox', { name: 'E-mail' })).toBeVisible();
   await captureScreen({ page }, 'web-delete-account.sign-in');
-  await signInToDeletionPage(page, backend, owner.user.email);
+  await signInToWebPage(page, backend, owner.user.email);
   await expect(page.getByText('Passes to Maria K.')).toBeVisible();
   await captureScreen({ page }, 'web-delete-account.owner');
   await page.getByRole('button', { name: 'Delete my account' }).click();

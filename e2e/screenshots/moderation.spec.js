@@ -10,8 +10,9 @@ import {
 import { writeStory } from '../../dev/seed/stories.js';
 import { createTournament } from '../../dev/seed/tournaments.js';
 import { captureScreen } from '../support/captureScreen.js';
-import { openConsole, requestWebCode, signInToConsole, submitWebCode } from '../support/consoleSteps.js';
+import { openConsole, signInToConsole } from '../support/consoleSteps.js';
 import { expect, test } from '../support/fixtures.js';
+import { requestWebCode, submitWebCode } from '../support/webSignInSteps.js';
 
 async function captureWithText({ page }, text, name) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();

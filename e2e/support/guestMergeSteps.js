@@ -1,7 +1,7 @@
 import { addRosterUser } from '../../dev/backend/addRosterUser.js';
-import { readSignInCode } from '../../dev/backend/readSignInCode.js';
 import { recordHomeGoals } from '../../dev/seed/members.js';
 import { createTournament } from '../../dev/seed/tournaments.js';
+import { signInWithCode } from './signInSteps.js';
 
 /** A guest client who has scored 2 goals in a new tournament. */
 export async function createScoringGuest(backend) {
@@ -17,7 +17,5 @@ export async function createScoringGuest(backend) {
 export async function enterSignInCode(phone, backend, email) {
   await phone.tapTab('Profile');
   await phone.tapButton('I already have an account');
-  await phone.getField('E-mail').fill(email);
-  await phone.tapButton('Send my code');
-  await phone.getField('Code').fill(await readSignInCode(backend.environment, email));
+  await signInWithCode(phone, backend, email);
 }
