@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { buildMembership } from '../../functions/src/firestore/memberships.js';
-import { getMembershipsRef, getStoriesRef } from '../../functions/src/firestore/refs.js';
+import { getStoriesRef } from '../../functions/src/firestore/refs.js';
 import { getMediaClaimRef } from '../../functions/src/media/mediaClaims.js';
 import { SAMPLES_DIRECTORY } from '../scripts/directories.js';
+import { writeMembership } from './members.js';
 
 const SAMPLE_VIDEO_DURATION_MS = 4000;
 const isVideo = (fileName) => fileName.endsWith('.mp4');
@@ -48,13 +48,6 @@ export async function writeStory({ firestore }, client, { tournamentId, fileName
 /** A new registered member who has accepted the community rules. `backend` is the test backend. */
 export async function createPostingMember(backend, tournamentId, userFields) {
   const client = await backend.createUserClient({ rulesAcceptedAt: Date.now(), ...userFields });
-  const membership = buildMembership({
-    tournamentId,
-    user: client.user,
-    now: Date.now(),
-    role: 'follower',
-    state: 'approved',
-  });
-  await getMembershipsRef(backend.firestore, { tournamentId }).doc(client.userId).set(membership);
+  await writeMembership(backend, { tournamentId, user: client.user });
   return client;
 }

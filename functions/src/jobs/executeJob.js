@@ -2,7 +2,7 @@ import { createReader } from '../firestore/createReader.js';
 import * as jobsByName from './index.js';
 
 /** Jobs are delivered at least once and in any order, so each is idempotent. A failure leaves the document for a retry. */
-export async function executeJob(services, jobSnapshot) {
+export async function executeJob(services, jobSnapshot, now = Date.now()) {
   const { jobName, params } = jobSnapshot.data();
   await jobsByName[jobName]({
     ...services,
@@ -10,7 +10,7 @@ export async function executeJob(services, jobSnapshot) {
     params,
     jobId: jobSnapshot.id,
     jobCreateTime: jobSnapshot.createTime,
-    now: Date.now(),
+    now,
   });
   await jobSnapshot.ref.delete();
 }

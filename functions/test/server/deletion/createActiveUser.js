@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { waitUntil } from '../../../../dev/backend/waitUntil.js';
 import { registerAccount } from '../../../../dev/seed/accounts.js';
 import { createLink, redeemLink } from '../../../../dev/seed/links.js';
+import { blockUser, buildProfileTarget, sendReport } from '../../../../dev/seed/moderation.js';
+import { switchNotificationsOn } from '../../../../dev/seed/notifications.js';
 import { uploadSample, uploadStoryMedia } from '../../../../dev/seed/stories.js';
 import { addFollower, buildEventEdit, createTournament, editMatch } from '../../../../dev/seed/tournaments.js';
 import { createWebSession } from '../../../src/web/webSessions.js';
@@ -17,10 +19,7 @@ async function playInLeague({ client, peer, names }) {
   await peer.runCommand('addPlayer', { tournamentId, teamId, playerId: nameOnlyPlayerId, name: names.lastName });
   await redeemLink(client, await createLink(peer, { tournamentId, teamId, kind: 'captain' }));
   const teamLink = await createLink(client, { tournamentId, teamId, kind: 'team' });
-  await client.api.writeDocument({
-    path: `tournaments/${tournamentId}/preferences/${client.userId}`,
-    fields: { userId: client.userId, tournamentId, reminders: true, goals: true, results: true, onlyMyTeam: false },
-  });
+  await switchNotificationsOn(client, tournamentId);
 
   const { playerId } = client.user;
   await peer.runCommand('setBanRules', { tournamentId, banRules: { redCardBanLength: 1, yellowCardLimit: 0 } });
@@ -66,16 +65,9 @@ async function postMedia({ client }, tournamentId) {
   return [story.mediaUrl, photoUrl, await uploadSample(client)];
 }
 
-async function reportAndBlock(reporter, { userId }, note) {
-  await reporter.runCommand('createReport', {
-    target: { targetType: 'profile', targetId: userId },
-    reason: 'other',
-    note,
-  });
-  await reporter.api.writeDocument({
-    path: `users/${reporter.userId}/blocks/${userId}`,
-    fields: { blockerId: reporter.userId, blockedId: userId, createdAt: Date.now() },
-  });
+async function reportAndBlock(reporter, reported, note) {
+  await sendReport(reporter, buildProfileTarget(reported), { reason: 'other', note });
+  await blockUser(reporter, reported);
 }
 
 /** A user who has used every feature, and their `peer`. `personalValues` are unique, and must not outlive the account. */
@@ -98,6 +90,8 @@ export async function createActiveUser(backend) {
   await createWebSession(backend.firestore, { userId: client.userId, now: Date.now() });
 
   await backend.waitForJobs({ tournamentId: league.tournamentId });
+  // The announcement's job names the user as its `actorId`, so a scan for the user id would find it.
+  await backend.waitForJobs({ actorId: client.userId });
   await waitUntil(async () => (await backend.readDocument(`users/${client.userId}`)).photoUrl);
   await backend.waitForJobs({ userId: client.userId });
   const personalValues = [names.firstName, names.lastName, email, pushToken, ...mediaUrls];

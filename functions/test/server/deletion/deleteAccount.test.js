@@ -166,10 +166,15 @@ test('a guest can delete their account', async (testContext) => {
   assert.deepEqual(await findTraces(backend, [guest.userId]), [`users/${guest.userId}`]);
 });
 
-test('a suspended user can preview and delete their account', async () => {
+test('a suspended user can preview their deletion', async () => {
   const client = await backend.createUserClient({ suspendedAt: Date.now() });
 
   assert.deepEqual(await client.runCommand('getDeletionPreview', {}), { ownedTournaments: [] });
+});
+
+test('a suspended user can delete their account', async () => {
+  const client = await backend.createUserClient({ suspendedAt: Date.now() });
+
   await deleteAccount(client);
 
   assert.deepEqual(await findTraces(backend, [client.user.email]), []);

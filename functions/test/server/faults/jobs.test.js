@@ -20,6 +20,8 @@ const listJobNames = async (backend) => (await listJobs(backend)).map((job) => j
 
 const originalBackend = createIsolatedBackend(sharedBackend);
 await enqueueEveryJob(originalBackend);
+// A goal or a reminder that a job reaches late sends nothing, so every run gets the same time.
+const JOB_TIME = Date.now();
 const initialDocuments = await originalBackend.listDocuments();
 
 /** The documents and files, without what differs between any two runs: the time of a write, and new random ids. */
@@ -48,7 +50,7 @@ async function computeFinalState(executeJobs) {
 }
 
 async function executeInOrder(services, jobs) {
-  for (const job of jobs) await executeJob(services, job);
+  for (const job of jobs) await executeJob(services, job, JOB_TIME);
 }
 
 /** Runs `job` in a process that crashes before its write number `crashIndex`. Returns whether the job finished first. */
@@ -70,7 +72,7 @@ async function executeUntilCrash({ mock }, services, job, crashIndex) {
     });
   }
   try {
-    await executeJob(services, job);
+    await executeJob(services, job, JOB_TIME);
     return true;
   } catch (error) {
     if (error !== crash) throw error;

@@ -1,5 +1,5 @@
 // A refusal may store its receipt and count towards a rate limit.
-const BOOKKEEPING_PATTERN = /^(commandReceipts|rateLimits)\//;
+const IGNORED_PATH_PATTERN = /^(commandReceipts|rateLimits)\//;
 
 /** Runs `action` on an isolated backend, and returns the paths that it created, changed or deleted. */
 export async function listWrittenPaths(backend, action) {
@@ -9,6 +9,6 @@ export async function listWrittenPaths(backend, action) {
   await action();
   const after = await readUpdateTimes();
   return [...new Set([...before.keys(), ...after.keys()])].filter(
-    (path) => before.get(path) !== after.get(path) && !BOOKKEEPING_PATTERN.test(path),
+    (path) => before.get(path) !== after.get(path) && !IGNORED_PATH_PATTERN.test(path),
   );
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { before, describe, test } from 'node:test';
+import { afterEach, before, describe, test } from 'node:test';
 import { addRosterUser } from '../../../../dev/backend/addRosterUser.js';
 import { readSignInCode } from '../../../../dev/backend/readSignInCode.js';
 import { createLink, redeemLink } from '../../../../dev/seed/links.js';
@@ -29,6 +29,9 @@ before(async () => {
   league = await createLiveLeague();
   otherLeague = await createLiveLeague();
 });
+
+// The tests share both leagues, so a job that outlived its test would contend with the next test for their match records.
+afterEach(() => Promise.all([league, otherLeague].map(({ tournamentId }) => backend.waitForJobs({ tournamentId }))));
 
 const getPath = ({ tournamentId }, ...segments) => ['tournaments', tournamentId, ...segments].join('/');
 const readDocument = (...pathParts) => backend.readDocument(getPath(...pathParts));
@@ -70,12 +73,12 @@ function runJob(job, params, failingStepIndex = null) {
   const { firestore, auth } = backend.services;
   let stepCount = 0;
   function interceptStep(service, methodName) {
-    const value = async (...args) => {
+    async function executeStep(...args) {
       stepCount += 1;
       if (stepCount - 1 === failingStepIndex) throw new Error(`interrupted at stepIndex=${failingStepIndex}`);
       return service[methodName](...args);
-    };
-    return Object.create(service, { [methodName]: { value } });
+    }
+    return Object.create(service, { [methodName]: { value: executeStep } });
   }
   const services = { firestore: interceptStep(firestore, 'runTransaction'), auth: interceptStep(auth, 'deleteUser') };
   return job({ ...backend.services, ...services, reader: createReader(firestore), params, now: Date.now() });

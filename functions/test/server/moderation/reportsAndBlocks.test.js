@@ -79,11 +79,11 @@ describe('reports', () => {
 
   test('a non-member’s report of a story is not stored', async () => {
     const story = await writeStory(backend.services, organizer, { tournamentId });
-    const outsider = await backend.createUserClient();
+    const nonMember = await backend.createUserClient();
 
-    await sendReport(outsider, buildStoryTarget(story));
+    await sendReport(nonMember, buildStoryTarget(story));
 
-    assert.deepEqual(await listReports(outsider), []);
+    assert.deepEqual(await listReports(nonMember), []);
   });
 
   test('the report after the daily limit is refused', async () => {
@@ -107,7 +107,7 @@ test('the server records the acceptance of the community rules', async () => {
 });
 
 describe('blocks', async () => {
-  const [blocker, blocked, bystander] = await Promise.all([
+  const [blocker, blocked, otherMember] = await Promise.all([
     createPlayerWithPhoto(),
     createPlayerWithPhoto({ firstName: 'Tom', lastName: 'Reyes' }),
     createPlayer(),
@@ -124,8 +124,8 @@ describe('blocks', async () => {
   });
 
   test('other members still get the card and the photos', async () => {
-    assert.equal((await getCard(bystander, blocked)).name, 'Tom Reyes');
-    assert.deepEqual((await listPhotoUrls(bystander)).sort(), [blocker.photoUrl, blocked.photoUrl].sort());
+    assert.equal((await getCard(otherMember, blocked)).name, 'Tom Reyes');
+    assert.deepEqual((await listPhotoUrls(otherMember)).sort(), [blocker.photoUrl, blocked.photoUrl].sort());
   });
 
   test('the roster that the SDK reads keeps the name and holds no photo URL', async () => {

@@ -54,7 +54,7 @@ describe('the fake PushGateway', () => {
   testPushGatewayContract({ createGateway, listSentPayloads: createGateway().listSentPayloads });
 });
 
-describe('a reschedule of 32 teams, with more followers than one page holds', { timeout: 120_000 }, () => {
+describe('a reschedule of 32 teams, with more followers than one page holds', () => {
   const userIds = Array.from({ length: RECIPIENT_PAGE_SIZE + 5 }, () => randomUUID()).sort();
   let params;
 
@@ -84,26 +84,27 @@ describe('a reschedule of 32 teams, with more followers than one page holds', { 
 
   test('a failed send stops no other send', async () => {
     const reachedIds = [];
-    async function send(userId) {
+    async function sendPush(userId) {
       if (userId === userIds[0]) throw new Error('the device token has expired');
       reachedIds.push(userId);
     }
 
-    await runJob({ pushGateway: { send } });
+    await runJob({ pushGateway: { send: sendPush } });
 
     assert.deepEqual(reachedIds.sort(), userIds.slice(1));
   });
 
-  test('a slow send delays no other send', async () => {
+  // If the sends ran in sequence, the job would never end.
+  test('a slow send delays no other send', { timeout: 120_000 }, async () => {
     const reachedIds = [];
     let finishSlowSend;
-    async function send(userId) {
+    async function sendPush(userId) {
       if (userId === userIds[0]) await new Promise((resolve) => (finishSlowSend = resolve));
       reachedIds.push(userId);
       if (reachedIds.length === userIds.length - 1) finishSlowSend();
     }
 
-    await runJob({ pushGateway: { send } });
+    await runJob({ pushGateway: { send: sendPush } });
 
     assert.equal(reachedIds.indexOf(userIds[0]), userIds.length - 1);
   });

@@ -2,20 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createPostingMember, uploadSample, writeStory } from '../../../../dev/seed/stories.js';
 import { createTournament } from '../../../../dev/seed/tournaments.js';
-import { runInTransaction } from '../../../src/firestore/runInTransaction.js';
 import { approveMedia } from '../../../src/media/mediaDecisions.js';
 import { backend } from '../backend.js';
+import { decideMedia, isStored } from './mediaSteps.js';
 
-const { services } = backend;
 const organizer = await backend.createUserClient();
 const { tournamentId } = await createTournament(organizer, { teamCount: 0, hasFixtures: false });
 const createMember = (userFields) => createPostingMember(backend, tournamentId, userFields);
 const viewer = await createMember();
 
 const readUser = ({ userId }) => backend.readDocument(`users/${userId}`);
-const isStored = async (url) => (await services.mediaStore.findFile(url)) !== null;
-const decideMedia = (applyDecision, target) =>
-  runInTransaction({ ...services, now: Date.now() }, (context) => applyDecision(context, target));
 
 const pendingSubmission = {
   id: 'photo-2',

@@ -1,15 +1,16 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
+import { blockUser } from '../../../../dev/seed/moderation.js';
 import { createPostingMember, uploadSample, uploadStoryMedia, writeStory } from '../../../../dev/seed/stories.js';
 import { createTournament } from '../../../../dev/seed/tournaments.js';
 import { dispatchCommand } from '../../../src/commands/dispatchCommand.js';
 import { handleCommandRequest } from '../../../src/commands/handleCommandRequest.js';
 import { createReader } from '../../../src/firestore/createReader.js';
-import { runInTransaction } from '../../../src/firestore/runInTransaction.js';
 import { moderateMedia } from '../../../src/jobs/moderateMedia.js';
 import { approveMedia, rejectMedia } from '../../../src/media/mediaDecisions.js';
 import { assertRefused, backend } from '../backend.js';
+import { decideMedia, isStored } from './mediaSteps.js';
 
 const { services, firestore } = backend;
 const organizer = await backend.createUserClient();
@@ -19,10 +20,7 @@ const createMember = (userFields) => createPostingMember(backend, tournamentId, 
 const [author, viewer] = await Promise.all([createMember(), createMember()]);
 
 const readStory = (storyId) => backend.readDocument(`${storiesPath}/${storyId}`);
-const isStored = async (url) => (await services.mediaStore.findFile(url)) !== null;
 const getStoryTarget = ({ id }) => ({ kind: 'story', tournamentId, storyId: id });
-const decideMedia = (applyDecision, target) =>
-  runInTransaction({ ...services, now: Date.now() }, (context) => applyDecision(context, target));
 
 async function isListed(client, storyId) {
   return (await client.runCommand('listStories', { tournamentId })).some(({ id }) => id === storyId);
@@ -42,11 +40,6 @@ const writePendingStory = (client = author) => writeStory(backend, client, { tou
 function runModeration(story, moderator) {
   const context = { ...services, moderator, reader: createReader(firestore), now: Date.now() };
   return moderateMedia({ ...context, params: getStoryTarget(story) });
-}
-
-function writeBlock(blocker, blocked) {
-  const fields = { blockerId: blocker.userId, blockedId: blocked.userId, createdAt: Date.now() };
-  return blocker.api.writeDocument({ path: `users/${blocker.userId}/blocks/${blocked.userId}`, fields });
 }
 
 describe('moderation', () => {
@@ -90,18 +83,18 @@ describe('moderation', () => {
   test('a verdict does not apply to another file that took the story’s id during the check', async () => {
     const story = await writePendingStory();
     const storyRef = firestore.doc(`${storiesPath}/${story.id}`);
-    const check = () => storyRef.update({ previewUrl: `${story.previewUrl}-other` }).then(() => 'approved');
+    const checkMedia = () => storyRef.update({ previewUrl: `${story.previewUrl}-other` }).then(() => 'approved');
 
-    await runModeration(story, { check });
+    await runModeration(story, { check: checkMedia });
 
     assert.equal((await readStory(story.id)).moderation, 'pending');
   });
 
   test('a human approval during the check outranks the automatic rejection', async () => {
     const story = await writePendingStory();
-    const check = () => decideMedia(approveMedia, getStoryTarget(story)).then(() => 'rejected');
+    const checkMedia = () => decideMedia(approveMedia, getStoryTarget(story)).then(() => 'rejected');
 
-    await runModeration(story, { check });
+    await runModeration(story, { check: checkMedia });
 
     assert.equal((await readStory(story.id)).moderation, 'approved');
   });
@@ -136,7 +129,7 @@ describe('visibility', () => {
   test("a block hides the blocked user's stories", async () => {
     const [blocker, story] = await Promise.all([createMember(), writeStory(backend, author, { tournamentId })]);
 
-    await writeBlock(blocker, author);
+    await blockUser(blocker, author);
 
     assert.equal(await isListed(blocker, story.id), false);
   });
@@ -144,7 +137,7 @@ describe('visibility', () => {
   test("a block hides the blocker's stories from the blocked user", async () => {
     const [blocked, story] = await Promise.all([createMember(), writeStory(backend, author, { tournamentId })]);
 
-    await writeBlock(author, blocked);
+    await blockUser(author, blocked);
 
     assert.equal(await isListed(blocked, story.id), false);
   });

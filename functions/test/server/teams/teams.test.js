@@ -45,13 +45,20 @@ describe('team names', () => {
     assert.equal((await second.readDocument('teams', params.teamId)).name, 'red LIONS');
   });
 
-  test('a rename is stored only if no other team has the name', async () => {
+  test('a rename is stored', async () => {
     const { runCommand, readDocument, teams } = await createScenario({ hasFixtures: false });
 
     await runCommand('renameTeam', { teamId: teams[0].id, name: 'Dockside' });
-    await assertRefused(runCommand('renameTeam', { teamId: teams[0].id, name: teams[1].name }), 'team-name-taken');
 
     assert.equal((await readDocument('teams', teams[0].id)).name, 'Dockside');
+  });
+
+  test("a rename to another team's name is refused", async () => {
+    const { runCommand, readDocument, teams } = await createScenario({ hasFixtures: false });
+
+    await assertRefused(runCommand('renameTeam', { teamId: teams[0].id, name: teams[1].name }), 'team-name-taken');
+
+    assert.equal((await readDocument('teams', teams[0].id)).name, teams[0].name);
   });
 });
 
