@@ -18,6 +18,7 @@ const SERVER_COLLECTIONS = [
   'mediaClaims',
   'auditLog',
   'webSessions',
+  'taskCursors',
 ];
 
 // A document that belongs to none of the roles.
@@ -108,6 +109,7 @@ export const ACCESS_TABLE = [
   createRow(`${TOURNAMENT_PATH}/links/access`, allowReads(ORGANIZERS), { teamId: null }),
   createRow(TOURNAMENT_PATH, { get: MEMBERS }),
   ...MEMBER_COLLECTIONS.map((name) => createRow(`${TOURNAMENT_PATH}/${name}/first`, allowReads(MEMBERS))),
+  createRow(`${TOURNAMENT_PATH}/capacities/members/reservations/first`, {}),
   createRow(`${TOURNAMENT_PATH}/undeclared/first`, {}),
   ...SERVER_COLLECTIONS.map((name) => createRow(`${name}/first`, {})),
 ];

@@ -8,7 +8,8 @@ import {
   planRedemption,
 } from '@cupside/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import { getMemberCapacity, getTeamCapacity, requireBurstCapacity } from '../../firestore/capacity.js';
+import { getMemberCapacity, getTeamCapacity, requireCapacity, withReservations } from '../../firestore/capacity.js';
+import { createReader } from '../../firestore/createReader.js';
 import { buildMembership } from '../../firestore/memberships.js';
 import {
   getLinksRef,
@@ -18,6 +19,7 @@ import {
   getTournamentRef,
   getUserRef,
 } from '../../firestore/refs.js';
+import { runInTransaction } from '../../firestore/runInTransaction.js';
 import { requireActiveUser } from '../authorization.js';
 
 export const createInvalidLinkError = () => new DomainError('link-invalid', 'params.token matches no link');
@@ -54,22 +56,53 @@ function writeRosterEntry({ firestore, transaction, now }, { link, user, entry }
   });
 }
 
-/**
- * Writes what `link` grants the caller, in the context's transaction. The only shared document that it writes is the
- * link, which it does not read, so a whole team can join at once without a deadlock.
- */
-export async function applyRedemption(context, link) {
-  const { firestore, transaction, userId, params, now } = context;
+async function loadRedemption(context, link) {
+  const { userId, params, now } = context;
   const state = await readRedemptionState(context, link);
   requireActiveUser({ userId, user: state.user });
   if (state.tournament.isHidden) throw createInvalidLinkError();
-  const plan = planRedemption({ ...state, isRejoining: params.isRejoining, now });
-  if (!Object.values(plan).includes(true)) return;
-  if (plan.grantsAccess) await requireBurstCapacity(context, getMemberCapacity(firestore, link));
-  if (plan.joinsTeam) await requireBurstCapacity(context, getTeamCapacity(firestore, link));
+  return { state, plan: planRedemption({ ...state, isRejoining: params.isRejoining, now }) };
+}
+
+const hasChanges = (plan) => Object.values(plan).includes(true);
+
+function listCapacities(firestore, link, { grantsAccess, joinsTeam }) {
+  return [
+    ...(grantsAccess ? [getMemberCapacity(firestore, link)] : []),
+    ...(joinsTeam ? [getTeamCapacity(firestore, link)] : []),
+  ];
+}
+
+/** `reservedPlan` is the plan whose capacities are reserved. A concurrent request of the user can have changed it. */
+async function writeRedemption(context, link, reservedPlan) {
+  const { firestore, transaction } = context;
+  const { state, plan } = await loadRedemption(context, link);
+  if (!hasChanges(plan)) return;
+  const unreservedCapacities = listCapacities(firestore, link, {
+    grantsAccess: plan.grantsAccess && !reservedPlan.grantsAccess,
+    joinsTeam: plan.joinsTeam && !reservedPlan.joinsTeam,
+  });
+  for (const capacity of unreservedCapacities) await requireCapacity(context, capacity);
 
   writeMembership(context, state, plan);
   if (plan.joinsTeam || plan.claimsCaptaincy) writeRosterEntry(context, state, plan);
   if (!state.membership?.redeemedLinkIds?.includes(link.id))
     transaction.update(getLinksRef(firestore, link).doc(link.id), { uses: FieldValue.increment(1) });
+}
+
+/**
+ * Writes what `link` grants the caller. The only shared document that its transaction writes is the link, which it does
+ * not read, so a whole team can join at once without a deadlock.
+ */
+export async function applyRedemption(context, link) {
+  const { firestore } = context;
+  // The context's reader would keep these documents as they are before the redemption.
+  const { plan } = await loadRedemption({ ...context, reader: createReader(firestore) }, link);
+  if (!hasChanges(plan)) return;
+  await withReservations(context, listCapacities(firestore, link, plan), (deleteReservations) =>
+    runInTransaction(context, async (transactionContext) => {
+      await writeRedemption(transactionContext, link, plan);
+      deleteReservations(transactionContext.transaction);
+    }),
+  );
 }

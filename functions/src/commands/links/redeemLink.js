@@ -50,7 +50,7 @@ export const redeemLink = {
     );
     if (!link) throw createInvalidLinkError();
 
-    await runInTransaction(context, (transactionContext) => applyRedemption(transactionContext, link));
+    await applyRedemption(context, link);
     // A member can reopen a link after its expiry or revocation, and must gain nothing by it.
     if (link.kind === 'captain' && isLinkActive(link, now))
       await submitCaptaincyClaim(context, { ...link, playerId: user.playerId });
