@@ -2,6 +2,7 @@ import { DomainError } from '@cupside/domain';
 import { HttpsError } from 'firebase-functions/https';
 import { AdapterError } from '../adapters/AdapterError.js';
 import { isTransientError } from '../firestore/grpcStatus.js';
+import { getClientAddress } from '../getClientAddress.js';
 import { logError } from '../logError.js';
 import { dispatchCommand } from './dispatchCommand.js';
 
@@ -20,7 +21,7 @@ export async function handleCommandRequest(services, { data, auth, rawRequest })
     return await dispatchCommand(services, {
       envelope: data,
       userId: auth?.uid ?? null,
-      ipAddress: rawRequest.ip,
+      ipAddress: getClientAddress(rawRequest),
       now: Date.now(),
     });
   } catch (error) {

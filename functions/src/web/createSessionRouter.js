@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DomainError } from '@cupside/domain';
 import express from 'express';
 import { dispatchCommand } from '../commands/dispatchCommand.js';
+import { getClientAddress } from '../getClientAddress.js';
 import { createWebSession, deleteWebSession, findSessionUserId } from './webSessions.js';
 
 // The token travels in a header, not a cookie, so no other site can make a browser send it.
@@ -27,7 +28,12 @@ export function createSessionRouter(services) {
     const now = Date.now();
     const { email, code } = request.body ?? {};
     const envelope = { commandId: randomUUID(), commandName: 'verifySignInCode', params: { email, code } };
-    const { userId } = await dispatchCommand(services, { envelope, userId: null, ipAddress: request.ip, now });
+    const { userId } = await dispatchCommand(services, {
+      envelope,
+      userId: null,
+      ipAddress: getClientAddress(request),
+      now,
+    });
     response.json({ result: { sessionToken: await createWebSession(firestore, { userId, now }) } });
   });
 
@@ -39,7 +45,12 @@ export function createSessionRouter(services) {
   router.post('/api/commands', async (request, response) => {
     const now = Date.now();
     const userId = await findSessionUserId(firestore, { sessionToken: request.get(SESSION_HEADER), now });
-    const result = await dispatchCommand(services, { envelope: request.body, userId, ipAddress: request.ip, now });
+    const result = await dispatchCommand(services, {
+      envelope: request.body,
+      userId,
+      ipAddress: getClientAddress(request),
+      now,
+    });
     response.json({ result });
   });
 

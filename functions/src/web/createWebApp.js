@@ -41,8 +41,6 @@ function sendFailure(error, _request, response, _next) {
 
 export function createWebApp(services) {
   const app = express().disable('x-powered-by');
-  // Every request arrives through Google's proxy, whose address would put all visitors under one rate limit.
-  app.set('trust proxy', true);
   app.use(setSecurityHeaders);
   app.use('/assets/fonts', express.static(FONT_DIRECTORY, { maxAge: '30d' }));
   app.use('/assets', express.static(path.join(import.meta.dirname, 'public')));

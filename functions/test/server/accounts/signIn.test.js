@@ -194,19 +194,23 @@ test('one network can request codes for more addresses than one address may', as
   for (let index = 0; index < 11; index += 1) await assert.doesNotReject(sendCode(createEmail(), { ipAddress }));
 });
 
-test('a web page’s request counts against the visitor’s address, not the proxy’s', async () => {
-  const ipAddress = '203.0.113.7';
-  const subject = getSignInCodeRef(backend.services, `ip:${ipAddress}`).id;
-  const params = { email: createEmail() };
+for (const [title, url, buildBody, ipAddress] of [
+  ['a web page', `${backend.environment.httpFunctionUrl}/api/commands`, (envelope) => envelope, '203.0.113.8'],
+  ['the app', new URL('runCommand', backend.environment.httpFunctionUrl), (data) => ({ data }), '203.0.113.9'],
+]) {
+  test(`a request from ${title} counts against the last X-Forwarded-For entry, which Google appends`, async () => {
+    const subject = getSignInCodeRef(backend.services, `ip:${ipAddress}`).id;
+    const envelope = { commandId: randomUUID(), commandName: 'sendSignInCode', params: { email: createEmail() } };
 
-  await fetch(`${backend.environment.httpFunctionUrl}/api/commands`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json', 'X-Forwarded-For': ipAddress },
-    body: JSON.stringify({ commandId: randomUUID(), commandName: 'sendSignInCode', params }),
+    await fetch(url, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json', 'X-Forwarded-For': `198.51.100.1, ${ipAddress}` },
+      body: JSON.stringify(buildBody(envelope)),
+    });
+
+    assert.notEqual(await backend.readDocument(`rateLimits/codesPerNetwork-${subject}`), null);
   });
-
-  assert.notEqual(await backend.readDocument(`rateLimits/codesPerNetwork-${subject}`), null);
-});
+}
 
 test('a failed e-mail can be requested again at once', async () => {
   const email = createEmail();
