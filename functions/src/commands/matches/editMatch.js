@@ -13,6 +13,7 @@ import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { enqueueEditNotification } from '../../notifications/enqueueNotifications.js';
 import { requireOrganizer } from '../authorization.js';
 import { prepareStandingsRefresh } from './prepareStandingsRefresh.js';
+import { requireNoForeignPlayer } from './requireNoForeignPlayer.js';
 
 const getRecordRef = ({ firestore, params }) => getMatchRecordsRef(firestore, params).doc(params.matchId);
 const listRosterRefs = ({ firestore, params }, playerIds) =>
@@ -49,6 +50,7 @@ export const editMatch = {
     await requireVenue(context, record.match);
     const records = [record, ...(await listLaterRecords(context, record.match))];
     const rosterEntries = await listRosterEntries(context, listEditPlayerIds(params.edit));
+    await requireNoForeignPlayer(context, { record, rosterEntries });
 
     const recordsById = new Map(records.map((candidate) => [candidate.id, candidate]));
     const changedRecords = applyEditCommand({ recordsById, rosterEntries, commandId, params });

@@ -33,9 +33,6 @@ const FIELDS_WITHOUT_LOOKUP = [
   // These skip a request or a team membership that has already ended.
   'decideAccessRequests.userIds.0',
   'leaveTeam.teamId',
-  // An edit is stored without a player who is not on the roster, who may have been removed while it was queued.
-  'editMatch.edit.event.playerId',
-  'editMatch.edit.playerIds.0',
   // A change of schedule does not depend on the teams.
   'editMatch.expected.homeTeamId',
   'editMatch.expected.awayTeamId',
