@@ -2,7 +2,22 @@ import { prepareCaptaincyEnd } from '../firestore/captaincy.js';
 import { prepareLinkRevocation } from '../firestore/links.js';
 import { getMembershipsRef, getTournamentRef } from '../firestore/refs.js';
 import { runInTransaction } from '../firestore/runInTransaction.js';
+import { prepareMatchAbandonment, prepareRequestDeletion } from '../firestore/tournamentClosure.js';
 import { getOwnerChanges, loadOwnerDeletionPlan } from './ownedTournaments.js';
+
+/** Returns the function that transfers or closes `tournament`, to be called after the transaction's last read. */
+async function prepareOwnershipEnd(context, tournament) {
+  const scope = { tournamentId: tournament.id };
+  const plan = await loadOwnerDeletionPlan(context, tournament);
+  const isCancelled = plan.outcome === 'cancelled';
+  const deleteRequests = isCancelled ? await prepareRequestDeletion(context, scope) : null;
+  const abandonMatches = isCancelled ? await prepareMatchAbandonment(context, scope) : null;
+  return function endOwnership() {
+    deleteRequests?.();
+    abandonMatches?.();
+    context.transaction.update(getTournamentRef(context.firestore, scope), getOwnerChanges(plan));
+  };
+}
 
 /** Ownership ends with the membership, so a tournament cannot be transferred to the user between the two. */
 async function leaveTournament(context, { tournamentId, userId }) {
@@ -11,11 +26,11 @@ async function leaveTournament(context, { tournamentId, userId }) {
   const membershipRef = getMembershipsRef(firestore, { tournamentId }).doc(userId);
   const [tournament, membership] = await reader.findDocuments([tournamentRef, membershipRef]);
   if (!membership) return;
-  const ownerPlan = tournament.organizerId === userId ? await loadOwnerDeletionPlan(context, tournament) : null;
+  const endOwnership = tournament.organizerId === userId ? await prepareOwnershipEnd(context, tournament) : null;
   const revokeManagedLinks = membership.state === 'approved' ? await prepareLinkRevocation(context, membership) : null;
   const endCaptaincy = await prepareCaptaincyEnd(context, membership);
 
-  if (ownerPlan) transaction.update(tournamentRef, getOwnerChanges(ownerPlan));
+  endOwnership?.();
   revokeManagedLinks?.();
   endCaptaincy();
   transaction.delete(membershipRef);

@@ -29,3 +29,17 @@ export async function listLaterRecords(context, match) {
   const laterRecords = await Promise.all(nextRecords.map((record) => listLaterRecords(context, record.match)));
   return [...nextRecords, ...laterRecords.flat()];
 }
+
+export function listLiveMatches({ firestore, reader }, scope) {
+  return reader.listDocuments(getMatchesRef(firestore, scope).where('status', '==', 'live'));
+}
+
+/** The matches of `scope.teamId`. */
+export async function listTeamMatches({ firestore, reader }, scope) {
+  const matchLists = await Promise.all(
+    ['homeTeamId', 'awayTeamId'].map((field) =>
+      reader.listDocuments(getMatchesRef(firestore, scope).where(field, '==', scope.teamId)),
+    ),
+  );
+  return matchLists.flat();
+}

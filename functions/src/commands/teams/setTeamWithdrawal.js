@@ -9,8 +9,8 @@ import {
   requireOpenTournament,
 } from '@cupside/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import { listLaterRecords, writeEditedRecords } from '../../firestore/matchRecords.js';
-import { getMatchesRef, getMatchRecordsRef, getTeamsRef } from '../../firestore/refs.js';
+import { listLaterRecords, listTeamMatches, writeEditedRecords } from '../../firestore/matchRecords.js';
+import { getMatchRecordsRef, getTeamsRef } from '../../firestore/refs.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { enqueueWithdrawalNotification } from '../../notifications/enqueueNotifications.js';
 import { requireOrganizer } from '../authorization.js';
@@ -23,14 +23,8 @@ const expectedVersionSchema = createObjectSchema({
 /** The records of the team's matches, and of the bracket matches that those lead to. */
 async function listTeamRecords(context) {
   const { firestore, reader, params } = context;
-  const matchLists = await Promise.all(
-    ['homeTeamId', 'awayTeamId'].map((field) =>
-      reader.listDocuments(getMatchesRef(firestore, params).where(field, '==', params.teamId)),
-    ),
-  );
-  const records = await reader.findDocuments(
-    matchLists.flat().map(({ id }) => getMatchRecordsRef(firestore, params).doc(id)),
-  );
+  const matches = await listTeamMatches(context, params);
+  const records = await reader.findDocuments(matches.map(({ id }) => getMatchRecordsRef(firestore, params).doc(id)));
   const laterRecords = await Promise.all(records.map(({ match }) => listLaterRecords(context, match)));
   return [...records, ...laterRecords.flat()];
 }
