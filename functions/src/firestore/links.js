@@ -1,20 +1,36 @@
-import { isCaptain } from '@cupside/domain';
+import { isCaptain, isLinkActive } from '@cupside/domain';
 import { getLinksRef, getTeamsRef } from './refs.js';
 
-export async function listActiveLinks({ firestore, reader, now }, scope) {
-  const links = await reader.listDocuments(getLinksRef(firestore, scope).where('expiresAt', '>', now));
-  return links.filter((link) => !link.revoked);
+export const getActiveLinksQuery = ({ firestore, now }, scope) =>
+  getLinksRef(firestore, scope).where('revoked', '==', false).where('expiresAt', '>', now);
+
+async function listActiveLinksBy({ firestore, reader, now }, scope, field, value) {
+  const links = await reader.listDocuments(getLinksRef(firestore, scope).where(field, '==', value));
+  return links.filter((link) => isLinkActive(link, now));
 }
+
+/** The active team and captain links of `scope.teamId`. */
+export const listTeamLinks = (context, scope) => listActiveLinksBy(context, scope, 'teamId', scope.teamId);
 
 export function revokeLinks({ firestore, transaction }, links) {
   for (const link of links) transaction.update(getLinksRef(firestore, link).doc(link.id), { revoked: true });
 }
 
-/** The active captain links of `team` if `entry` is its captain, who could take the vacant captaincy back with one. */
-export async function listCaptainLinks(context, { entry, team }) {
-  if (!isCaptain(entry, team)) return [];
-  const links = await listActiveLinks(context, entry);
-  return links.filter((link) => link.kind === 'captain' && link.teamId === team.id);
+/** The active links whose tokens the player of `entry` can read as the captain of `team`: none for any other player. */
+export async function listCaptainedLinks(context, { entry, team }) {
+  return isCaptain(entry, team) ? listTeamLinks(context, entry) : [];
+}
+
+async function listManagedLinks(context, { tournamentId, userId, role }) {
+  const { firestore, reader } = context;
+  const scope = { tournamentId };
+  if (role === 'organizer') return reader.listDocuments(getActiveLinksQuery(context, scope));
+  const teams = await reader.listDocuments(getTeamsRef(firestore, scope).where('captainId', '==', userId));
+  const linkLists = await Promise.all([
+    listActiveLinksBy(context, scope, 'createdBy', userId),
+    ...teams.map((team) => listTeamLinks(context, { tournamentId, teamId: team.id })),
+  ]);
+  return linkLists.flat();
 }
 
 /**
@@ -23,12 +39,6 @@ export async function listCaptainLinks(context, { entry, team }) {
  * transaction's last read.
  */
 export async function prepareLinkRevocation(context, membership) {
-  const { firestore, reader } = context;
-  const { userId, role } = membership;
-  const links = await listActiveLinks(context, membership);
-  const teams = await reader.listDocuments(getTeamsRef(firestore, membership).where('captainId', '==', userId));
-  const managedLinks = links.filter(
-    (link) => role === 'organizer' || link.createdBy === userId || teams.some((team) => team.id === link.teamId),
-  );
-  return () => revokeLinks(context, managedLinks);
+  const links = await listManagedLinks(context, membership);
+  return () => revokeLinks(context, links);
 }

@@ -7,7 +7,7 @@ import {
   requireOpenTournament,
   requireWithinLimit,
 } from '@cupside/domain';
-import { listActiveLinks } from '../../firestore/links.js';
+import { getActiveLinksQuery } from '../../firestore/links.js';
 import { getLinksRef, getTeamsRef } from '../../firestore/refs.js';
 import { requireLinkManager } from './requireLinkManager.js';
 
@@ -22,7 +22,7 @@ export const createLink = {
     requireOpenTournament(tournament);
     if (params.teamId)
       await reader.requireDocument(getTeamsRef(firestore, params).doc(params.teamId), 'team-not-found');
-    requireWithinLimit('activeLinks', (await listActiveLinks(context, params)).length + 1);
+    requireWithinLimit('activeLinks', (await reader.countDocuments(getActiveLinksQuery(context, params))) + 1);
 
     const linkRef = getLinksRef(firestore, params).doc();
     // Hexadecimal, because messaging apps drop a trailing "-" or "_" from a URL.

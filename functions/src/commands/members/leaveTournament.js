@@ -1,5 +1,6 @@
 import { createObjectSchema, idSchema, requireNonOwner } from '@cupside/domain';
 import { prepareMembershipEnd } from '../../firestore/endMembership.js';
+import { prepareLinkRevocation } from '../../firestore/links.js';
 import { getMembershipsRef } from '../../firestore/refs.js';
 import { requireMember } from '../authorization.js';
 
@@ -10,8 +11,10 @@ export const leaveTournament = {
   async executeCommand(context) {
     const { firestore, transaction, tournament, membership, userId, params } = context;
     requireNonOwner(tournament, userId);
+    const revokeManagedLinks = await prepareLinkRevocation(context, membership);
     const endMembership = await prepareMembershipEnd(context, membership);
 
+    revokeManagedLinks();
     endMembership();
     transaction.delete(getMembershipsRef(firestore, params).doc(userId));
   },

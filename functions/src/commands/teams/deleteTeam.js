@@ -1,10 +1,18 @@
 import { createObjectSchema, idSchema, planTeamDeletion, requireOpenTournament } from '@cupside/domain';
-import { listActiveLinks, revokeLinks } from '../../firestore/links.js';
-import { deleteMatchRecord } from '../../firestore/matchRecords.js';
+import { listTeamLinks, revokeLinks } from '../../firestore/links.js';
+import { deleteMatchRecord, listTeamMatches } from '../../firestore/matchRecords.js';
 import { getMatchesRef, getRosterRef, getTeamsRef, getTournamentRef } from '../../firestore/refs.js';
 import { releasePlayers } from '../../firestore/rosterEntries.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { requireOrganizer } from '../authorization.js';
+
+/** The other teams' matches are read only if the team's own allow the deletion and require a regeneration. */
+async function listDeletedMatches(context) {
+  const { firestore, reader, params } = context;
+  const planDeletion = (matches) => planTeamDeletion({ teamId: params.teamId, matches }).deletedMatches;
+  if (planDeletion(await listTeamMatches(context, params)).length === 0) return [];
+  return planDeletion(await reader.listDocuments(getMatchesRef(firestore, params)));
+}
 
 /** If the fixtures are deleted with the team, the tournament is a `draft` until they are generated again. */
 export const deleteTeam = {
@@ -17,10 +25,9 @@ export const deleteTeam = {
     const teamRef = getTeamsRef(firestore, params).doc(teamId);
     requireOpenTournament(tournament);
     await reader.requireDocument(teamRef, 'team-not-found');
-    const matches = await reader.listDocuments(getMatchesRef(firestore, params));
-    const { deletedMatches } = planTeamDeletion({ teamId, matches });
+    const deletedMatches = await listDeletedMatches(context);
     const rosterEntries = await reader.listDocuments(getRosterRef(firestore, params).where('teamId', '==', teamId));
-    const teamLinks = (await listActiveLinks(context, params)).filter((link) => link.teamId === teamId);
+    const teamLinks = await listTeamLinks(context, params);
 
     await releasePlayers(context, rosterEntries);
     revokeLinks(context, teamLinks);

@@ -1,5 +1,5 @@
 import { createObjectSchema, idSchema, requireOnRoster, requireOpenTournament } from '@cupside/domain';
-import { listCaptainLinks, revokeLinks } from '../../firestore/links.js';
+import { listCaptainedLinks, revokeLinks } from '../../firestore/links.js';
 import { clearCaptaincy, findPlayerWithTeam, releasePlayers } from '../../firestore/rosterEntries.js';
 import { requireTeamManager } from '../authorization.js';
 
@@ -13,10 +13,10 @@ export const removePlayer = {
     const { entry, team } = await findPlayerWithTeam(context);
     requireOpenTournament(context.tournament);
     requireOnRoster(entry, context.params.playerId);
-    const captainLinks = await listCaptainLinks(context, { entry, team });
+    const captainedLinks = await listCaptainedLinks(context, { entry, team });
 
     await releasePlayers(context, [entry]);
     clearCaptaincy(context, entry, team);
-    revokeLinks(context, captainLinks);
+    revokeLinks(context, captainedLinks);
   },
 };

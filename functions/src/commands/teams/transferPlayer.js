@@ -1,6 +1,6 @@
 import { createObjectSchema, idSchema, requireOnRoster, requireOpenTournament } from '@cupside/domain';
 import { getTeamCapacity, requireCapacity } from '../../firestore/capacity.js';
-import { listCaptainLinks, revokeLinks } from '../../firestore/links.js';
+import { listCaptainedLinks, revokeLinks } from '../../firestore/links.js';
 import { getRosterRef, getTeamsRef } from '../../firestore/refs.js';
 import { clearCaptaincy, findPlayerWithTeam } from '../../firestore/rosterEntries.js';
 import { requireOrganizer } from '../authorization.js';
@@ -20,10 +20,10 @@ export const transferPlayer = {
     if (entry.teamId === teamId) return;
     await reader.requireDocument(getTeamsRef(firestore, params).doc(teamId), 'team-not-found');
     await requireCapacity(context, getTeamCapacity(firestore, params));
-    const captainLinks = await listCaptainLinks(context, { entry, team: previousTeam });
+    const captainedLinks = await listCaptainedLinks(context, { entry, team: previousTeam });
 
     transaction.update(rosterRef.doc(playerId), { teamId, captaincyClaim: null });
     clearCaptaincy(context, entry, previousTeam);
-    revokeLinks(context, captainLinks);
+    revokeLinks(context, captainedLinks);
   },
 };

@@ -115,7 +115,7 @@ test('a captain who was taken off the team cannot return by the captain link', a
   await assertRefused(captain.runCommand('redeemLink', { token: link.token, isRejoining: true }), 'link-revoked');
 });
 
-test("transferring a captain revokes the team's captain link and keeps its team link", async () => {
+test("transferring a captain revokes the team's captain link and its team link", async () => {
   const [captainLink, { teamId }] = [await createTeamWithLink('captain'), await createTeamWithLink('team')];
   const teamLink = await createLink(organizer, { tournamentId, teamId: captainLink.teamId, kind: 'team' });
   const captain = await joinByLink(captainLink);
@@ -125,7 +125,7 @@ test("transferring a captain revokes the team's captain link and keeps its team 
   const links = await Promise.all([captainLink, teamLink].map(({ id }) => readDocument('links', id)));
   assert.deepEqual(
     links.map(({ revoked }) => revoked),
-    [true, false],
+    [true, true],
   );
 });
 

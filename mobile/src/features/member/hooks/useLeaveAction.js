@@ -6,7 +6,8 @@ import { useToast } from '../../../components/overlay/Toast.js';
 import { useLeaveTournamentMutation } from '../../../queries/member/memberMutations.js';
 import { useUnsentEdits } from '../../../queries/queue/useUnsentEdits.js';
 import { useSession } from '../../../queries/session/SessionContext.js';
-import { useMyTeamId, useTournamentQuery } from '../../../queries/tournament/tournamentQueries.js';
+import { useIsOrganizer } from '../../../queries/tournament/membershipQueries.js';
+import { useMyTeamId, useTeamsQuery, useTournamentQuery } from '../../../queries/tournament/tournamentQueries.js';
 
 /** The tournament menu's item for leaving. For the owner, it leads to the transfer that must come first. */
 export function useLeaveAction(tournamentId) {
@@ -18,6 +19,8 @@ export function useLeaveAction(tournamentId) {
   const leaveMutation = useLeaveTournamentMutation();
   const tournament = useTournamentQuery(tournamentId).data;
   const myTeamId = useMyTeamId(tournamentId);
+  const isOrganizer = useIsOrganizer(tournamentId);
+  const isCaptain = useTeamsQuery(tournamentId).data?.some((team) => team.captainId === userId);
   const { waitingEntries, heldEntries } = useUnsentEdits({ tournamentId });
   const unsentCount = waitingEntries.length + heldEntries.length;
 
@@ -25,6 +28,7 @@ export function useLeaveAction(tournamentId) {
     const { name } = tournament;
     const paragraphs = [
       t(myTeamId ? 'member.leave.playerMessage' : 'member.leave.message'),
+      (isOrganizer || isCaptain) && t('member.leave.linksWarning'),
       unsentCount > 0 && t('member.leave.unsentWarning', { count: unsentCount }),
     ];
     const isConfirmed = await confirmAction({

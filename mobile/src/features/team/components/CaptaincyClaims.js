@@ -17,7 +17,8 @@ export function CaptaincyClaims({ team, claimants, captain }) {
   function getDecisionProps(claimant) {
     const playerId = claimant?.id ?? null;
     const isLoading = isPending && variables.playerId === playerId;
-    const message = t(claimant ? 'link.claim.confirmed' : 'link.claim.declined', { name: claimant?.name });
+    const confirmationKey = captain ? 'link.claim.replaced' : 'link.claim.confirmed';
+    const message = t(claimant ? confirmationKey : 'link.claim.declined', { name: claimant?.name });
     return {
       isLoading,
       disabled: isPending && !isLoading,
