@@ -4,12 +4,14 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { dispatchCommand } from '../../functions/src/commands/dispatchCommand.js';
 import { runInTransaction } from '../../functions/src/firestore/runInTransaction.js';
 import { buildUser, createUser } from '../../functions/src/firestore/users.js';
+import { listUploads } from '../fakes/createMediaRouter.js';
 import { listAllDocuments } from './emulatorDocuments.js';
 
 function createMemoryMediaStore(filesByUrl) {
   return {
     findFile: async (url) => filesByUrl.get(url) ?? null,
     listUrls: async (ownerId) => [...filesByUrl.keys()].filter((url) => filesByUrl.get(url).ownerId === ownerId),
+    listUploads: async (interval) => listUploads(filesByUrl, interval),
     remove: async (url) => void filesByUrl.delete(url),
   };
 }
@@ -33,7 +35,7 @@ function createLocalClient({ services, filesByUrl }, userId) {
     mediaStore: {
       async upload({ contentType, byteCount = 1000 }) {
         const url = `https://media.example/${randomUUID()}`;
-        filesByUrl.set(url, { ownerId: userId, contentType, byteCount });
+        filesByUrl.set(url, { ownerId: userId, contentType, byteCount, uploadedAt: Date.now() });
         return url;
       },
     },

@@ -4,6 +4,13 @@ import { raw, Router } from 'express';
 
 const MAX_UPLOAD_SIZE = '200mb';
 
+/** `MediaStore.listUploads` for files that are held in memory. */
+export function listUploads(filesByUrl, { startsAt, endsAt }) {
+  return [...filesByUrl]
+    .filter(([, { uploadedAt }]) => startsAt <= uploadedAt && uploadedAt < endsAt)
+    .map(([url, { ownerId }]) => ({ url, ownerId }));
+}
+
 /** The vendor's side of the fake MediaStore and Moderator. Files stay in memory. Mount it at `/media`. */
 export function createMediaRouter({ devServerUrl }, { auth }) {
   const filesByUrl = new Map();
@@ -18,7 +25,8 @@ export function createMediaRouter({ devServerUrl }, { auth }) {
     const ownerId = await findCallerId(request);
     if (!ownerId) return response.sendStatus(401);
     const url = `${devServerUrl}/media/files/${randomBytes(16).toString('hex')}`;
-    filesByUrl.set(url, { ownerId, name: request.query.name, contentType: request.query.type, bytes: request.body });
+    const { name, type: contentType } = request.query;
+    filesByUrl.set(url, { ownerId, name, contentType, bytes: request.body, uploadedAt: Date.now() });
     return response.json(url);
   });
 
@@ -45,6 +53,10 @@ export function createMediaRouter({ devServerUrl }, { auth }) {
 
   router.get('/urls', (request, response) => {
     response.json([...filesByUrl].filter(([, file]) => file.ownerId === request.query.ownerId).map(([url]) => url));
+  });
+
+  router.get('/uploads', ({ query }, response) => {
+    response.json(listUploads(filesByUrl, { startsAt: Number(query.startsAt), endsAt: Number(query.endsAt) }));
   });
 
   router.get('/verdict', (request, response) => {

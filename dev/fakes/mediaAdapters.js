@@ -31,6 +31,7 @@ export function createServerMediaStore(environment) {
   return {
     findFile: (url) => requestMediaRouter(environment, 'description', { url }),
     listUrls: (ownerId) => requestMediaRouter(environment, 'urls', { ownerId }),
+    listUploads: ({ startsAt, endsAt }) => requestMediaRouter(environment, 'uploads', { startsAt, endsAt }),
     remove: (url) => requestMediaRouter(environment, 'files', { url }, { method: 'DELETE' }),
   };
 }

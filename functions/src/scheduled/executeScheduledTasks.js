@@ -1,10 +1,11 @@
 import pMap from 'p-map';
 import { enqueueDueReminders } from './enqueueDueReminders.js';
+import { removeUnusedUploads } from './removeUnusedUploads.js';
 import { retryStalledJobs } from './retryStalledJobs.js';
 
-const TASKS = [enqueueDueReminders, retryStalledJobs];
+export const SCHEDULED_TASKS = [enqueueDueReminders, removeUnusedUploads, retryStalledJobs];
 
 /** One task's failure does not stop the others. */
 export async function executeScheduledTasks(services, now) {
-  await pMap(TASKS, (executeTask) => executeTask(services, now), { stopOnError: false });
+  await pMap(SCHEDULED_TASKS, (executeTask) => executeTask(services, now), { stopOnError: false });
 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 const MIN_RANDOM_CHARACTER_COUNT = 22;
+const MAX_CLOCK_SKEW_MS = 60_000;
 
 /**
  * What every MediaStore must do; see docs/vendors.md. `mediaStore` is the server's half. `createUploader()` resolves to
@@ -63,6 +64,18 @@ export function describeMediaStoreContract({ mediaStore, createUploader }) {
       const [{ userId, url }] = await Promise.all([uploadAsNewUser(), uploadAsNewUser()]);
 
       assert.deepEqual(await mediaStore.listUrls(userId), [url]);
+    });
+
+    test('listUploads returns a file and its owner only for an interval that holds the upload', async () => {
+      const startsAt = Date.now() - MAX_CLOCK_SKEW_MS;
+      const { userId, url } = await uploadAsNewUser();
+      const endsAt = Date.now() + MAX_CLOCK_SKEW_MS;
+      const findUpload = async (interval) =>
+        (await mediaStore.listUploads(interval)).find((upload) => upload.url === url);
+
+      assert.deepEqual(await findUpload({ startsAt, endsAt }), { url, ownerId: userId });
+      assert.equal(await findUpload({ startsAt: 0, endsAt: startsAt }), undefined);
+      assert.equal(await findUpload({ startsAt: endsAt, endsAt: endsAt + 1 }), undefined);
     });
 
     test('a removed file is no longer served', async () => {
