@@ -32,3 +32,9 @@ export function writeDocuments(environment, documents) {
   }));
   return postToEmulator(environment, 'commit', { writes });
 }
+
+export async function deleteAllDocuments({ ports, projectId }) {
+  const url = `http://${HOST}:${ports.firestore}/emulator/v1/${getDocumentsName(projectId)}`;
+  const response = await fetch(url, { method: 'DELETE' });
+  if (!response.ok) throw new Error(`Clearing projectId=${projectId} failed with status=${response.status}`);
+}

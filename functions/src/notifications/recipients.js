@@ -13,12 +13,17 @@ async function* readPages(query) {
   }
 }
 
-/** `documents` each name a `userId`. Access is read now, because it may have ended since the job was written. */
-async function loadRecipients({ firestore, params }, documents) {
+/**
+ * `documents` are the preferences that have `category` on or, without one, the memberships. Access is read now, because
+ * it may have ended since the job was written.
+ */
+async function loadRecipients({ firestore, params }, documents, category) {
   const reader = createReader(firestore);
   const [users, memberships] = await Promise.all([
     reader.findDocuments(documents.map(({ userId }) => getUserRef(firestore, userId))),
-    reader.findDocuments(documents.map(({ userId }) => getMembershipsRef(firestore, params).doc(userId))),
+    category
+      ? reader.findDocuments(documents.map(({ userId }) => getMembershipsRef(firestore, params).doc(userId)))
+      : documents,
   ]);
   const recipients = documents
     .map(({ onlyMyTeam }, index) => ({ user: users[index], membership: memberships[index], onlyMyTeam }))
@@ -43,6 +48,6 @@ export async function* readRecipientPages(context, category) {
   const { firestore, params } = context;
   const query = category
     ? getPreferencesRef(firestore, params).where(category, '==', true)
-    : getMembershipsRef(firestore, params).where('state', '==', 'approved').select('userId');
-  for await (const documents of readPages(query)) yield loadRecipients(context, documents);
+    : getMembershipsRef(firestore, params).where('state', '==', 'approved').select('userId', 'state');
+  for await (const documents of readPages(query)) yield loadRecipients(context, documents, category);
 }

@@ -3,6 +3,8 @@ import { writeMatchRecord } from '../../firestore/matchRecords.js';
 import { getMatchesRef, getMatchRecordsRef, getVenuesRef } from '../../firestore/refs.js';
 import { requireOrganizer } from '../authorization.js';
 
+const STATUSES_WITHOUT_RESULT = ['scheduled', 'live', 'postponed'];
+
 /** The document stays, so that played matches keep the venue's name. Postponed matches lose the venue. */
 export const deleteVenue = {
   paramsSchema: createObjectSchema({ tournamentId: idSchema, venueId: idSchema }),
@@ -13,7 +15,9 @@ export const deleteVenue = {
     const { venueId } = params;
     const venueRef = getVenuesRef(firestore, params).doc(venueId);
     await reader.requireDocument(venueRef, 'venue-not-found');
-    const matches = await reader.listDocuments(getMatchesRef(firestore, params).where('venueId', '==', venueId));
+    const matches = await reader.listDocuments(
+      getMatchesRef(firestore, params).where('venueId', '==', venueId).where('status', 'in', STATUSES_WITHOUT_RESULT),
+    );
     requireDeletableVenue({ tournament, venueId, matches });
     const postponedRecords = await reader.findDocuments(
       matches
