@@ -5,10 +5,11 @@ import { getStatsRef, getTeamsRef, getTournamentRef } from './refs.js';
 export function readCompetition({ firestore, params }) {
   return firestore.runTransaction(
     async (transaction) => {
-      const [[tournament, storedStandings], teams, { records, readTime }] = await Promise.all([
+      // The other reads wait for the first, which begins the transaction. The records take two round trips, so they lead.
+      const [{ records, readTime }, [tournament, storedStandings], teams] = await Promise.all([
+        readMatchRecords({ firestore, transaction }, params),
         transaction.getAll(getTournamentRef(firestore, params), getStatsRef(firestore, params).doc('standings')),
         transaction.get(getTeamsRef(firestore, params)),
-        readMatchRecords({ firestore, transaction }, params),
       ]);
       return {
         tournament: tournament.data(),
