@@ -1,6 +1,8 @@
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32, huge: 48 };
 export const radii = { xs: 6, sm: 10, md: 14, lg: 20, xl: 28, full: 999 };
 export const TOUCH_TARGET = 48;
+/** A window under this width takes the smaller text sizes. */
+export const NARROW_WIDTH = 360;
 
 // One family per weight: Android does not select a runtime-loaded font by `fontWeight`.
 export const fontFamilies = {

@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStyles } from '../../theme/ThemeContext.js';
 import { Button } from '../Button.js';
 import { Row } from '../Stack.js';
@@ -14,10 +15,14 @@ function DialogPanel({ title, message, confirmLabel, cancelLabel, onAnswer }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const progress = useEntranceProgress();
+  const zoomStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ scale: 0.94 + 0.06 * progress.get() }],
+  }));
   return (
     <View style={styles.layer}>
       <Scrim progress={progress} onPress={() => onAnswer(false)} />
-      <View role="alertdialog" aria-modal aria-label={title} style={styles.panel}>
+      <Animated.View role="alertdialog" aria-modal aria-label={title} style={[styles.panel, zoomStyle]}>
         <ScrollView contentContainerStyle={styles.texts}>
           <Text variant="subheadline" role="heading">
             {title}
@@ -28,7 +33,7 @@ function DialogPanel({ title, message, confirmLabel, cancelLabel, onAnswer }) {
           <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={() => onAnswer(false)} />
           <Button variant="destructiveText" label={confirmLabel} onPress={() => onAnswer(true)} />
         </Row>
-      </View>
+      </Animated.View>
     </View>
   );
 }

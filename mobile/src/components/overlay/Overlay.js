@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useEffectEvent, useId, useLayoutEffect, useState } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
 
+const EXIT_ANIMATION = FadeOut.duration(150);
 const OverlayContext = createContext(null);
 
 /**
@@ -19,15 +21,16 @@ export function OverlayProvider({ children }) {
         {children}
       </View>
       {overlays.map(({ id, element, isVisible, onClose }) => (
-        <View
+        <Animated.View
           key={id}
+          exiting={EXIT_ANIMATION}
           collapsable={false}
           aria-hidden={id !== topOverlay?.id}
           onAccessibilityEscape={onClose}
           style={isVisible ? StyleSheet.absoluteFill : styles.hidden}
         >
           {element}
-        </View>
+        </Animated.View>
       ))}
     </OverlayContext>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +12,7 @@ import { Column, Row } from '../Stack.js';
 import { Text } from '../Text.js';
 import { Overlay } from './Overlay.js';
 import { Scrim, useEntranceProgress } from './Scrim.js';
+import { useDragToClose } from './useDragToClose.js';
 import { useToastClearance } from './useToastClearance.js';
 
 function SheetPanel({ title, subtitle, leading, footer, errorMessage, onClose, children }) {
@@ -19,7 +21,10 @@ function SheetPanel({ title, subtitle, leading, footer, errorMessage, onClose, c
   const insets = useSafeAreaInsets();
   const handleLayout = useToastClearance();
   const progress = useEntranceProgress();
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - progress.get()) * 320 }] }));
+  const { dragGesture, dragDistance } = useDragToClose(onClose);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: `${(1 - progress.get()) * 100}%` }, { translateY: dragDistance.get() }],
+  }));
   return (
     <View style={styles.layer}>
       <Scrim progress={progress} onPress={onClose} />
@@ -35,21 +40,25 @@ function SheetPanel({ title, subtitle, leading, footer, errorMessage, onClose, c
           onLayout={handleLayout}
           style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }, slideStyle]}
         >
-          <View style={styles.handle} />
-          <Row gap="md" style={styles.header}>
-            {leading}
-            <Column isFlexible>
-              <Text variant="subheadline" weight={800} role="heading" maxFontSizeMultiplier={1.4}>
-                {title}
-              </Text>
-              {Boolean(subtitle) && (
-                <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.4}>
-                  {subtitle}
-                </Text>
-              )}
-            </Column>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </Row>
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false}>
+              <View style={styles.handle} />
+              <Row gap="md" style={styles.header}>
+                {leading}
+                <Column isFlexible>
+                  <Text variant="subheadline" weight={800} role="heading" maxFontSizeMultiplier={1.4}>
+                    {title}
+                  </Text>
+                  {Boolean(subtitle) && (
+                    <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.4}>
+                      {subtitle}
+                    </Text>
+                  )}
+                </Column>
+                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              </Row>
+            </View>
+          </GestureDetector>
           <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll} contentContainerStyle={styles.content}>
             {children}
           </ScrollView>

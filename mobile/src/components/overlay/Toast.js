@@ -14,8 +14,7 @@ import { ToastClearanceContext } from './useToastClearance.js';
 
 const SUCCESS_DURATION_MS = 3000;
 const ERROR_DURATION_MS = 6000;
-/** Clears a tab bar, or one row of controls. */
-const MIN_CLEARANCE = 76;
+const MIN_CLEARANCE = 8;
 const ToastContext = createContext(null);
 
 /** The dark pill, for use inside a layout too. `action` is the props of a `Button`. */
