@@ -10,6 +10,8 @@ import { useAnnouncement } from './useAnnouncement.js';
 
 /** With less room than this for the texts, the action moves under them. */
 const MIN_TEXT_WIDTH = 140;
+/** A strip does not scroll away, so its texts grow less. */
+const MAX_STRIP_FONT_SCALE = 1.4;
 
 /** `action` is the props of a `Button`. `isFullWidth` makes it a strip under a header. */
 export function Banner({ tone = 'info', icon, title, message, action, isFullWidth }) {
@@ -17,6 +19,7 @@ export function Banner({ tone = 'info', icon, title, message, action, isFullWidt
   const { fontScale } = useWindowDimensions();
   const { foreground, background } = TONES[tone];
   const toneStyle = { backgroundColor: colors[background], borderLeftColor: colors[foreground] };
+  const maxFontScale = isFullWidth ? MAX_STRIP_FONT_SCALE : 2;
   useAnnouncement(tone === 'error' ? title : null);
   return (
     <Row
@@ -26,15 +29,19 @@ export function Banner({ tone = 'info', icon, title, message, action, isFullWidt
     >
       {icon && <Icon name={icon} size={22} color={foreground} />}
       <Row isFlexible isWrapped>
-        <Column style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <Text variant="label">{title}</Text>
+        <Column style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * Math.min(fontScale, maxFontScale) }]}>
+          <Text variant="label" maxFontSizeMultiplier={maxFontScale}>
+            {title}
+          </Text>
           {Boolean(message) && (
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontScale}>
               {message}
             </Text>
           )}
         </Column>
-        {action && <Button variant="link" color={foreground} {...action} style={styles.action} />}
+        {action && (
+          <Button variant="link" color={foreground} maxFontScale={maxFontScale} {...action} style={styles.action} />
+        )}
       </Row>
     </Row>
   );

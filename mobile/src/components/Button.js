@@ -4,6 +4,7 @@ import { TOUCH_TARGET } from '../theme/tokens.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { useIsTextLarge } from './useIsTextLarge.js';
 
 const CONTENT_COLORS = {
   primary: 'onAccent',
@@ -20,6 +21,7 @@ export function Button({
   trailingIcon,
   variant = 'primary',
   color: contentColor = CONTENT_COLORS[variant],
+  maxFontScale = 2,
   isCompact,
   isLoading,
   disabled,
@@ -28,6 +30,7 @@ export function Button({
 }) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
+  const hasIcons = !useIsTextLarge();
   const color = disabled ? 'textTertiary' : contentColor;
   const isFilled = ['primary', 'secondary', 'destructive'].includes(variant);
   const isSmall = isCompact || !isFilled;
@@ -48,18 +51,19 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator color={colors[color]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} color={color} size={isSmall ? 18 : 20} />
+        hasIcons && icon && <Icon name={icon} color={color} size={isSmall ? 18 : 20} />
       )}
       <Text
         variant={isSmall ? 'label' : 'bodyStrong'}
         weight={isFilled ? 700 : 600}
         color={color}
         align="center"
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} color={color} size={isSmall ? 18 : 20} />}
+      {hasIcons && trailingIcon && <Icon name={trailingIcon} color={color} size={isSmall ? 18 : 20} />}
     </Touchable>
   );
 }

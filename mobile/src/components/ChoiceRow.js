@@ -5,9 +5,9 @@ import { ListRow } from './ListRow.js';
 export function ChoiceRow({ isSelected, ...props }) {
   const icon = (
     <Icon
-      name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+      name={isSelected ? 'check-circle' : 'circle-outline'}
       size={24}
-      color={isSelected ? 'accentText' : 'textTertiary'}
+      color={isSelected ? 'text' : 'textTertiary'}
     />
   );
   return <ListRow role="radio" aria-checked={isSelected} trailing={icon} {...props} />;

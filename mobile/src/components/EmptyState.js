@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../theme/ThemeContext.js';
 import { spacing } from '../theme/tokens.js';
@@ -8,12 +8,16 @@ import { IconTile } from './IconTile.js';
 import { Column } from './Stack.js';
 import { Text } from './Text.js';
 
-function IconArtwork({ icon, tone }) {
+/** Below this window height, in unscaled text units, the artwork shrinks to keep the texts in view. */
+const MIN_HEIGHT_FOR_FULL_ARTWORK = 700;
+const MAX_TEXT_WIDTH = 310;
+
+function IconArtwork({ icon, tone, size }) {
   const { colors } = useTheme();
   return (
-    <Column align="center" justify="center" style={styles.iconArtwork}>
+    <Column align="center" justify="center" style={{ width: size, height: size }}>
       <View style={StyleSheet.absoluteFill} aria-hidden>
-        <Svg width={148} height={148}>
+        <Svg width={size} height={size} viewBox="0 0 148 148">
           <Circle cx={74} cy={74} r={60} fill={colors.inset} />
           <Circle
             cx={74}
@@ -28,7 +32,7 @@ function IconArtwork({ icon, tone }) {
         </Svg>
       </View>
       <View style={styles.tilted}>
-        <IconTile icon={icon} tone={tone} size={72} />
+        <IconTile icon={icon} tone={tone} size={size / 2} />
       </View>
     </Column>
   );
@@ -36,14 +40,21 @@ function IconArtwork({ icon, tone }) {
 
 /** An `artwork` image or an `icon`, what is going on, and the next step. `action` is the props of a `Button`. */
 export function EmptyState({ artwork, icon, tone = 'brand', title, message, action, children }) {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_HEIGHT_FOR_FULL_ARTWORK;
   return (
-    <Column gap="lg" align="center" justify="center" style={styles.container}>
+    <Column gap="lg" align="center" justify="center" style={[styles.container, isCompact && styles.compactContainer]}>
       {artwork ? (
-        <Image source={artwork} accessibilityLabel="" contentFit="contain" style={styles.artwork} />
+        <Image
+          source={artwork}
+          accessibilityLabel=""
+          contentFit="contain"
+          style={isCompact ? styles.compactArtwork : styles.artwork}
+        />
       ) : (
-        <IconArtwork icon={icon} tone={tone} />
+        <IconArtwork icon={icon} tone={tone} size={isCompact ? 96 : 148} />
       )}
-      <Column gap="sm" style={styles.texts}>
+      <Column gap="sm" style={{ maxWidth: MAX_TEXT_WIDTH * fontScale }}>
         <Text variant="headline" role="heading" align="center">
           {title}
         </Text>
@@ -65,10 +76,10 @@ export function EmptyState({ artwork, icon, tone = 'brand', title, message, acti
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: spacing.xxl },
+  compactContainer: { paddingVertical: 0 },
   artwork: { width: 260, height: 220 },
-  iconArtwork: { width: 148, height: 148 },
+  compactArtwork: { width: 156, height: 132 },
   tilted: { transform: [{ rotate: '-8deg' }] },
-  texts: { maxWidth: 310 },
   action: { minWidth: 200 },
   children: { alignSelf: 'stretch' },
 });

@@ -2,17 +2,20 @@ import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState.js';
 import { Screen } from './Screen.js';
+import { Column } from './Stack.js';
 
 function CrashFallback({ onRestart }) {
   const { t } = useTranslation();
   return (
     <Screen>
-      <EmptyState
-        icon="whistle-outline"
-        title={t('common.crashTitle')}
-        message={t('common.crashMessage')}
-        action={{ label: t('common.restart'), onPress: onRestart }}
-      />
+      <Column isFlexible padding="lg">
+        <EmptyState
+          icon="whistle-outline"
+          title={t('common.crashTitle')}
+          message={t('common.crashMessage')}
+          action={{ label: t('common.restart'), onPress: onRestart }}
+        />
+      </Column>
     </Screen>
   );
 }

@@ -4,12 +4,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { useStyles, useTheme } from '../theme/ThemeContext.js';
+import { NARROW_WIDTH } from '../theme/tokens.js';
 import { FocusedStatusBar } from './FocusedStatusBar.js';
 import { IconButton } from './IconButton.js';
 import { Column, Row } from './Stack.js';
 import { Text } from './Text.js';
 
-/** Cupside's diagonal stripes, filling the right edge of their parent. A parent over 112 high needs a larger `width`. */
+/** Cupside's diagonal stripes, filling the right edge of their parent. */
 export function Wedges({ color, opacity = 1 }) {
   const styles = useStyles(createStyles);
   return (
@@ -31,6 +32,7 @@ export function Header({ title, subtitle, actions, variant = 'plain', isModal, i
   const styles = useStyles(createStyles);
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const isBand = variant === 'band';
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.4, align: isCentered ? 'center' : undefined };
   return (
@@ -68,6 +70,8 @@ export function Header({ title, subtitle, actions, variant = 'plain', isModal, i
               weight={isBand ? 500 : 400}
               color={isBand ? 'onAccentSecondary' : 'textSecondary'}
               {...textProps}
+              maxFontSizeMultiplier={1.2}
+              size={isNarrow ? 12 : undefined}
             >
               {subtitle}
             </Text>
@@ -83,7 +87,7 @@ export function Header({ title, subtitle, actions, variant = 'plain', isModal, i
 export function RootHeader({ title, actions }) {
   const styles = useStyles(createStyles);
   const { isDark } = useTheme();
-  const isNarrow = useWindowDimensions().width < 360;
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const insets = useSafeAreaInsets();
   return (
     <View style={{ paddingTop: insets.top }}>

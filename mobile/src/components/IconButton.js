@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { darkColors } from '../theme/colors.js';
 import { useStyles } from '../theme/ThemeContext.js';
 import { TOUCH_TARGET } from '../theme/tokens.js';
 import { Icon } from './Icon.js';
@@ -36,7 +37,7 @@ const createStyles = ({ colors }) =>
     disc: { width: 40, height: 40, borderRadius: 20, alignItems: 'center', justifyContent: 'center' },
     outlined: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.card },
     onAccent: { backgroundColor: colors.onAccentDisc },
-    onImage: { backgroundColor: colors.scrimLight },
+    onImage: { borderWidth: 1, borderColor: darkColors.outline, backgroundColor: colors.scrimLight },
     filled: { backgroundColor: colors.accent },
     disabled: { opacity: 0.35 },
     dot: {

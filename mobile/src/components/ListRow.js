@@ -5,18 +5,23 @@ import { IconTile } from './IconTile.js';
 import { Column, Row } from './Stack.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { useIsTextLarge } from './useIsTextLarge.js';
 
-/** Leads with `icon` or `leading`. A pressable row without `trailing` ends in a chevron. */
-export function ListRow({ icon, tone, leading, title, caption, trailing, onPress, style, ...props }) {
+/**
+ * Leads with `icon`, which gives way to large text, or with `leading`. A pressable row without `trailing` ends in a
+ * chevron. `captionProps` go to the caption's `Text`.
+ */
+export function ListRow({ icon, tone, leading, title, caption, captionProps, trailing, onPress, style, ...props }) {
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon ? !isTextLarge && <IconTile icon={icon} tone={tone} /> : leading}
       <Column isFlexible>
         <Text variant="bodyStrong" color={tone === 'error' ? 'error' : 'text'}>
           {title}
         </Text>
         {Boolean(caption) && (
-          <Text variant="detail" color="textSecondary">
+          <Text variant="detail" color="textSecondary" {...captionProps}>
             {caption}
           </Text>
         )}

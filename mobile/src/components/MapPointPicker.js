@@ -104,6 +104,8 @@ const createStyles = ({ colors, spacing, radii }) =>
       paddingHorizontal: spacing.md,
       paddingVertical: 6,
       borderRadius: radii.full,
+      borderWidth: 1,
+      borderColor: colors.outline,
       backgroundColor: colors.panel,
       pointerEvents: 'none',
     },

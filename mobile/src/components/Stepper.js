@@ -4,7 +4,8 @@ import { IconButton } from './IconButton.js';
 import { Row } from './Stack.js';
 import { Text } from './Text.js';
 
-export function Stepper({ label, value, valueText = String(value), min, max, step = 1, onChange }) {
+/** `isLarge` is for a value that is the subject of its card. */
+export function Stepper({ label, value, valueText = String(value), min, max, step = 1, isLarge, onChange }) {
   const { t } = useTranslation();
   return (
     <Row gap="xs">
@@ -14,7 +15,13 @@ export function Stepper({ label, value, valueText = String(value), min, max, ste
         disabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <Text variant="numeral" align="center" aria-live="polite" style={styles.value}>
+      <Text
+        variant="numeral"
+        align="center"
+        size={isLarge ? 40 : undefined}
+        aria-live="polite"
+        style={isLarge ? styles.largeValue : styles.value}
+      >
         {valueText}
       </Text>
       <IconButton
@@ -27,4 +34,4 @@ export function Stepper({ label, value, valueText = String(value), min, max, ste
   );
 }
 
-const styles = StyleSheet.create({ value: { minWidth: 44 } });
+const styles = StyleSheet.create({ value: { minWidth: 44 }, largeValue: { minWidth: 112 } });

@@ -44,7 +44,7 @@ export function TextField({ label, icon, hint, errorMessage, isValid, onBlur, st
           style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
           {...inputProps}
         />
-        {Boolean(errorMessage) && <Icon name="alert-circle" color="error" />}
+        {Boolean(errorMessage) && !inputProps.multiline && <Icon name="alert-circle" color="error" />}
         {isValid && !errorMessage && <Icon name="check" color="success" />}
       </Row>
       <FieldError message={errorMessage} />

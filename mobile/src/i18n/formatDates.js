@@ -39,8 +39,13 @@ export const formatDayAndTime = (instant) => `${formatRelativeDay(instant)} ${fo
 /** `date` is `YYYY-MM-DD`; `formatName` is `shortDate`, `longDate` or `day`. */
 export const formatDate = (date, formatName = 'shortDate') => formatInstant(parseISO(date), formatName);
 
+const preventLineBreaks = (text) => text.replaceAll(' ', '\u00A0');
+
+/** A line can break between the two dates, but not inside one. */
 export function formatDateRange({ startDate, endDate }, endFormatName = 'shortDate') {
-  const endText = formatDate(endDate, endFormatName);
-  const startText = formatDate(startDate, endFormatName === 'longDate' ? 'dayAndMonth' : 'shortDate');
-  return startDate === endDate ? endText : `${startText} – ${endText}`;
+  const endText = preventLineBreaks(formatDate(endDate, endFormatName));
+  const startText = preventLineBreaks(
+    formatDate(startDate, endFormatName === 'longDate' ? 'dayAndMonth' : 'shortDate'),
+  );
+  return startDate === endDate ? endText : `${startText}\u00A0– ${endText}`;
 }
