@@ -6,6 +6,7 @@ const readUserLanguage = async (backend, { userId }) =>
 async function chooseLanguage(phone, name) {
   await phone.tapTab('Profile');
   await phone.tapButton('Settings');
+  await phone.getText('Language').click();
   await phone.page.getByRole('radio', { name }).click();
 }
 

@@ -13,6 +13,7 @@ import { ThemeScope } from '../../../theme/ThemeContext.js';
 import { spacing } from '../../../theme/tokens.js';
 import { EntryActions } from '../components/EntryActions.js';
 import { ScoreArtwork } from '../components/ScoreArtwork.js';
+import { SkyFade } from '../components/SkyFade.js';
 import { SuspensionNotice } from '../components/SuspensionNotice.js';
 
 export function WelcomeScreen() {
@@ -28,6 +29,7 @@ export function WelcomeScreen() {
         <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
           <Column gap="xxl" justify="space-between" style={[styles.artwork, { paddingTop: insets.top + spacing.xl }]}>
             <Image source={stadiumImage} accessibilityLabel="" style={styles.stadium} />
+            <SkyFade height={insets.top + 112} />
             <Column align="center">
               <Logo size={40} isTwoTone />
             </Column>
@@ -58,6 +60,7 @@ export function WelcomeScreen() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  stadium: { position: 'absolute', top: 0, left: 0, right: 0, aspectRatio: 390 / 412 },
+  // Anchored to the score card, so that a short window crops the sky and not the wedges.
+  stadium: { position: 'absolute', bottom: spacing.xxxl, left: 0, right: 0, aspectRatio: 390 / 412 },
   artwork: { flexGrow: 1, paddingHorizontal: spacing.xxl, overflow: 'hidden' },
 });

@@ -22,7 +22,7 @@ function TeamLine({ team, score, isStale }) {
   return (
     <Row gap="md">
       <Crest team={team} size={32} />
-      <Text variant="heading" weight={600} numberOfLines={1} style={styles.flexibleText}>
+      <Text variant="heading" weight={600} numberOfLines={2} maxFontSizeMultiplier={1.5} style={styles.flexibleText}>
         {team?.name}
       </Text>
       <ScoreNumeral score={score} size={32} color={isStale ? 'textSecondary' : 'text'} />
@@ -64,7 +64,13 @@ export function LiveMatchCard({ entry, isStale, onPress, style }) {
               ) : (
                 <LiveBadge minute={minute} />
               )}
-              <Text variant="detail" color="textSecondary" numberOfLines={1} style={styles.flexibleText}>
+              <Text
+                variant="detail"
+                color="textSecondary"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+                style={styles.flexibleText}
+              >
                 {match.stage === 'league'
                   ? t('discover.myTournaments.tournamentAndRound', { name: tournament.name, round: match.round })
                   : tournament.name}
@@ -77,7 +83,14 @@ export function LiveMatchCard({ entry, isStale, onPress, style }) {
       </ThemeScope>
       <Row gap="sm" style={styles.footer}>
         <Icon name="soccer" size={18} color="onAccent" />
-        <Text variant="label" weight={700} color="onAccent" numberOfLines={1} style={styles.flexibleText}>
+        <Text
+          variant="label"
+          weight={700}
+          color="onAccent"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+          style={styles.flexibleText}
+        >
           {formatFooterText()}
         </Text>
         <Icon name="chevron-right" color="onAccent" />
@@ -91,5 +104,11 @@ const createStyles = ({ colors, spacing, radii }) =>
     card: { overflow: 'hidden', borderRadius: radii.lg, backgroundColor: colors.panel },
     body: { overflow: 'hidden' },
     flexibleText: { flex: 1 },
-    footer: { minHeight: 36, paddingLeft: spacing.lg, paddingRight: spacing.md, backgroundColor: colors.accent },
+    footer: {
+      minHeight: 36,
+      paddingVertical: spacing.sm,
+      paddingLeft: spacing.lg,
+      paddingRight: spacing.md,
+      backgroundColor: colors.accent,
+    },
   });

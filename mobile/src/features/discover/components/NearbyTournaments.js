@@ -15,7 +15,7 @@ import { NearbyMap } from './NearbyMap.js';
 function NoneNearby({ onCreate }) {
   const { t } = useTranslation();
   return (
-    <Column gap="sm" padding="lg" align="center" justify="center" style={styles.empty}>
+    <Column gap="sm" align="center" justify="center" style={styles.empty}>
       <Text variant="headline" role="heading" align="center">
         {t('discover.nearby.emptyTitle')}
       </Text>
@@ -86,6 +86,6 @@ export function NearbyTournaments({ position, onRefreshPosition, onOpen, onCreat
 
 const styles = StyleSheet.create({
   listHeader: { paddingVertical: 4 },
-  empty: { flexGrow: 1 },
+  empty: { flexGrow: 1, paddingVertical: 16 },
   createButton: { marginTop: 12 },
 });

@@ -1,10 +1,11 @@
 import { Image } from 'expo-image';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import stadiumArtwork from '../../../assets/artwork/stadium-header.svg';
 import { Column } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { useStyles } from '../../../theme/ThemeContext.js';
+import { NARROW_WIDTH } from '../../../theme/tokens.js';
 import { AccessBadge } from './AccessBadge.js';
 
 const ARTWORK_HEIGHT = 249;
@@ -14,6 +15,7 @@ const HEADER_BAR_HEIGHT = 65;
 export function PreviewHero({ name, accessState }) {
   const styles = useStyles(createStyles);
   const { top } = useSafeAreaInsets();
+  const isTitleCompact = useWindowDimensions().width < NARROW_WIDTH || name.length > LONG_NAME_LENGTH;
   const badgeProps = accessState === 'none' && { tone: 'brand' };
   return (
     <Column
@@ -31,9 +33,10 @@ export function PreviewHero({ name, accessState }) {
       />
       <AccessBadge accessState={accessState} {...badgeProps} />
       <Text
-        variant={name.length > LONG_NAME_LENGTH ? 'headline' : 'display'}
+        variant={isTitleCompact ? 'headline' : 'display'}
         role="heading"
         color="white"
+        maxFontSizeMultiplier={1.2}
         style={styles.name}
       >
         {name}
@@ -50,5 +53,5 @@ const createStyles = ({ colors, spacing }) =>
       padding: spacing.xl,
       backgroundColor: colors.night,
     },
-    name: { marginRight: 64 },
+    name: { marginRight: spacing.huge, textShadowColor: colors.night, textShadowRadius: 8 },
   });

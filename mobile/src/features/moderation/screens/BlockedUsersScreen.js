@@ -11,6 +11,7 @@ import { QueryState } from '../../../components/QueryState.js';
 import { Screen } from '../../../components/Screen.js';
 import { Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
+import { useIsTextLarge } from '../../../components/useIsTextLarge.js';
 import { formatDay } from '../../../i18n/formatDates.js';
 import { useBlockActions, useBlockedUsersQuery } from '../../../queries/moderation/blockQueries.js';
 import { spacing } from '../../../theme/tokens.js';
@@ -18,25 +19,25 @@ import { spacing } from '../../../theme/tokens.js';
 function BlockedUserRow({ block }) {
   const { t } = useTranslation();
   const { unblockUser } = useBlockActions();
+  const isTextLarge = useIsTextLarge();
   const name = block.name ?? t('moderation.blockedUsers.unknownName');
   return (
     <Card padding="md">
       <Row gap="sm" justify="flex-end" isWrapped>
         <ListRow
-          leading={<Avatar id={block.playerId ?? block.blockedId} name={block.name} />}
+          leading={!isTextLarge && <Avatar id={block.playerId ?? block.blockedId} name={block.name} />}
           title={name}
           caption={
             block.isWaiting
               ? t('moderation.blockedUsers.waiting')
               : t('moderation.blockedUsers.since', { day: formatDay(block.createdAt) })
           }
-          style={styles.identity}
+          style={[styles.identity, isTextLarge && styles.fullWidth]}
         />
         <Button
           label={t('moderation.unblock.button')}
           aria-label={t('moderation.unblock.action', { name })}
-          variant="secondary"
-          isCompact
+          variant="link"
           onPress={() => unblockUser({ userId: block.blockedId, name })}
         />
       </Row>
@@ -79,7 +80,7 @@ export function BlockedUsersScreen() {
 }
 
 const styles = StyleSheet.create({
-  // With less room than `flexBasis` beside it, the button wraps under the name.
-  identity: { flexGrow: 1, flexBasis: 210, minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
+  identity: { flexGrow: 1, flexBasis: 0, minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
+  fullWidth: { flexBasis: '100%' },
   explanation: { marginBottom: spacing.sm },
 });

@@ -15,6 +15,7 @@ import { formatNotification } from '../formatNotification.js';
 import { NotificationIcon } from './NotificationIcon.js';
 
 const DISPLAY_DURATION_MS = 8000;
+const MAX_FONT_SCALE = 1.4;
 
 /** Stands in for the system's notification while the permission is denied. */
 export function NotificationBanner({ notification, onPress, onClose }) {
@@ -41,14 +42,14 @@ export function NotificationBanner({ notification, onPress, onClose }) {
           <Touchable onPress={onPress} style={styles.content}>
             <NotificationIcon type={notification.type} />
             <Column isFlexible>
-              <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={1}>
                 {notification.tournamentName}
               </Text>
-              <Text variant="label" numberOfLines={3}>
+              <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={3}>
                 {title}
               </Text>
               {Boolean(body) && (
-                <Text variant="detail" color="textSecondary" numberOfLines={2}>
+                <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={2}>
                   {body}
                 </Text>
               )}

@@ -21,7 +21,7 @@ export const NotificationRow = memo(function NotificationRow({ notification, onP
 
   return (
     <Touchable aria-label={label.filter(Boolean).join(', ')} onPress={() => onPress(notification)}>
-      <Card variant={isUnread ? 'accent' : 'outlined'} padding="md">
+      <Card padding="md" style={isUnread && styles.unread}>
         <Row gap="md" align="flex-start">
           <NotificationIcon type={notification.type} />
           <Column isFlexible style={styles.texts}>
@@ -51,6 +51,7 @@ export const NotificationRow = memo(function NotificationRow({ notification, onP
 
 const createStyles = ({ colors }) =>
   StyleSheet.create({
+    unread: { borderColor: colors.accentOutline },
     texts: { gap: 2 },
     tournamentName: { flex: 1 },
     dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.accentOutline },

@@ -1,7 +1,7 @@
 import { getDisplayName } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/Avatar.js';
-import { Card } from '../../../components/Card.js';
+import { Card, RowGroup } from '../../../components/Card.js';
 import { Header } from '../../../components/Header.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { PageScroll } from '../../../components/PageScroll.js';
@@ -9,7 +9,7 @@ import { Screen } from '../../../components/Screen.js';
 import { useDeviceSettings } from '../../../queries/DeviceSettings.js';
 import { useSession } from '../../../queries/session/SessionContext.js';
 import { AppearancePicker } from '../components/AppearancePicker.js';
-import { LanguagePicker } from '../components/LanguagePicker.js';
+import { LanguageRow } from '../components/LanguageRow.js';
 import { SafetyGroup } from '../components/SafetyGroup.js';
 import { SettingsGroup } from '../components/SettingsGroup.js';
 import { SignOutRow } from '../components/SignOutRow.js';
@@ -28,22 +28,23 @@ export function SettingsScreen({ navigation }) {
             leading={<Avatar id={user.playerId} name={name} photoUrl={user.photoUrl} size={56} />}
             title={name}
             caption={user.email ?? t('settings.guestCaption')}
+            captionProps={{ numberOfLines: 1, ellipsizeMode: 'middle' }}
             accessibilityHint={t('player.edit.title')}
             onPress={() => navigation.navigate('EditProfile')}
           />
         </Card>
-        <Card>
+        <RowGroup>
           <ListRow
             icon="bell-outline"
             title={t('notification.preferences.title')}
             caption={t('notification.preferences.caption')}
             onPress={() => navigation.navigate('NotificationPreferences')}
           />
-        </Card>
+          <LanguageRow value={settings.language} onChange={(language) => updateSettings({ language })} />
+        </RowGroup>
         <SettingsGroup title={t('settings.appearance')}>
           <AppearancePicker value={settings.appearance} onChange={(appearance) => updateSettings({ appearance })} />
         </SettingsGroup>
-        <LanguagePicker value={settings.language} onChange={(language) => updateSettings({ language })} />
         <SafetyGroup />
         <SettingsGroup title={t('settings.account')}>
           {user.isGuest && (

@@ -6,10 +6,12 @@ import { ListRow } from '../../../../components/ListRow.js';
 import { Section } from '../../../../components/Section.js';
 import { Row } from '../../../../components/Stack.js';
 import { Text } from '../../../../components/Text.js';
+import { useIsTextLarge } from '../../../../components/useIsTextLarge.js';
 
 /** `items` come from `useAttentionItems`. */
 export function AttentionList({ items }) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   if (items.length === 0) return null;
   return (
     <Section title={t('organizer.attention.title')} trailing={<Badge tone="strong" label={String(items.length)} />}>
@@ -20,9 +22,11 @@ export function AttentionList({ items }) {
             {...row}
             trailing={
               <Row>
-                <Text variant="label" weight={700} color="accentText" maxFontSizeMultiplier={1.2}>
-                  {actionLabel}
-                </Text>
+                {!isTextLarge && (
+                  <Text variant="label" weight={700} color="accentText" maxFontSizeMultiplier={1.2}>
+                    {actionLabel}
+                  </Text>
+                )}
                 <Icon name="chevron-right" size={18} color="accentText" />
               </Row>
             }

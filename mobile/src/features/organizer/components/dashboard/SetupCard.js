@@ -1,6 +1,6 @@
 import { getSetupProgress } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../../components/Button.js';
 import { Crest } from '../../../../components/football/Crest.js';
 import { Icon } from '../../../../components/Icon.js';
@@ -9,10 +9,13 @@ import { Text } from '../../../../components/Text.js';
 import { ThemeScope, useStyles } from '../../../../theme/ThemeContext.js';
 
 const MAX_CREST_COUNT = 8;
+/** In a narrower window the five names fit only without their ticks, and unscaled. */
+const MIN_WIDTH_FOR_TICKS = 385;
 
 function StepMark({ step: { name, progress }, isCurrent }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const hasTicks = useWindowDimensions().width >= MIN_WIDTH_FOR_TICKS;
   const isDone = progress >= 1;
   const stepName = t(`organizer.setup.steps.${name}`);
   return (
@@ -26,12 +29,12 @@ function StepMark({ step: { name, progress }, isCurrent }) {
         <View style={[styles.fill, { width: `${progress * 100}%` }]} />
       </View>
       <Row>
-        {isDone && <Icon name="check" size={13} color="accent" />}
+        {isDone && hasTicks && <Icon name="check" size={13} color="accent" />}
         <Text
           variant={isCurrent ? 'captionStrong' : 'caption'}
           color={isCurrent ? 'text' : 'textSecondary'}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.1}
+          maxFontSizeMultiplier={hasTicks ? 1.1 : 1}
           style={styles.stepName}
         >
           {stepName}

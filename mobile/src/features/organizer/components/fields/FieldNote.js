@@ -6,7 +6,7 @@ import { Text } from '../../../../components/Text.js';
 export function FieldNote({ icon = 'information-outline', message }) {
   return (
     <Row gap="sm" align="flex-start">
-      <Icon name={icon} size={18} color="textSecondary" />
+      <Icon name={icon} size={18} isScalable color="textSecondary" />
       <Text variant="detail" color="textSecondary" style={styles.message}>
         {message}
       </Text>

@@ -21,9 +21,9 @@ export function MaxTeamsField({ control, teams = [] }) {
       label={t('organizer.steps.maxTeams.name')}
       presets={PRESETS}
     >
-      <Row gap="sm" isWrapped>
+      <Row gap="xs" justify="center" isWrapped>
         {Array.from({ length: teamCount }, (_, index) => (
-          <Crest key={index} team={teams[index]} size={32} />
+          <Crest key={index} team={teams[index]} size={28} />
         ))}
       </Row>
       <FieldNote message={t('organizer.fields.matchCount', { teamCount, count: matchCount })} />

@@ -17,12 +17,12 @@ export function NumberField({ control, name, schema, label, presets, step, child
   return (
     <Column gap="sm">
       <Card padding="lg" gap="md">
-        <Row gap="sm">
-          <Column isFlexible>
-            <Text variant="bodyStrong">{label}</Text>
-          </Column>
-          <Stepper {...getSchemaBounds(schema)} {...{ label, value, step, onChange }} />
-        </Row>
+        <Column gap="xs" align="center">
+          <Text variant="label" color="textSecondary" align="center">
+            {label}
+          </Text>
+          <Stepper isLarge {...getSchemaBounds(schema)} {...{ label, value, step, onChange }} />
+        </Column>
         {children}
       </Card>
       <FieldError message={errorMessage} />

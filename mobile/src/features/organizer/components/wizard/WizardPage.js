@@ -4,6 +4,7 @@ import { Button } from '../../../../components/Button.js';
 import { FormLayout } from '../../../../components/FormLayout.js';
 import { Row } from '../../../../components/Stack.js';
 import { Text } from '../../../../components/Text.js';
+import { spacing } from '../../../../theme/tokens.js';
 
 /** `action` is the props of the main `Button`. */
 export function WizardPage({ stepName, action, errorMessage, onBack, children }) {
@@ -24,4 +25,7 @@ export function WizardPage({ stepName, action, errorMessage, onBack, children })
   );
 }
 
-const styles = StyleSheet.create({ back: { minWidth: 104 }, action: { flex: 1 } });
+const styles = StyleSheet.create({
+  back: { minWidth: '27%', paddingHorizontal: spacing.md },
+  action: { flex: 1, paddingHorizontal: spacing.md },
+});

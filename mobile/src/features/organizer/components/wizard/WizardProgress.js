@@ -28,11 +28,11 @@ export function WizardProgress({ stepIndex }) {
         ))}
       </Row>
       <Row gap="sm" justify="space-between" isWrapped>
-        <Text variant="captionStrong" aria-live="polite">
+        <Text variant="captionStrong" aria-live="polite" maxFontSizeMultiplier={1.3}>
           {position}
         </Text>
         {step && (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
             {t('organizer.wizard.nextStep', { stepName: t(`organizer.steps.${nextStepName}.name`) })}
           </Text>
         )}
