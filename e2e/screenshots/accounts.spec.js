@@ -60,6 +60,21 @@ test('welcome, register and code', async ({ openPhone, backend }) => {
   await captureScreen({ page }, 'code.mail');
 });
 
+test('a locked code', async ({ openPhone, backend }) => {
+  const email = createEmail();
+  const phone = await openPhone();
+  await phone.tapButton('Sign in / Register');
+  await phone.tapTab('Sign in');
+  await phone.getField('E-mail').fill(email);
+  await captureScreen(phone, 'sign-in.content');
+  await phone.tapButton('Send my code');
+  const code = await readSignInCode(backend.environment, email);
+
+  await getSignInCodeRef(backend.services, email).update({ attemptCount: 5 });
+  await phone.getField('Code').fill(code);
+  await captureWhenVisible(phone, 'Too many wrong tries. Ask for a new code.', 'code.locked');
+});
+
 test('a new account, then suspended and ended', async ({ openPhone, backend }) => {
   const user = await backend.createUserClient({
     firstName: 'Maximiliano Alessandro',
@@ -97,6 +112,11 @@ test('player cards and settings', async ({ openPhone, backend }) => {
   await phone.tapButton('Back');
   await phone.tapButton('Settings');
   await captureWhenVisible(phone, 'Appearance', 'settings.registered');
+  await phone.getText('Language').click();
+  await captureWhenVisible(phone, 'Italiano', 'settings.language');
+  await phone.tapButton('Close');
+  await phone.tapButton('Community rules');
+  await captureWhenVisible(phone, 'Respect everyone', 'community-rules.content');
 
   const viewerPhone = await openPhone({ user: organizer });
   await viewerPhone.openScreen('PlayerCard', { playerId: user.playerId, tournamentId });

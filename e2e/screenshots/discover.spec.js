@@ -8,6 +8,7 @@ import {
   getDateFromToday,
 } from '../../dev/seed/tournaments.js';
 import { captureScreen } from '../support/captureScreen.js';
+import { failCommand } from '../support/failCommand.js';
 import { expect, test } from '../support/fixtures.js';
 import { setLocationPermission } from '../support/setLocationPermission.js';
 
@@ -91,6 +92,7 @@ test('discover and the no-access screen', async ({ openPhone, backend }) => {
   await addFollower(organizer, user, joined.tournamentId);
   await user.runCommand('requestAccess', { tournamentId: pending.tournamentId });
   await phone.restartApp();
+  await phone.tapTab('Discover');
   await expect(phone.getText('Joined')).toBeVisible();
   await captureScreen(phone, 'discover.content');
 
@@ -117,6 +119,21 @@ test('discover and the no-access screen', async ({ openPhone, backend }) => {
   await phone.openScreen('Tournament', { tournamentId: randomUUID() });
   await expect(phone.getText('This tournament isn’t available')).toBeVisible();
   await captureScreen(phone, 'tournament-preview.unavailable');
+});
+
+test('discover after a server error', async ({ openPhone, backend }) => {
+  const phone = await openPhone({ user: await backend.createUserClient() });
+  await failCommand(phone, 'findNearbyTournaments');
+  await setLocationPermission(phone, 'granted');
+  await phone.restartApp();
+  await expect(phone.getButton('Retry')).toBeVisible();
+  await captureScreen(phone, 'discover.server-error');
+
+  await failCommand(phone, 'getTournamentPreview');
+  await phone.openScreen('Tournament', { tournamentId: randomUUID() });
+  await expect(phone.getButton('Back')).toBeVisible();
+  await expect(phone.getButton('Retry')).toBeVisible();
+  await captureScreen(phone, 'tournament-preview.server-error');
 });
 
 async function createLiveLeague(backend, organizer, player) {

@@ -15,6 +15,7 @@ const LABELS_BY_LANGUAGE = {
     halfTime: 'Descanso',
     manage: 'Gestionar',
     language: 'Idioma',
+    firstStep: 'Datos',
   },
   it: {
     myTournaments: 'I miei tornei',
@@ -27,6 +28,7 @@ const LABELS_BY_LANGUAGE = {
     halfTime: 'Intervallo',
     manage: 'Gestisci',
     language: 'Lingua',
+    firstStep: 'Dettagli',
   },
 };
 
@@ -88,5 +90,9 @@ for (const [language, labels] of Object.entries(LABELS_BY_LANGUAGE)) {
     await captureWithText(labels.manage, 'dashboard');
     await phone.openScreen('Settings');
     await captureWithText(labels.language, 'settings');
+
+    const unscheduledLeague = await createTournament(organizer, { name: 'Welbury Summer Sevens' });
+    await phone.openScreen('Dashboard', { tournamentId: unscheduledLeague.tournamentId });
+    await captureWithText(labels.firstStep, 'setup');
   });
 }

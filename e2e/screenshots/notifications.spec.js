@@ -59,6 +59,17 @@ test('a follower’s notifications', async ({ openPhone, backend }) => {
   await captureState(phone, 'my-tournaments.unread', 'Ashcombe Sunday League');
 });
 
+test('preferences with the permission granted', async ({ openPhone, backend }) => {
+  const organizer = await backend.createUserClient();
+  const { tournamentId } = await createTournament(organizer, { teamCount: 2 });
+  await switchNotificationsOn(organizer, tournamentId);
+  const phone = await openPhone({ user: organizer, permissions: ['notifications'] });
+  await phone.openScreen('NotificationPreferences');
+  await expect(phone.getText('Live goals')).toBeVisible();
+  await expect(phone.getText('Notifications are off on this phone')).toBeHidden();
+  await captureScreen(phone, 'notification-preferences.content');
+});
+
 test('an organizer’s announcements', async ({ openPhone, backend }) => {
   const organizer = await backend.createUserClient();
   const { tournamentId } = await createTournament(organizer, { teamCount: 2 });

@@ -1,5 +1,6 @@
 import { createTournament, editMatch } from '../../dev/seed/tournaments.js';
 import { captureScreen } from '../support/captureScreen.js';
+import { failCommand } from '../support/failCommand.js';
 import { expect, test } from '../support/fixtures.js';
 import { fillWizard } from '../support/wizardSteps.js';
 
@@ -23,6 +24,11 @@ test('wizard', async ({ openPhone, backend }) => {
   await fillWizard(phone, { name: 'Welbury Summer Sevens', onStepFilled });
   await expect(phone.getText('Ready to kick off?')).toBeVisible();
   await captureScreen(phone, 'wizard.review');
+
+  await failCommand(phone, 'createTournament');
+  await phone.tapButton('Create tournament');
+  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await captureScreen(phone, 'wizard.failed');
 
   await phone.setOffline(true);
   await phone.restartApp();
@@ -97,6 +103,21 @@ test('dashboard on match day, venues and editing', async ({ openPhone, backend }
   await captureScreen(phone, 'venues.deletion-refused');
 });
 
+test('finishing a tournament', async ({ openPhone, backend }) => {
+  const organizer = await backend.createUserClient();
+  const { tournamentId, matches } = await createTournament(organizer, { teamCount: 4 });
+  await editMatch(organizer, matches[0], { type: 'start', startedAt: Date.now() }, { type: 'finish' });
+  const phone = await openDashboard({ openPhone, organizer, tournamentId });
+  await phone.tapButton('Tournament options');
+  await phone.getText('Finish tournament').click();
+  await expect(phone.getText('Finish this tournament?')).toBeVisible();
+  await captureScreen(phone, 'dashboard.finish');
+
+  await phone.tapButton('Finish tournament');
+  await expect(phone.getButton('Reopen')).toBeVisible();
+  await captureScreen(phone, 'dashboard.finished');
+});
+
 test('first venue', async ({ openPhone, backend }) => {
   const organizer = await backend.createUserClient();
   const { tournamentId } = await createTournament(organizer, { teamCount: 0, hasFixtures: false, venues: [] });
@@ -108,6 +129,9 @@ test('first venue', async ({ openPhone, backend }) => {
   await captureScreen(phone, 'venues.empty');
 
   await phone.tapButton('Add venue');
+  await phone.tapButton('Save venue');
+  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await captureScreen(phone, 'venues.field-error');
   await phone.getField('Venue name').fill('Mill Meadow');
   await captureScreen(phone, 'venues.add');
 
@@ -115,4 +139,14 @@ test('first venue', async ({ openPhone, backend }) => {
   await phone.tapButton('Save venue');
   await expect(phone.getText('Saved on this phone')).toBeVisible();
   await captureScreen(phone, 'venues.offline');
+
+  await phone.restartApp();
+  await phone.tapTab('My tournaments');
+  await expect(phone.getText('1 edit not sent yet')).toBeVisible();
+  await captureScreen(phone, 'my-tournaments.unsent-edits');
+
+  await phone.openScreen('Settings');
+  await phone.getText('Sign out').click();
+  await expect(phone.page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(phone, 'settings.sign-out-unsent');
 });

@@ -1,0 +1,10 @@
+const INTERNAL_ERROR = { status: 'INTERNAL', message: 'injected by failCommand', details: { code: 'internal' } };
+
+/** Answers every request for `commandName` with an internal server error. */
+export function failCommand({ page }, commandName) {
+  return page.route('**/runCommand', (route) =>
+    route.request().postDataJSON()?.data.commandName === commandName
+      ? route.fulfill({ status: 500, json: { error: INTERNAL_ERROR } })
+      : route.fallback(),
+  );
+}
