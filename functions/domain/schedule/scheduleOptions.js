@@ -11,6 +11,7 @@ import {
   createObjectSchema,
   dateSchema,
   idSchema,
+  timeZoneSchema,
 } from '../schemas/index.js';
 import { addCalendarDays, getWeekday, listMatchDates } from './matchDates.js';
 import { listSchedulableMatches } from './planSchedule.js';
@@ -56,6 +57,8 @@ export const scheduleOptionsSchema = createObjectSchema({
     (venueIds) => !Array.isArray(venueIds) || new Set(venueIds).size === venueIds.length,
   ),
   replacesKickoffs: booleanSchema,
+  // The zone of `firstKickoff` and `lastKickoff`; the tournament's by default.
+  timeZone: timeZoneSchema.optional(),
 });
 
 /** Checks the options that depend on the tournament. An error names its field in `values.field`. */

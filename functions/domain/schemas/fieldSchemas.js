@@ -97,3 +97,18 @@ function isCalendarDate(text) {
 
 /** `YYYY-MM-DD`. */
 export const dateSchema = string().strict().required().test('calendar-date', buildMessage('invalid'), isCalendarDate);
+
+function isKnownTimeZone(timeZone) {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+/** An IANA time zone name. */
+export const timeZoneSchema = string()
+  .strict()
+  .max(64)
+  .required()
+  .test('time-zone', buildMessage('invalid'), isKnownTimeZone);

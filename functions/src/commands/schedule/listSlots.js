@@ -20,9 +20,12 @@ function listDaySlots(date, { firstKickoff, lastKickoff, slotMinutes }, timeZone
   return slots;
 }
 
-/** The slots after `now`. Each day starts from its own local time, so a clock change does not move the kickoffs. */
+/**
+ * The slots after `now` and inside the tournament's dates. Each day starts from its own local time, so a clock change
+ * does not move the kickoffs.
+ */
 export function listSlots({ tournament, options, now }) {
   return listMatchDates(tournament, options)
-    .flatMap((date) => listDaySlots(date, options, tournament.timeZone))
-    .filter(({ start }) => start >= now);
+    .flatMap((date) => listDaySlots(date, options, options.timeZone ?? tournament.timeZone))
+    .filter(({ start }) => start >= Math.max(now, tournament.startsAt) && start < tournament.endsAt);
 }

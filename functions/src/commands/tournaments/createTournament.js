@@ -3,6 +3,7 @@ import {
   createObjectSchema,
   getPublicName,
   LIMITS,
+  timeZoneSchema,
   tournamentFields,
   venueFields,
 } from '@cupside/domain';
@@ -10,7 +11,7 @@ import { buildMembership } from '../../firestore/memberships.js';
 import { checkRateLimit, DAY_MS } from '../../firestore/rateLimits.js';
 import { getMembershipsRef, getTournamentRef, getVenuesRef } from '../../firestore/refs.js';
 import { requireRegisteredUser } from '../authorization.js';
-import { deriveTournamentFields, timeZoneSchema } from './deriveTournamentFields.js';
+import { deriveTournamentFields } from './deriveTournamentFields.js';
 
 const TOURNAMENTS_PER_USER = { limitName: 'tournamentsPerDay', limit: LIMITS.tournamentsPerDay, windowMs: DAY_MS };
 

@@ -1,21 +1,5 @@
-import { buildMessage } from '@cupside/domain';
 import { TZDate } from '@date-fns/tz';
 import { geohashForLocation } from 'geofire-common';
-import { string } from 'yup';
-
-function isKnownTimeZone(timeZone) {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-  } catch {
-    return false;
-  }
-}
-
-export const timeZoneSchema = string()
-  .strict()
-  .max(64)
-  .required()
-  .test('time-zone', buildMessage('invalid'), isKnownTimeZone);
 
 function getDayStart(date, timeZone, dayOffset) {
   const [year, month, day] = date.split('-').map(Number);

@@ -41,17 +41,34 @@ async function createScheduledScenario() {
 }
 
 describe('slots', () => {
-  const tournament = { startDate: '2027-03-21', endDate: '2027-03-28', timeZone: 'Europe/Madrid' };
+  const tournament = {
+    startDate: '2027-03-21',
+    endDate: '2027-03-28',
+    startsAt: Date.parse('2027-03-20T23:00Z'),
+    endsAt: Date.parse('2027-03-28T22:00Z'),
+    timeZone: 'Europe/Madrid',
+  };
   const options = buildScheduleOptions({
     repeat: 'weekly',
     startDate: '2027-03-21',
     weekdays: [0],
     lastKickoff: '10:00',
   });
-  const listStarts = (now) => listSlots({ tournament, options, now }).map(({ start }) => new Date(start).toISOString());
+  const listStarts = (now, changes) =>
+    listSlots({ tournament, options: { ...options, ...changes }, now }).map(({ start }) =>
+      new Date(start).toISOString(),
+    );
 
   test('Sundays at 10:00 keep their local time across a clock change', () => {
     assert.deepEqual(listStarts(0), ['2027-03-21T09:00:00.000Z', '2027-03-28T08:00:00.000Z']);
+  });
+
+  test('kickoffs are in the time zone of the options', () => {
+    assert.equal(listStarts(0, { timeZone: 'Europe/London' })[0], '2027-03-21T10:00:00.000Z');
+  });
+
+  test('a slot that another time zone moves before the tournament is left out', () => {
+    assert.deepEqual(listStarts(0, { timeZone: 'Pacific/Auckland' }), ['2027-03-27T21:00:00.000Z']);
   });
 
   test('a slot in the past is left out', () => {

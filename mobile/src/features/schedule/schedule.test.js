@@ -68,6 +68,18 @@ describe('automatic scheduling', () => {
     expect(screen.getByRole('button', { name: 'Preview schedule' })).toBeDisabled();
   });
 
+  test('the kickoffs are sent with the phone’s time zone', async () => {
+    const { api } = await renderApp({
+      documents: buildTournamentDocuments({ role: 'organizer', tournament: { timeZone: 'Europe/Madrid' } }),
+      commands: { previewSchedule: () => PLAN },
+      route: ['Schedule', { tournamentId: TOURNAMENT_ID }],
+    });
+
+    await pressButton('Preview schedule');
+
+    await waitFor(() => expect(api.listSentParams('previewSchedule')[0]?.options.timeZone).toBe('Europe/London'));
+  });
+
   test('pulling down reloads the form', async () => {
     const { api } = await openScreen('Schedule');
     await screen.findByText('Preview schedule');

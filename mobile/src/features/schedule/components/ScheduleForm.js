@@ -81,6 +81,7 @@ export function ScheduleForm({ data, openRoute, onRefresh }) {
     suggestedOptions,
   );
   const values = useWatch({ control });
+  const phoneTimeZone = getCalendars()[0].timeZone ?? tournament.timeZone;
   const isWeekly = values.repeat === 'weekly';
   const timedCount = listSchedulableMatches(matches, { replacesKickoffs: true }).filter(
     (match) => match.kickoff !== null,
@@ -91,6 +92,7 @@ export function ScheduleForm({ data, openRoute, onRefresh }) {
     // A venue can be deleted while the form is open.
     const options = {
       ...formOptions,
+      timeZone: phoneTimeZone,
       venueIds: formOptions.venueIds.filter((id) => venues.some((venue) => venue.id === id)),
     };
     requireUsableOptions({ tournament, venues, options });
@@ -145,7 +147,7 @@ export function ScheduleForm({ data, openRoute, onRefresh }) {
             />
           ))}
         </Row>
-        {getCalendars()[0].timeZone !== tournament.timeZone && (
+        {phoneTimeZone !== tournament.timeZone && (
           <Banner icon="earth" title={t('schedule.form.otherTimeZone', { town: tournament.town })} />
         )}
         {venues.length > 0 ? (
