@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeLocation } from '../../../../test/adapters/createFakeLocation.js';
 import { buildMembership, buildTournament, TOURNAMENT_PATH, USER_ID } from '../../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../../test/renderApp.js';
@@ -97,4 +97,37 @@ test('pulling down searches again', async () => {
   await pullToRefresh();
 
   expect(await findCard()).toBeOnTheScreen();
+});
+
+test('a tap on the map starts no search', async () => {
+  const { api } = await openDiscover();
+  await findCard();
+  const searchCount = api.listSentParams('findNearbyTournaments').length;
+
+  await act(async () => fireEvent.press(screen.getByTestId('map'), { lat: 53, lng: -2 }));
+
+  expect(api.listSentParams('findNearbyTournaments')).toHaveLength(searchCount);
+});
+
+describe('after a restart without a connection', () => {
+  async function restartOffline(locationState) {
+    const { storage } = await openDiscover();
+    await waitFor(() => expect(getStoredText(storage)).toContain('Ashcombe Sunday League'));
+    screen.unmount();
+    const location = createFakeLocation({ permission: 'granted', ...locationState });
+    await renderApp({ storage, isOnline: false, adapters: { location } });
+  }
+
+  test('the last result is listed with its time', async () => {
+    await restartOffline();
+
+    expect(await findCard()).toBeOnTheScreen();
+    expect(screen.getByText(/^Last updated/)).toBeOnTheScreen();
+  });
+
+  test('a result from another area is not presented as an empty list', async () => {
+    await restartOffline({ position: { lat: 53.48, lng: -2.24 } });
+
+    expect(await screen.findByText(/isn’t saved on your phone yet/)).toBeOnTheScreen();
+  });
 });
