@@ -58,6 +58,12 @@ describe('the wizard', () => {
     await expectText('Use at least 3 characters');
   });
 
+  test('the town point is labelled as public', async () => {
+    await openWizard({ stepIndex: 1 });
+
+    await expectText('Public map point');
+  });
+
   test('a missing map point blocks Next', async () => {
     await openWizard({ stepIndex: 1, values: { lat: null, lng: null } });
 
@@ -275,6 +281,22 @@ describe('editing a tournament', () => {
     await pressButton('Back');
 
     expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+  });
+
+  test('an end date extended offline admits a kickoff on the added day', async () => {
+    const matchChanges = { r1m1: { kickoff: Date.UTC(2027, 5, 6, 12) } };
+    const { network } = await openScreen('EditTournament', { matchChanges });
+    await screen.findByText('Save changes');
+    await act(async () => network.setIsOnline(false));
+    await pickDateTime('End date', '2027-06-06');
+    await pressButton('Save changes');
+    await expectText('Changes saved');
+
+    await act(async () => navigationRef.navigate('MatchManagement', { tournamentId: TOURNAMENT_ID, matchId: 'r1m1' }));
+    await pressButton(/^Time and venue/);
+
+    expect(await screen.findByRole('button', { name: 'Save' })).toBeOnTheScreen();
+    expect(screen.queryByText('Outside the tournament’s dates')).not.toBeOnTheScreen();
   });
 
   test('saving sends only the edited field', async () => {

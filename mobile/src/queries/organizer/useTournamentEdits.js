@@ -1,7 +1,17 @@
 import { applyTournamentChanges, DomainError, getStatusChanges, requireValidTournamentUpdate } from '@cupside/domain';
+import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
 import { getTournamentPath } from '../core/paths.js';
 import { useQueuedEdits } from '../queue/useQueuedEdits.js';
 import { useUnsentEdits } from '../queue/useUnsentEdits.js';
+
+/** The `startsAt` and `endsAt` of changed dates in the phone's time zone, shown until the server derives its own. */
+function estimateInstants({ startDate, endDate }) {
+  return {
+    ...(startDate && { startsAt: parseISO(startDate).getTime() }),
+    ...(endDate && { endsAt: addDays(parseISO(endDate), 1).getTime() }),
+  };
+}
 
 /** Queued edits of `tournament`. Each resolves once storage holds it, and rejects with the code that the server would give. */
 export function useTournamentEdits({ tournament, teams, matches }) {
@@ -18,7 +28,7 @@ export function useTournamentEdits({ tournament, teams, matches }) {
       commandName: 'updateTournament',
       params: { tournamentId, changes },
       label: { key: 'organizer.queueLabels.updateTournament', values: { name: fields.name } },
-      optimisticDocuments: [{ path, fields: changes }],
+      optimisticDocuments: [{ path, fields: { ...changes, ...estimateInstants(changes) } }],
     });
   }
 
