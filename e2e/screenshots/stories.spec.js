@@ -120,7 +120,7 @@ test('stories of a guest', async ({ openPhone, backend }) => {
   await addFollower(organizer, guest, tournamentId);
   const phone = await openPhone({ user: guest });
   await openStoriesTab(phone, tournamentId);
-  await captureWhenVisible(phone, 'Stories are for registered players', 'stories.locked');
+  await captureWhenVisible(phone, 'Register to see stories', 'stories.locked');
 });
 
 test('the profile photo', async ({ openPhone, backend }) => {

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { DiscoverScreen } from '../features/discover/screens/DiscoverScreen.js';
 import { MyTournamentsScreen } from '../features/discover/screens/MyTournamentsScreen.js';
 import { ProfileScreen } from '../features/player/screens/ProfileScreen.js';
+import { isApproved, useMyMembershipsQuery } from '../queries/tournament/membershipQueries.js';
 import { TabNavigator } from './TabNavigator.js';
 import { withInboxButton } from './withInboxButton.js';
 
@@ -28,6 +30,9 @@ const TABS = [
   },
 ];
 
+/** Opens on My tournaments if the stored cache has an approved membership, and otherwise on Discover. */
 export function HomeTabs() {
-  return <TabNavigator tabs={TABS} />;
+  const memberships = useMyMembershipsQuery().data;
+  const [initialRouteName] = useState(memberships?.some(isApproved) ? 'MyTournaments' : 'Discover');
+  return <TabNavigator tabs={TABS} initialRouteName={initialRouteName} backBehavior="initialRoute" />;
 }

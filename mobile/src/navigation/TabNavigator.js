@@ -5,10 +5,11 @@ import { TabBar } from '../components/TabBar.js';
 const Tabs = createBottomTabNavigator();
 
 /** `tabs` is `[{ name, component, titleKey, icon, selectedIcon, tabBarBadge? }]`; every tab receives `params`. */
-export function TabNavigator({ tabs, params, backBehavior }) {
+export function TabNavigator({ tabs, params, initialRouteName, backBehavior }) {
   const { t } = useTranslation();
   return (
     <Tabs.Navigator
+      initialRouteName={initialRouteName}
       backBehavior={backBehavior}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}

@@ -57,7 +57,7 @@ describe('Stories tab', () => {
   test('a guest sees it locked', async () => {
     await renderStories({ user: { isGuest: true } });
 
-    expect(await screen.findByText('Stories are for registered players')).toBeOnTheScreen();
+    expect(await screen.findByText('Register to see stories')).toBeOnTheScreen();
   });
 
   test('pulling down loads new stories', async () => {

@@ -18,6 +18,6 @@ export function useRequireRegistration() {
       return;
     }
     deferAction(action);
-    navigation.navigate('SignIn', { mode: 'register' });
+    navigation.navigate('SignIn', { mode: 'register', isRequired: true });
   };
 }

@@ -61,7 +61,10 @@ export function SignInScreen({ navigation, route }) {
           />
         }
       >
-        <FormHeading title={t(`auth.${mode}Title`)} message={t('auth.noPassword')} />
+        <FormHeading
+          title={t(isRegistering && route.params?.isRequired ? 'auth.requiredTitle' : `auth.${mode}Title`)}
+          message={t('auth.noPassword')}
+        />
         <SegmentedControl
           options={Object.keys(SCHEMAS_BY_MODE).map((value) => ({ value, label: t(`auth.${value}`) }))}
           value={mode}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button.js';
 import { RowGroup } from '../../../components/Card.js';
 import { EmptyState } from '../../../components/EmptyState.js';
 import { Section } from '../../../components/Section.js';
@@ -6,7 +7,7 @@ import { isOrganizer } from '../../../queries/tournament/membershipQueries.js';
 import { CurrentTournamentRow, PastTournamentRow, PendingTournamentRow } from './TournamentRows.js';
 
 /** `groups` is the data of `useMyTournamentsQuery`. */
-export function MyTournamentSections({ groups, onOpenTournament, onOpenDashboard, onFindNearby }) {
+export function MyTournamentSections({ groups, onOpenTournament, onOpenDashboard, onFindNearby, onCreate }) {
   const { t } = useTranslation();
   const { currentEntries, pendingMemberships, pastEntries } = groups;
 
@@ -22,7 +23,9 @@ export function MyTournamentSections({ groups, onOpenTournament, onOpenDashboard
         title={t('discover.myTournaments.emptyTitle')}
         message={t('discover.myTournaments.emptyMessage')}
         action={{ label: t('discover.myTournaments.findNearby'), icon: 'compass-outline', onPress: onFindNearby }}
-      />
+      >
+        <Button variant="text" icon="plus" label={t('discover.nearby.create')} onPress={onCreate} />
+      </EmptyState>
     );
   }
   return (

@@ -32,6 +32,7 @@ export function MyTournamentsScreen({ navigation, headerActions }) {
   const query = useMyTournamentsQuery();
   const isOffline = useIsQueryOffline(query);
   const requireRegistration = useRequireRegistration();
+  const openWizard = () => requireRegistration(() => navigation.navigate('CreateTournament'));
 
   return (
     <Screen>
@@ -40,7 +41,7 @@ export function MyTournamentsScreen({ navigation, headerActions }) {
         actions={
           <>
             {headerActions}
-            <CreateButton onPress={() => requireRegistration(() => navigation.navigate('CreateTournament'))} />
+            <CreateButton onPress={openWizard} />
           </>
         }
       />
@@ -58,6 +59,7 @@ export function MyTournamentsScreen({ navigation, headerActions }) {
               onOpenTournament={(tournamentId) => navigation.navigate('Tournament', { tournamentId })}
               onOpenDashboard={(tournamentId) => navigation.navigate('Dashboard', { tournamentId })}
               onFindNearby={() => navigation.navigate('Discover')}
+              onCreate={openWizard}
             />
           </PageScroll>
         )}

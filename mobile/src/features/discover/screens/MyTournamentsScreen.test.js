@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeLocation } from '../../../../test/adapters/createFakeLocation.js';
 import {
   buildMembership,
@@ -8,7 +8,7 @@ import {
   USER_ID,
 } from '../../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../../test/renderApp.js';
-import { findButton } from '../../../../test/screenSteps.js';
+import { expectRoute, findButton, pressButton } from '../../../../test/screenSteps.js';
 
 const MEMBERSHIP_PATH = `${TOURNAMENT_PATH}/memberships/${USER_ID}`;
 const PREVIEW_COMMANDS = { getTournamentPreview: () => buildTournament() };
@@ -73,4 +73,22 @@ test('pulling down moves a finished tournament to the past ones', async () => {
   await pullToRefresh();
 
   expect(await screen.findByText('Past tournaments')).toBeOnTheScreen();
+});
+
+test('the empty list offers to create a tournament', async () => {
+  await openMyTournaments({});
+
+  await pressButton('Create a tournament');
+
+  await expectRoute('CreateTournament');
+});
+
+test('a member’s next launch opens on My tournaments', async () => {
+  const { storage } = await openMyTournaments(buildTournamentDocuments());
+  await waitFor(() => expect(JSON.stringify([...storage.values])).toContain('Ashcombe Sunday League'));
+  screen.unmount();
+
+  await renderApp({ storage, isOnline: false });
+
+  await expectRoute('MyTournaments');
 });
