@@ -103,3 +103,16 @@ test('stories advance by themselves, and are seen after a swipe down closes the 
 
   await expect(phone.getText('All caught up')).toBeVisible();
 });
+
+test('holding a story pauses it and offers Report', async ({ openPhone, backend }) => {
+  const { tournamentId, author, viewer } = await createMembers(backend);
+  await writeStories(backend, author, tournamentId, ['celebration.jpg']);
+  const phone = await openPhone({ user: viewer });
+  await openStoriesTab(phone, tournamentId);
+  await phone.tapButton('Watch stories');
+  await getStoryPosition(phone, 1, 1).waitFor();
+
+  await holdStory(phone);
+
+  await expect(phone.getButton('Report')).toBeVisible();
+});

@@ -98,6 +98,15 @@ describe('goals and cards', () => {
 });
 
 describe('results', () => {
+  test('a match can finish before its length has elapsed', () => {
+    const league = createScheduledMatch();
+    league.applyEdit(MATCH_ID, { type: 'start', startedAt: Date.now() });
+
+    league.applyEdit(MATCH_ID, { type: 'finish' });
+
+    assert.equal(league.getMatch(MATCH_ID).status, 'finished');
+  });
+
   test('a forfeit is 3-0 without goal events', () => {
     const league = createScheduledMatch();
 

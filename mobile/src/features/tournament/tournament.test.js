@@ -11,6 +11,7 @@ import {
 import { listRerenderedMatchIds } from '../../../test/listRerenderedMatchIds.js';
 import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
 import { findButton, pressButton, pressControl } from '../../../test/screenSteps.js';
+import { ApiError } from '../../api/ApiError.js';
 import { navigationRef } from '../../navigation/navigationRef.js';
 
 const TOURNAMENT_PARAMS = { tournamentId: TOURNAMENT_ID };
@@ -64,6 +65,17 @@ describe('fixtures', () => {
 
     expect(await screen.findByText('Was live')).toBeOnTheScreen();
     expect(screen.getByText(/Last updated/)).toBeOnTheScreen();
+  });
+
+  test('a refused read hides the cached matches and is not presented as offline', async () => {
+    const { api } = await openTab('Fixtures', LIVE);
+    await screen.findByText('LIVE');
+    jest.spyOn(api, 'readSource').mockRejectedValue(new ApiError('permission-denied', 'the rules refused the read'));
+
+    await pullToRefresh();
+
+    expect(await screen.findByText('You don’t have access to this.')).toBeOnTheScreen();
+    expect(screen.queryByText('You’re offline')).not.toBeOnTheScreen();
   });
 
   test('an organizer’s tap on a live match opens match management', async () => {
