@@ -23,6 +23,10 @@ service cloud.firestore {
       return request.resource.data.keys().hasOnly(fields) && request.resource.data.keys().hasAll(fields);
     }
 
+    function isOptionalId(value) {
+      return value == null || (value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}'));
+    }
+
     match /users/{userId} {
       // A suspended user reads this document to learn of the suspension.
       allow get: if request.auth != null && request.auth.uid == userId
@@ -97,13 +101,15 @@ service cloud.firestore {
         allow get, delete: if isActiveOwner(userId);
         allow create, update: if isActiveOwner(userId)
           && isMember()
-          && hasExactFields(['userId', 'tournamentId', 'reminders', 'goals', 'results', 'onlyMyTeam'])
+          && request.resource.data.keys()
+            .hasOnly(['userId', 'tournamentId', 'reminders', 'goals', 'results', 'onlyMyTeam', 'followedTeamId'])
           && request.resource.data.userId == userId
           && request.resource.data.tournamentId == tournamentId
           && request.resource.data.reminders is bool
           && request.resource.data.goals is bool
           && request.resource.data.results is bool
-          && request.resource.data.onlyMyTeam is bool;
+          && request.resource.data.onlyMyTeam is bool
+          && isOptionalId(request.resource.data.get('followedTeamId', null));
       }
 
       match /links/{linkId} {

@@ -1,6 +1,6 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import { createReader } from '../firestore/createReader.js';
-import { getMembershipsRef, getPreferencesRef, getRosterRef, getUserRef } from '../firestore/refs.js';
+import { getMembershipsRef, getPreferencesRef, getRosterRef, getTeamsRef, getUserRef } from '../firestore/refs.js';
 
 export const RECIPIENT_PAGE_SIZE = 200;
 
@@ -11,6 +11,22 @@ async function* readPages(query) {
     yield docs.map((snapshot) => snapshot.data());
     docs = docs.length < RECIPIENT_PAGE_SIZE ? [] : (await firstPageQuery.startAfter(docs.at(-1)).get()).docs;
   }
+}
+
+/** Maps each recipient's user id to the team that they play for, or else to their `followedTeamId` if that team exists. */
+async function loadTeamIds({ firestore, reader, params }, recipients) {
+  const followedTeamIds = [...new Set(recipients.map(({ followedTeamId }) => followedTeamId).filter(Boolean))];
+  const [rosterEntries, followedTeams] = await Promise.all([
+    reader.findDocuments(recipients.map(({ user }) => getRosterRef(firestore, params).doc(user.playerId))),
+    reader.findDocuments(followedTeamIds.map((teamId) => getTeamsRef(firestore, params).doc(teamId))),
+  ]);
+  const existingTeamIds = followedTeams.filter(Boolean).map(({ id }) => id);
+  return new Map(
+    recipients.map(({ user, followedTeamId }, index) => [
+      user.id,
+      rosterEntries[index]?.teamId ?? existingTeamIds.find((teamId) => teamId === followedTeamId),
+    ]),
+  );
 }
 
 /**
@@ -26,18 +42,15 @@ async function loadRecipients({ firestore, params }, documents, category) {
       : documents,
   ]);
   const recipients = documents
-    .map(({ onlyMyTeam }, index) => ({ user: users[index], membership: memberships[index], onlyMyTeam }))
+    .map((document, index) => ({ ...document, user: users[index], membership: memberships[index] }))
     .filter(({ user, membership }) => membership?.state === 'approved' && user && !user.deletedAt && !user.suspendedAt)
     .filter(({ user }) => user.id !== params.actorId);
 
-  const getRosterEntryRef = ({ user }) => getRosterRef(firestore, params).doc(user.playerId);
-  await reader.prefetchDocuments(recipients.filter(({ onlyMyTeam }) => onlyMyTeam).map(getRosterEntryRef));
-  return Promise.all(
-    recipients.map(async (recipient) => {
-      const rosterEntry = recipient.onlyMyTeam ? await reader.findDocument(getRosterEntryRef(recipient)) : null;
-      return { user: recipient.user, onlyTeamId: rosterEntry?.teamId ?? null };
-    }),
+  const teamIdsByUserId = await loadTeamIds(
+    { firestore, reader, params },
+    recipients.filter(({ onlyMyTeam }) => onlyMyTeam),
   );
+  return recipients.map(({ user }) => ({ user, onlyTeamId: teamIdsByUserId.get(user.id) ?? null }));
 }
 
 /**

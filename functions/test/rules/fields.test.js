@@ -75,6 +75,7 @@ const INVALID_VALUES = [
   [buildPreferences, { userId: 'organizer' }],
   [buildPreferences, { tournamentId: 'cup' }],
   [buildPreferences, { goals: 'yes' }],
+  [buildPreferences, { followedTeamId: 'teams/other' }],
   [buildNotification, { readAt: 'today' }],
 ];
 

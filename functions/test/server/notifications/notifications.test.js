@@ -62,6 +62,9 @@ describe('a match with one goal', () => {
       clients[name] = await addSubscriber({ onlyMyTeam: true });
       await addRosterUser(services, { tournamentId, teamId, user: clients[name].user });
     }
+    clients.homeFollower = await addSubscriber({ onlyMyTeam: true, followedTeamId: teamIds.homePlayer });
+    clients.otherFollower = await addSubscriber({ onlyMyTeam: true, followedTeamId: teamIds.otherPlayer });
+    clients.deletedTeamFollower = await addSubscriber({ onlyMyTeam: true, followedTeamId: 'deleted-team' });
     await firestore
       .doc(`tournaments/${tournamentId}/memberships/${clients.removed.userId}`)
       .update({ state: 'removed' });
@@ -119,7 +122,16 @@ describe('a match with one goal', () => {
     assert.equal((await listInbox(clients.homePlayer, 'goal')).length, 1);
   });
 
+  test('"only my team" includes the match of a followed team', async () => {
+    assert.equal((await listInbox(clients.homeFollower, 'goal')).length, 1);
+  });
+
+  test('"only my team" has no effect once the followed team is deleted', async () => {
+    assert.equal((await listInbox(clients.deletedTeamFollower, 'goal')).length, 1);
+  });
+
   const UNREACHED_CLIENTS = {
+    otherFollower: 'another team’s follower with "only my team"',
     withoutBell: 'a member who never tapped the bell',
     removed: 'a removed member',
     suspended: 'a suspended user',

@@ -2,9 +2,15 @@ import { buildLink } from '@cupside/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeDeepLinks } from '../../../test/adapters/createFakeDeepLinks.js';
 import { createMemoryStorage } from '../../../test/createMemoryStorage.js';
-import { buildTournamentDocuments, TOURNAMENT_ID, TOURNAMENT_PATH } from '../../../test/factories.js';
+import {
+  buildTournamentDocuments,
+  buildUser,
+  TOURNAMENT_ID,
+  TOURNAMENT_PATH,
+  USER_ID,
+} from '../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
-import { pressButton } from '../../../test/screenSteps.js';
+import { expectRoute, pressButton } from '../../../test/screenSteps.js';
 import { ApiError } from '../../api/ApiError.js';
 
 const TOKEN = 'abc123';
@@ -63,20 +69,50 @@ describe('opening a link', () => {
     await screen.findByText('Link expired');
     expect(api.listSentParams('redeemLink')).toEqual([{ token: TOKEN }]);
   });
+});
 
-  test('"I’m not playing, just follow" leaves the team that the link joined', async () => {
+describe('the result of a link', () => {
+  function redeemWithOutcome(outcome, user) {
     const documents = buildTournamentDocuments();
     const team = documents[TEAM_PATH];
-    const result = { outcome: 'joined', tournamentId: TOURNAMENT_ID, tournamentName: 'League', team, ownTeam: team };
-    const { api } = await renderApp({
+    const result = { outcome, tournamentId: TOURNAMENT_ID, tournamentName: 'League', team, ownTeam: team };
+    return renderApp({
+      user,
       documents,
       commands: { redeemLink: () => result, leaveTeam: () => null },
       adapters: { deepLinks: createFakeDeepLinks(LINK_URL) },
     });
+  }
+
+  test('"I’m not playing, just follow" leaves the team that the link joined', async () => {
+    const { api } = await redeemWithOutcome('joined');
 
     await pressButton('I’m not playing, just follow');
 
     await waitFor(() => expect(api.listSentParams('leaveTeam')).toEqual([TEAM_PARAMS]));
+  });
+
+  test('"I’m not playing, just follow" limits notifications to the link’s team', async () => {
+    const { api } = await redeemWithOutcome('joined');
+
+    await pressButton('I’m not playing, just follow');
+
+    await waitFor(() =>
+      expect(api.getDocument(`${TOURNAMENT_PATH}/preferences/${USER_ID}`)).toMatchObject({
+        followedTeamId: TEAM_PARAMS.teamId,
+        onlyMyTeam: true,
+      }),
+    );
+  });
+
+  test('a guest who registers to be captain returns to the team’s screen', async () => {
+    const { api } = await redeemWithOutcome('registrationNeeded', buildUser({ isGuest: true }));
+    await pressButton('Register');
+    await expectRoute('SignIn');
+
+    act(() => api.setDocuments({ [`users/${USER_ID}`]: buildUser() }));
+
+    await expectRoute('Team');
   });
 });
 

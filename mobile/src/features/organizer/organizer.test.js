@@ -182,6 +182,24 @@ describe('the dashboard', () => {
     );
   });
 
+  test('a scheduled tournament without a link prompts an invitation', async () => {
+    const matchIds = ['r1m1', 'r1m2', 'r2m1', 'r2m2', 'r3m1', 'r3m2'];
+    const matchChanges = Object.fromEntries(matchIds.map((id) => [id, { kickoff: Date.UTC(2090, 5, 3, 10) }]));
+    await openScreen('Dashboard', { matchChanges });
+
+    await pressButton(/Bring in your teams/);
+
+    await expectText('No links yet');
+  });
+
+  test('once a match has started, the Fixtures tile opens the fixtures', async () => {
+    await openScreen('Dashboard', { matchChanges: { r1m1: { status: 'finished' } } });
+
+    await pressButton(/^Fixtures/);
+
+    expect(await screen.findByRole('radio', { name: 'Round 1' })).toBeOnTheScreen();
+  });
+
   test('a team added after generation needs attention', async () => {
     const team = { id: 'team-5', name: 'Elm Park', seed: 5, isWithdrawn: false };
 

@@ -2,6 +2,7 @@ import { findUpcomingMatch, hasTeam } from '@cupside/domain';
 import { getTournamentPath } from '../core/paths.js';
 import { useLiveQuery } from '../core/useLiveQuery.js';
 import { useLiveSources } from '../core/useLiveSources.js';
+import { useWaitingMatches } from '../queue/useWaitingMatches.js';
 import { useSession } from '../session/SessionContext.js';
 import { useMatchRecordQuery } from '../tournament/matchQueries.js';
 
@@ -25,7 +26,13 @@ function listUpcomingSources(tournamentId, myTeamId) {
   return [getMatchesSource(tournamentId, [SCHEDULED_FILTER, ['kickoff', '>', 0]], constraints)];
 }
 
-const listMatches = (queries) => queries.flatMap(({ data }) => data ?? []);
+/** The matches of `queries` that have `status` once `waitingMatches` replace their server versions. */
+function listMatches({ queries, waitingMatches, status }) {
+  const isReplaced = (match) =>
+    waitingMatches.some(({ id, tournamentId }) => id === match.id && tournamentId === match.tournamentId);
+  const serverMatches = queries.flatMap(({ data }) => data ?? []).filter((match) => !isReplaced(match));
+  return [...serverMatches, ...waitingMatches.filter((match) => match.status === status)];
+}
 
 /**
  * `{ liveEntries, nextEntry }` across `tournaments`, where an entry is `{ match, tournament, myTeamId, isMine }`.
@@ -36,10 +43,21 @@ export function useFeaturedMatches(tournaments, now) {
   const rosterQueries = useLiveSources(
     tournaments.map(({ id }) => ({ path: getTournamentPath(id, 'roster', user.playerId) })),
   );
+  const preferencesQueries = useLiveSources(
+    tournaments.map(({ id }) => ({ path: getTournamentPath(id, 'preferences', user.id) })),
+  );
+  const waitingMatches = useWaitingMatches().filter((match) => tournaments.some(({ id }) => id === match.tournamentId));
   const scopes = tournaments
-    .map((tournament, index) => ({ tournament, rosterEntry: rosterQueries[index].data }))
+    .map((tournament, index) => ({
+      tournament,
+      rosterEntry: rosterQueries[index].data,
+      preferences: preferencesQueries[index].data,
+    }))
     .filter(({ rosterEntry }) => rosterEntry !== undefined)
-    .map(({ tournament, rosterEntry }) => ({ tournament, myTeamId: rosterEntry?.teamId ?? null }));
+    .map(({ tournament, rosterEntry, preferences }) => ({
+      tournament,
+      myTeamId: rosterEntry?.teamId ?? preferences?.followedTeamId ?? null,
+    }));
   const liveQueries = useLiveSources(tournaments.map(({ id }) => getMatchesSource(id, [['status', '==', 'live']])));
   const upcomingQueries = useLiveSources(
     scopes.flatMap(({ tournament, myTeamId }) => listUpcomingSources(tournament.id, myTeamId)),
@@ -51,11 +69,11 @@ export function useFeaturedMatches(tournaments, now) {
     return { match, tournament, myTeamId, isMine: Boolean(myTeamId) && hasTeam(match, myTeamId) };
   }
 
-  const upcomingMatches = listMatches(upcomingQueries);
+  const upcomingMatches = listMatches({ queries: upcomingQueries, waitingMatches, status: 'scheduled' });
   const myMatches = upcomingMatches.filter((match) => buildEntry(match).isMine);
   const nextMatch = findUpcomingMatch(myMatches, now) ?? findUpcomingMatch(upcomingMatches, now);
   return {
-    liveEntries: listMatches(liveQueries)
+    liveEntries: listMatches({ queries: liveQueries, waitingMatches, status: 'live' })
       .map(buildEntry)
       .sort((first, second) => Number(second.isMine) - Number(first.isMine)),
     nextEntry: nextMatch && buildEntry(nextMatch),

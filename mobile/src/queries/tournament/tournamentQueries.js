@@ -27,8 +27,15 @@ export const useVenuesByIdQuery = (tournamentId) =>
 export const useRosterQuery = (tournamentId, options) => useCollectionQuery(tournamentId, 'roster', options);
 export const useRosterByIdQuery = (tournamentId) => useDerivedQuery(useRosterQuery(tournamentId), indexById);
 
-/** The id of the user's own team, or `null`. It costs one read instead of the whole roster. */
-export function useMyTeamId(tournamentId) {
+/** The id of the team that the user plays for, or `null`. It costs one read instead of the whole roster. */
+export function useRosterTeamId(tournamentId) {
   const { user } = useSession();
   return useLiveQuery({ path: getTournamentPath(tournamentId, 'roster', user.playerId) }).data?.teamId ?? null;
+}
+
+/** The id of the team that the user plays for, or else of the one that they follow, or `null`. */
+export function useMyTeamId(tournamentId) {
+  const { userId } = useSession();
+  const preferences = useLiveQuery({ path: getTournamentPath(tournamentId, 'preferences', userId) }).data;
+  return useRosterTeamId(tournamentId) ?? preferences?.followedTeamId ?? null;
 }

@@ -1,14 +1,16 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeLocation } from '../../../../test/adapters/createFakeLocation.js';
 import {
   buildMembership,
   buildTournament,
   buildTournamentDocuments,
+  TOURNAMENT_ID,
   TOURNAMENT_PATH,
   USER_ID,
 } from '../../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../../test/renderApp.js';
 import { expectRoute, findButton, pressButton } from '../../../../test/screenSteps.js';
+import { navigationRef } from '../../../navigation/navigationRef.js';
 
 const MEMBERSHIP_PATH = `${TOURNAMENT_PATH}/memberships/${USER_ID}`;
 const PREVIEW_COMMANDS = { getTournamentPreview: () => buildTournament() };
@@ -91,4 +93,26 @@ test('a member’s next launch opens on My tournaments', async () => {
   await renderApp({ storage, isOnline: false });
 
   await expectRoute('MyTournaments');
+});
+
+test('a follower sees the followed team’s next match ahead of an earlier one', async () => {
+  const kickoff = Date.now() + 3_600_000;
+  await openMyTournaments({
+    ...buildTournamentDocuments({ matchChanges: { r1m1: { kickoff: kickoff + 1 }, r1m2: { kickoff } } }),
+    [`${TOURNAMENT_PATH}/preferences/${USER_ID}`]: { id: USER_ID, followedTeamId: 'team-1' },
+  });
+
+  expect(await findButton(/^Foundry Athletic v Harbour Lions/)).toBeOnTheScreen();
+});
+
+test('a match started offline is listed with its score', async () => {
+  const { network } = await openMyTournaments(buildTournamentDocuments({ role: 'organizer' }));
+  await act(async () => navigationRef.navigate('MatchManagement', { tournamentId: TOURNAMENT_ID, matchId: 'r1m1' }));
+  await findButton('Start match');
+  await act(async () => network.setIsOnline(false));
+  await pressButton('Start match');
+
+  await pressButton('Back');
+
+  expect(await findButton(/^Foundry Athletic 0, Harbour Lions 0, Live/)).toBeOnTheScreen();
 });

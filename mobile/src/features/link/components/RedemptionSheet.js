@@ -11,6 +11,7 @@ import { Text } from '../../../components/Text.js';
 import { getErrorMessage } from '../../../i18n/errorMessages.js';
 import { useLeaveTeam } from '../../../queries/link/captaincyMutations.js';
 import { useRedeemLinkMutation } from '../../../queries/link/useRedeemLinkMutation.js';
+import { usePreferences } from '../../../queries/notification/usePreferences.js';
 import { useGuestNamePrompt } from '../../../queries/session/useGuestNamePrompt.js';
 
 const OUTCOME_ICONS = {
@@ -46,6 +47,7 @@ export function RedemptionSheet({ redemption, navigation, onChange }) {
   const leaveTeam = useLeaveTeam();
   const rejoining = useRedeemLinkMutation();
   const { outcome, token, tournamentId, team, ownTeam } = redemption;
+  const { isLoaded: arePreferencesLoaded, setFollowedTeam } = usePreferences(tournamentId);
   const isOnLinkTeam = Boolean(team) && team.id === ownTeam?.id;
 
   function handleClose() {
@@ -58,9 +60,14 @@ export function RedemptionSheet({ redemption, navigation, onChange }) {
     navigation.navigate(routeName, params);
   }
 
+  /** Registration returns to the team's screen, which shows what became of the claim. */
+  function handleRegister() {
+    navigation.navigate('Team', { tournamentId, teamId: team.id });
+    openRoute('SignIn', { mode: 'register', isRequired: true });
+  }
+
   function getMainAction() {
-    if (outcome === 'registrationNeeded')
-      return { label: t('link.claim.register'), onPress: () => openRoute('SignIn', { mode: 'register' }) };
+    if (outcome === 'registrationNeeded') return { label: t('link.claim.register'), onPress: handleRegister };
     if (outcome === 'captain') {
       const params = { tournamentId, teamId: team.id, kind: 'team' };
       return { label: t('link.team.inviteTeammates'), onPress: () => openRoute('Invite', params) };
@@ -70,7 +77,8 @@ export function RedemptionSheet({ redemption, navigation, onChange }) {
 
   async function handleFollowOnly() {
     await leaveTeam(team);
-    showToast(t('link.leave.done'));
+    await setFollowedTeam(team.id);
+    showToast(t('link.follow.done', { name: team.name }));
     handleClose();
   }
 
@@ -91,6 +99,7 @@ export function RedemptionSheet({ redemption, navigation, onChange }) {
             <Button
               variant="text"
               label={t('link.outcomes.followOnly')}
+              disabled={!arePreferencesLoaded}
               onPress={() => handleFollowOnly().catch(showErrorToast)}
             />
           )}

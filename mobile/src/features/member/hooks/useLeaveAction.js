@@ -7,7 +7,7 @@ import { useLeaveTournamentMutation } from '../../../queries/member/memberMutati
 import { useUnsentEdits } from '../../../queries/queue/useUnsentEdits.js';
 import { useSession } from '../../../queries/session/SessionContext.js';
 import { useIsOrganizer } from '../../../queries/tournament/membershipQueries.js';
-import { useMyTeamId, useTeamsQuery, useTournamentQuery } from '../../../queries/tournament/tournamentQueries.js';
+import { useRosterTeamId, useTeamsQuery, useTournamentQuery } from '../../../queries/tournament/tournamentQueries.js';
 
 /** The tournament menu's item for leaving. For the owner, it leads to the transfer that must come first. */
 export function useLeaveAction(tournamentId) {
@@ -18,7 +18,7 @@ export function useLeaveAction(tournamentId) {
   const confirmAction = useConfirmation();
   const leaveMutation = useLeaveTournamentMutation();
   const tournament = useTournamentQuery(tournamentId).data;
-  const myTeamId = useMyTeamId(tournamentId);
+  const rosterTeamId = useRosterTeamId(tournamentId);
   const isOrganizer = useIsOrganizer(tournamentId);
   const isCaptain = useTeamsQuery(tournamentId).data?.some((team) => team.captainId === userId);
   const { waitingEntries, heldEntries } = useUnsentEdits({ tournamentId });
@@ -27,7 +27,7 @@ export function useLeaveAction(tournamentId) {
   async function confirmLeaving() {
     const { name } = tournament;
     const paragraphs = [
-      t(myTeamId ? 'member.leave.playerMessage' : 'member.leave.message'),
+      t(rosterTeamId ? 'member.leave.playerMessage' : 'member.leave.message'),
       (isOrganizer || isCaptain) && t('member.leave.linksWarning'),
       unsentCount > 0 && t('member.leave.unsentWarning', { count: unsentCount }),
     ];

@@ -8,12 +8,13 @@ import { usePreferences } from '../../../queries/notification/usePreferences.js'
 export function BellButton({ tournamentId, variant }) {
   const { t } = useTranslation();
   const { showToast, showErrorToast } = useToast();
-  const { isLoaded, isAnyOn, setAllCategories } = usePreferences(tournamentId);
+  const { preferences, isLoaded, isAnyOn, setAllCategories } = usePreferences(tournamentId);
   const { requestPermission } = useNotificationPermission();
 
   async function switchOn() {
     await setAllCategories(true);
-    showToast(t((await requestPermission()) ? 'notification.bell.on' : 'notification.bell.onWithoutPermission'));
+    const grantedKey = preferences.onlyMyTeam ? 'notification.bell.onMyTeam' : 'notification.bell.on';
+    showToast(t((await requestPermission()) ? grantedKey : 'notification.bell.onWithoutPermission'));
   }
 
   async function switchOff() {

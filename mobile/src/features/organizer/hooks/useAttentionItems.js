@@ -2,6 +2,7 @@ import { groupClaimsByTeam, hasResult, hasStarted, isTournamentOpen, listTeamsWi
 import { useTranslation } from 'react-i18next';
 import { formatDayAndTime } from '../../../i18n/formatDates.js';
 import { useQualificationStatus } from '../../../queries/competition/qualificationQueries.js';
+import { useLinksQuery } from '../../../queries/link/linkQueries.js';
 import { useUnsentEdits } from '../../../queries/queue/useUnsentEdits.js';
 
 /** What waits for the organizer, most urgent first: `{ key, icon, tone, title, caption, actionLabel, onPress }`. */
@@ -14,6 +15,7 @@ export function useAttentionItems({
   const { t } = useTranslation();
   const { heldEntries } = useUnsentEdits({ tournamentId: tournament.id });
   const qualificationStatus = useQualificationStatus(tournament.id, matches);
+  const links = useLinksQuery({ tournamentId: tournament.id }).data;
   const teamClaims = groupClaimsByTeam({ teams, rosterEntries });
   const postponedMatches = matches.filter((match) => match.status === 'postponed');
   // Once a match has started, fixtures can no longer be regenerated.
@@ -38,6 +40,7 @@ export function useAttentionItems({
     onPress: () => openRoute('SyncQueue'),
   });
   if (!isTournamentOpen(tournament)) return heldEditsItem ? [heldEditsItem] : [];
+  const isReadyToStart = matches.length > 0 && matches.every((match) => match.kickoff !== null && !hasStarted(match));
 
   return [
     heldEditsItem,
@@ -84,6 +87,16 @@ export function useAttentionItems({
       actionLabel: t('organizer.attention.reschedule'),
       onPress: () => openRoute('MatchManagement', { matchId: postponedMatches[0].id }),
     }),
+    isReadyToStart &&
+      links?.length === 0 && {
+        key: 'invite',
+        icon: 'link-variant',
+        tone: 'info',
+        title: t('organizer.attention.noLinks'),
+        caption: t('organizer.attention.noLinksCaption'),
+        actionLabel: t('organizer.attention.invite'),
+        onPress: () => openRoute('Links'),
+      },
     matches.length > 0 &&
       matches.every(hasResult) && {
         key: 'finish',

@@ -1,4 +1,4 @@
-import { hasResult, isLinkActive, listSchedulableMatches } from '@cupside/domain';
+import { hasResult, hasStarted, isLinkActive, listSchedulableMatches } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../../components/useNow.js';
 import { useLinksQuery } from '../../../queries/link/linkQueries.js';
@@ -70,7 +70,8 @@ export function useManageTiles({ data: { tournament, teams, rosterEntries, venue
       caption: t(matches.length > 0 ? 'organizer.tiles.resultCount' : 'organizer.tiles.noFixtures', {
         count: resultCount,
       }),
-      onPress: () => openRoute('GenerateFixtures'),
+      // Once a match has started, the generation screen could only refuse.
+      onPress: () => openRoute(matches.some(hasStarted) ? 'Tournament' : 'GenerateFixtures'),
     },
     {
       key: 'schedule',

@@ -6,8 +6,10 @@ import { useConfirmation } from '../../../components/overlay/Dialog.js';
 import { useToast } from '../../../components/overlay/Toast.js';
 import { useLeaveTeam } from '../../../queries/link/captaincyMutations.js';
 import { useSession } from '../../../queries/session/SessionContext.js';
+import { useRosterTeamId } from '../../../queries/tournament/tournamentQueries.js';
+import { FollowerOptions } from './FollowerOptions.js';
 
-/** The rows under the roster: links for those who manage the team, and leaving for those who play in it. */
+/** The rows under the roster: links for the team's managers, leaving for its players, and following for the rest. */
 export function TeamOptions({ team, isManager, isPlayer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -15,6 +17,7 @@ export function TeamOptions({ team, isManager, isPlayer }) {
   const { showToast, showErrorToast } = useToast();
   const { userId } = useSession();
   const leaveTeam = useLeaveTeam();
+  const rosterTeamId = useRosterTeamId(team.tournamentId);
   const params = { tournamentId: team.tournamentId, teamId: team.id };
 
   async function handleLeave() {
@@ -28,7 +31,7 @@ export function TeamOptions({ team, isManager, isPlayer }) {
     showToast(t('link.leave.done'));
   }
 
-  if (!isManager && !isPlayer) return null;
+  if (!isManager && !isPlayer) return !rosterTeamId && <FollowerOptions team={team} />;
   return (
     <RowGroup>
       {isManager && Boolean(team.captainId) && (

@@ -1,0 +1,30 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildTournamentDocuments, TOURNAMENT_ID, TOURNAMENT_PATH } from '../../../../test/factories.js';
+import { renderApp } from '../../../../test/renderApp.js';
+import { expectText, pressControl } from '../../../../test/screenSteps.js';
+import { navigationRef } from '../../../navigation/navigationRef.js';
+
+function openTeam(documents) {
+  return renderApp({
+    documents: { ...buildTournamentDocuments(), ...documents },
+    route: ['Team', { tournamentId: TOURNAMENT_ID, teamId: 'team-1' }],
+  });
+}
+
+test('following a team offers "Only my team", switched on', async () => {
+  await openTeam();
+  await pressControl('switch', 'Follow this team');
+
+  await act(async () => navigationRef.navigate('NotificationPreferences'));
+
+  expect(await screen.findByRole('switch', { name: /^Only my team/ })).toBeChecked();
+});
+
+test('another team’s player is not offered to follow', async () => {
+  const entry = { id: 'player-me', playerId: 'player-me', teamId: 'team-2', name: 'Maria Keane' };
+  await openTeam({ [`${TOURNAMENT_PATH}/roster/player-me`]: entry });
+
+  await expectText('Tom Reyes');
+
+  await waitFor(() => expect(screen.queryByText('Follow this team')).not.toBeOnTheScreen());
+});
