@@ -14,3 +14,4 @@ export * from './scheduleWarnings.js';
 export * from './scoringRules.js';
 export { getPlayerTeamId } from './edits/eventEdits.js';
 export { isWalkover } from './walkover.js';
+export { getDelayForKickoff } from './edits/scheduleEdits.js';
