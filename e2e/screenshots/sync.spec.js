@@ -55,6 +55,8 @@ test('a refused edit', async ({ openPhone, backend }) => {
   await phone.openScreen('SyncQueue');
   await phone.setOffline(false);
 
+  await expect(phone.getButton('Discard edit')).toBeVisible();
+  await expect(phone.getButton('Apply again')).toBeHidden();
   await captureState(phone, 'refused', 'This wasn’t accepted');
 });
 

@@ -1,4 +1,12 @@
-import { compareMatchOrder, getOpponentId, getWinnerId, hasResult, hasTeam, isAwarded } from '../match/index.js';
+import {
+  compareMatchOrder,
+  getOpponentId,
+  getTeamScore,
+  getWinnerId,
+  hasResult,
+  hasTeam,
+  isAwarded,
+} from '../match/index.js';
 
 function getOutcome(match, teamId) {
   const winnerId = getWinnerId(match);
@@ -18,16 +26,12 @@ export function sortByPlayingOrder(matches) {
 /** A team's results, in playing order. */
 export function listTeamResults({ matches, teamId }) {
   const playedMatches = sortByPlayingOrder(matches.filter((match) => hasResult(match) && hasTeam(match, teamId)));
-  return playedMatches.map((match) => {
-    const isHome = match.homeTeamId === teamId;
-    return {
-      matchId: match.id,
-      opponentId: getOpponentId(match, teamId),
-      outcome: getOutcome(match, teamId),
-      goalsFor: isHome ? match.homeScore : match.awayScore,
-      goalsAgainst: isHome ? match.awayScore : match.homeScore,
-    };
-  });
+  return playedMatches.map((match) => ({
+    matchId: match.id,
+    opponentId: getOpponentId(match, teamId),
+    outcome: getOutcome(match, teamId),
+    ...getTeamScore(match, teamId),
+  }));
 }
 
 /** The other matches between the two teams of `match` that have a result, in playing order. */

@@ -49,3 +49,19 @@ export function getScoreAfterGoal({ homeTeamId, homeScore, awayScore }, teamId) 
 
 /** An awarded score replaces the goals that were recorded before it. */
 export const isVoidGoal = (match, event) => event.type === 'goal' && isAwarded(match);
+
+/** The score of `match` from the side of `teamId`. */
+export function getTeamScore({ homeTeamId, homeScore, awayScore }, teamId) {
+  return teamId === homeTeamId
+    ? { goalsFor: homeScore, goalsAgainst: awayScore }
+    : { goalsFor: awayScore, goalsAgainst: homeScore };
+}
+
+/** `home` or `away` if one goal of that side is the only change of score between two states of a live match. Otherwise `null`. */
+export function findScoringSide(previousMatch, match) {
+  if (previousMatch.status !== 'live' || match.status !== 'live') return null;
+  const homeChange = match.homeScore - previousMatch.homeScore;
+  const awayChange = match.awayScore - previousMatch.awayScore;
+  if (homeChange === 1 && awayChange === 0) return 'home';
+  return homeChange === 0 && awayChange === 1 ? 'away' : null;
+}

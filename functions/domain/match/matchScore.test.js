@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createMatch, getForfeitWinnerId, getScoreAfterGoal, isLevelKnockoutMatch } from '../index.js';
+import { createMatch, findScoringSide, getForfeitWinnerId, getScoreAfterGoal, isLevelKnockoutMatch } from '../index.js';
 
 const match = createMatch({ id: 'match-1', homeTeamId: 'A', awayTeamId: 'B', homeScore: 1, awayScore: 1 });
 
@@ -23,3 +23,16 @@ test('a double absence has no winner', () => {
 test('a goal raises only the score of the credited team', () => {
   assert.deepEqual(getScoreAfterGoal(match, 'B'), { homeScore: 1, awayScore: 2 });
 });
+
+for (const [title, changes, expectedSide] of [
+  ['one more away goal is a goal for the away side', { awayScore: 2 }, 'away'],
+  ['a deleted goal has no scoring side', { homeScore: 0 }, null],
+  ['a goal moved to the other team has no scoring side', { homeScore: 0, awayScore: 2 }, null],
+  ['a final score has no scoring side', { status: 'finished', homeScore: 2 }, null],
+]) {
+  test(title, () => {
+    const liveMatch = { ...match, status: 'live' };
+
+    assert.equal(findScoringSide(liveMatch, { ...liveMatch, ...changes }), expectedSide);
+  });
+}

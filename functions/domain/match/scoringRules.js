@@ -48,6 +48,13 @@ export function listImpliedAppearanceIds({ match, events }, teamId) {
   return [...new Set(playerIds)];
 }
 
+/** Everyone who played for `teamId`. It is empty until "Who played" is filled in, since scorers alone are no line-up. */
+export function listLineUpIds(record, teamId) {
+  const recordedIds = listRecordedAppearanceIds(record.events, teamId);
+  if (!isPlayed(record.match) || recordedIds.length === 0) return [];
+  return [...new Set([...recordedIds, ...listImpliedAppearanceIds(record, teamId)])];
+}
+
 export function buildClockEdit({ elapsedMs, isPaused, now }) {
   return { type: 'setClock', clockStartedAt: now - elapsedMs, clockPausedAt: isPaused ? now : null };
 }

@@ -9,6 +9,7 @@ import {
   getCreditedTeamId,
   isSecondYellow,
   listImpliedAppearanceIds,
+  listLineUpIds,
   listRecordedAppearanceIds,
 } from './scoringRules.js';
 
@@ -50,6 +51,16 @@ test('recorded appearances omit other events and the other team', () => {
   ];
 
   assert.deepEqual(listRecordedAppearanceIds(events, 'A'), ['Y']);
+});
+
+test('a line-up joins recorded and implied appearances', () => {
+  const events = [yellowCard, { type: 'appearance', teamId: 'A', playerId: 'Y' }];
+
+  assert.deepEqual(listLineUpIds({ match, events }, 'A'), ['Y', 'X']);
+});
+
+test('implied appearances alone give no line-up', () => {
+  assert.deepEqual(listLineUpIds({ match, events: [yellowCard] }, 'A'), []);
 });
 
 test('an own goal is credited to the opponent', () => {

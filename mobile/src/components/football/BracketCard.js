@@ -1,6 +1,6 @@
 import { getEffectiveKickoff } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDayAndTime } from '../../i18n/formatDates.js';
 import { formatMatchName, getMatchSides } from '../../i18n/matchNames.js';
 import { useStyles } from '../../theme/ThemeContext.js';
@@ -11,6 +11,10 @@ import { Touchable } from '../Touchable.js';
 import { Crest } from './Crest.js';
 import { describeMatch, formatMatchStatus, formatShootoutWinner } from './describeMatch.js';
 import { MatchTeamRow } from './MatchTeamRow.js';
+import { NameText } from './NameText.js';
+import { useTextScale } from './useTextScale.js';
+
+const MIN_WIDTH_FOR_FULL_NAME = 360;
 
 function getStatus({ t, match, sides, isNarrow, isStale }) {
   const shootoutText = formatShootoutWinner(match, sides);
@@ -24,12 +28,13 @@ function getStatus({ t, match, sides, isNarrow, isStale }) {
   return { text: kickoff === null ? t('football.noTime') : formatDayAndTime(kickoff) };
 }
 
-/** One match of a `Bracket`. `isNarrow` is for a card of half the width. */
+/** One match of a `Bracket`. `isNarrow` is for a quarter-final, which has half the width. */
 export function BracketCard({ match, matches, teamsById, myTeamId, isFinal, isNarrow, isStale, onMatchPress }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const sides = getMatchSides(match, { matches, teamsById });
   const matchName = formatMatchName(match, matches);
+  const isAbbreviated = useWindowDimensions().width / useTextScale(1.2) < MIN_WIDTH_FOR_FULL_NAME;
   const status = getStatus({ t, match, sides, isNarrow, isStale });
   const getTextProps = (color = 'textSecondary') => ({
     variant: 'captionStrong',
@@ -38,7 +43,7 @@ export function BracketCard({ match, matches, teamsById, myTeamId, isFinal, isNa
     numberOfLines: 1,
     maxFontSizeMultiplier: 1.2,
   });
-  const rowProps = { match, myTeamId, isStale, isCompact: true };
+  const rowProps = { match, myTeamId, isStale, isCompact: true, isNarrow };
   return (
     <Touchable
       aria-label={`${matchName}: ${describeMatch(match, sides)}`}
@@ -50,7 +55,7 @@ export function BracketCard({ match, matches, teamsById, myTeamId, isFinal, isNa
         <Row gap="xs">
           {isFinal && <Icon name="trophy" size={16} color="onAccent" />}
           <Text {...getTextProps()} style={isFinal && styles.finalName}>
-            {matchName}
+            {isNarrow && isAbbreviated ? t('football.bracket.shortQuarterFinal', match) : matchName}
           </Text>
         </Row>
         <Text {...getTextProps(status.color)}>{status.text}</Text>
@@ -71,9 +76,7 @@ export function BracketByeCard({ team, name }) {
     <Row gap="sm" padding="md" accessible style={styles.byeCard}>
       <Crest team={team} />
       <Column isFlexible>
-        <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-          {name}
-        </Text>
+        <NameText name={name} maxFontSizeMultiplier={1.3} />
         <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
           {t('football.bracket.bye')}
         </Text>

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { Trans } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/tokens.js';
 import { Card } from '../Card.js';
@@ -7,13 +7,21 @@ import { Text } from '../Text.js';
 import { Crest } from './Crest.js';
 
 export function ByeRow({ team }) {
-  const { t } = useTranslation();
   return (
     <Card variant="inset" style={styles.card}>
       <Row gap="sm">
         <Crest team={team} />
-        <Text variant="detail" color="textSecondary" style={styles.text}>
-          {t('football.bye', { teamName: team.name })}
+        <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.5} style={styles.text}>
+          <Trans
+            i18nKey="football.bye"
+            components={{
+              team: (
+                <Text variant="label" maxFontSizeMultiplier={1.5}>
+                  {team.name}
+                </Text>
+              ),
+            }}
+          />
         </Text>
       </Row>
     </Card>

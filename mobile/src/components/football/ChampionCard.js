@@ -13,6 +13,7 @@ export function ChampionCard({ team }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
+  const isLongName = team.name.length > LONG_NAME_LENGTH;
   return (
     <ThemeScope scheme="dark">
       <Row
@@ -26,18 +27,17 @@ export function ChampionCard({ team }) {
         <Wedges color={colors.accent} opacity={0.16} />
         <Crest team={team} size={52} />
         <Column isFlexible>
-          <Text variant="label" weight={700} color="accentText">
-            {t('football.champions')}
-          </Text>
-          <Text
-            variant={team.name.length > LONG_NAME_LENGTH ? 'heading' : 'headline'}
-            weight={800}
-            maxFontSizeMultiplier={1.3}
-          >
+          <Row gap="xs">
+            {isLongName && <Icon name="trophy" size={18} color="accent" />}
+            <Text variant="label" weight={700} color="accentText" maxFontSizeMultiplier={1.3}>
+              {t('football.champions')}
+            </Text>
+          </Row>
+          <Text variant={isLongName ? 'heading' : 'headline'} weight={800} maxFontSizeMultiplier={1.3}>
             {team.name}
           </Text>
         </Column>
-        <Icon name="trophy" size={44} color="accent" />
+        {!isLongName && <Icon name="trophy" size={44} color="accent" />}
       </Row>
     </ThemeScope>
   );

@@ -5,8 +5,10 @@ import { getKit } from '../../theme/identityColors.js';
 import { useTheme } from '../../theme/ThemeContext.js';
 import { getInitials } from '../getInitials.js';
 import { Text } from '../Text.js';
+import { estimateWordWidth } from './estimateWordWidth.js';
 
 const SHIELD_PATH = 'M4 1H36Q39 1 39 4V24C39 35 30 41.5 20 45C10 41.5 1 35 1 24V4Q1 1 4 1Z';
+const MAX_INITIALS_WIDTH_RATIO = 0.7;
 const PATTERN_PATHS = [
   'M20 20H40V46H20Z',
   'M6.4 20h5.4v26H6.4ZM17.3 20h5.4v26h-5.4ZM28.2 20h5.4v26h-5.4Z',
@@ -42,7 +44,7 @@ export const Crest = memo(function Crest({ team, size = 26 }) {
   const { colors } = useTheme();
   const height = size * 1.15;
   const initials = team && size >= 26 ? getInitials(team.name, size >= 44 ? 3 : 2) : '';
-  const fontSize = size * (size >= 44 ? 0.32 : 0.44);
+  const fontSize = size * Math.min(size >= 44 ? 0.32 : 0.44, MAX_INITIALS_WIDTH_RATIO / estimateWordWidth(initials));
   return (
     <View style={{ width: size, height }} aria-hidden>
       <Svg width={size} height={height} viewBox="0 0 40 46">

@@ -17,7 +17,14 @@ export function FormPill({ result: { outcome, goalsFor, goalsAgainst }, style })
       aria-label={t(`football.form.spoken.${outcome}`, { goalsFor, goalsAgainst })}
       style={[styles.pill, { backgroundColor: colors[OUTCOME_COLORS[outcome]] }, style]}
     >
-      <Text variant="captionStrong" size={13} color="white" align="center" maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="captionStrong"
+        size={13}
+        color="white"
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
         {t(`football.form.short.${outcome}`, { goalsFor, goalsAgainst })}
       </Text>
     </Column>

@@ -9,7 +9,9 @@ import { Touchable } from '../Touchable.js';
 import { describeMatch, formatShootoutWinner } from './describeMatch.js';
 import { MatchStatusColumn } from './MatchStatusColumn.js';
 import { MatchTeamRow } from './MatchTeamRow.js';
+import { useTextScale } from './useTextScale.js';
 
+const STATUS_WIDTH = 84;
 const EDGE_COLORS = {
   scheduled: 'neutralEdge',
   postponed: 'postponed',
@@ -24,7 +26,7 @@ function Note({ icon, text, color = 'textSecondary' }) {
   return (
     <Row gap="xs" style={styles.note}>
       <Icon name={icon} size={14} color={color} />
-      <Text variant="caption" color={color} numberOfLines={1} style={styles.noteText}>
+      <Text variant="caption" color={color} numberOfLines={2} maxFontSizeMultiplier={1.5} style={styles.noteText}>
         {text}
       </Text>
     </Row>
@@ -50,6 +52,7 @@ export const MatchCard = memo(function MatchCard({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
+  const statusWidth = STATUS_WIDTH * useTextScale(1.2);
   const names = {
     homeName: homeName ?? homeTeam?.name ?? t('football.undecided'),
     awayName: awayName ?? awayTeam?.name ?? t('football.undecided'),
@@ -68,7 +71,13 @@ export const MatchCard = memo(function MatchCard({
       <View style={[styles.edge, { backgroundColor: colors[edgeColor] }]} />
       <Column isFlexible style={styles.teams}>
         {Boolean(title) && (
-          <Text variant="captionStrong" weight={600} color="textSecondary" style={styles.title}>
+          <Text
+            variant="captionStrong"
+            weight={600}
+            color="textSecondary"
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}
+          >
             {title}
           </Text>
         )}
@@ -79,7 +88,7 @@ export const MatchCard = memo(function MatchCard({
         {venue && !isPostponed && <Note icon="map-marker-outline" text={venue.name} />}
         {match.isWaiting && <Note icon="clock-outline" text={t('football.waiting')} color="warning" />}
       </Column>
-      <Column gap="xs" align="center" justify="center" style={styles.status}>
+      <Column gap="xs" align="center" justify="center" style={[styles.status, { minWidth: statusWidth }]}>
         <MatchStatusColumn match={match} isStale={isStale} />
       </Column>
     </Touchable>
@@ -102,7 +111,6 @@ const createStyles = ({ colors, spacing, radii }) =>
     note: { marginTop: spacing.xs },
     noteText: { flexShrink: 1 },
     status: {
-      minWidth: 84,
       maxWidth: '36%',
       marginVertical: spacing.md,
       paddingHorizontal: spacing.xs,

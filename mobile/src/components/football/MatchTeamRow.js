@@ -1,10 +1,12 @@
-import { getWinnerId, hasStarted } from '@cupside/domain';
+import { getWinnerId, hasResult } from '@cupside/domain';
 import { StyleSheet } from 'react-native';
 import { hasShootout } from '../../i18n/matchNames.js';
 import { Icon } from '../Icon.js';
 import { Row } from '../Stack.js';
 import { Text } from '../Text.js';
 import { Crest } from './Crest.js';
+import { NameText } from './NameText.js';
+import { ScoreNumeral } from './ScoreNumeral.js';
 
 function getScoreColor({ match, isMuted, isStale }) {
   if (match.status === 'live') return isStale ? 'textSecondary' : 'error';
@@ -12,24 +14,30 @@ function getScoreColor({ match, isMuted, isStale }) {
 }
 
 /** One `side` of a match or bracket card. The loser and an undecided side are muted. */
-export function MatchTeamRow({ match, side, team, name, myTeamId, isStale, isCompact }) {
+export function MatchTeamRow({ match, side, team, name, myTeamId, isStale, isCompact, isNarrow }) {
   const winnerId = getWinnerId(match);
   const isMuted = !team || Boolean(winnerId && winnerId !== team.id);
-  const maxFontSizeMultiplier = isCompact ? 1.3 : 1.6;
+  const score = match[`${side}Score`];
+  const scoreProps = {
+    variant: 'numeral',
+    size: isCompact ? 20 : 22,
+    weight: isMuted ? 500 : 800,
+    color: getScoreColor({ match, isMuted, isStale }),
+    maxFontSizeMultiplier: 1.3,
+  };
+
   return (
-    <Row gap="sm" style={isCompact ? styles.compactRow : styles.row}>
-      <Crest team={team} />
+    <Row gap={isNarrow ? 'xs' : 'sm'} style={[styles.row, isCompact && styles.compactRow]}>
+      <Crest team={team} size={isNarrow ? 20 : 26} />
       <Row gap="xs" isFlexible>
-        <Text
+        <NameText
+          name={name}
           variant={isCompact ? 'label' : 'bodyStrong'}
           weight={isMuted ? 400 : 600}
           color={isMuted ? 'textSecondary' : 'text'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          maxFontSizeMultiplier={isCompact ? 1.3 : 1.5}
           style={styles.name}
-        >
-          {name}
-        </Text>
+        />
         {Boolean(team) && team.id === myTeamId && <Icon name="star" size={15} color="accentText" />}
       </Row>
       {hasShootout(match) && (
@@ -37,17 +45,8 @@ export function MatchTeamRow({ match, side, team, name, myTeamId, isStale, isCom
           ({match[`${side}ShootoutScore`]})
         </Text>
       )}
-      {hasStarted(match) && (
-        <Text
-          variant="numeral"
-          size={isCompact ? 20 : 22}
-          weight={isMuted ? 500 : 800}
-          color={getScoreColor({ match, isMuted, isStale })}
-          maxFontSizeMultiplier={1.3}
-        >
-          {match[`${side}Score`]}
-        </Text>
-      )}
+      {match.status === 'live' && <ScoreNumeral score={score} {...scoreProps} />}
+      {hasResult(match) && <Text {...scoreProps}>{score}</Text>}
     </Row>
   );
 }

@@ -1,5 +1,5 @@
 import { generateKnockoutFixtures } from '@cupside/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import {
   buildGoal,
@@ -55,6 +55,20 @@ describe('fixtures', () => {
 
     await findButton(/Canal Street v Foundry Athletic|Foundry Athletic v Canal Street/);
     expect(screen.getAllByRole('button', { name: /Foundry Athletic.*Scheduled/ })).toHaveLength(3);
+  });
+
+  test.each([
+    ['a goal', LIVE, LIVE_WITH_GOAL, 'Goal for Foundry Athletic! Foundry Athletic 1, Harbour Lions 0'],
+    ['a corrected score', LIVE_WITH_GOAL, LIVE, 'Foundry Athletic 0, Harbour Lions 0'],
+    ['full time', LIVE_WITH_GOAL, HOME_WIN, 'Full time Foundry Athletic 1, Harbour Lions 0'],
+  ])('%s is announced to screen readers', async (_title, state, nextState, expectedAnnouncement) => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    const { api } = await openTab('Fixtures', state);
+    await screen.findByText('LIVE');
+
+    changeTournament(api, nextState);
+
+    await waitFor(() => expect(announce).toHaveBeenLastCalledWith(expectedAnnouncement));
   });
 
   test('a cached live score is not presented as live', async () => {
@@ -117,6 +131,12 @@ describe('standings', () => {
     await pressButton(/^4\. Harbour Lions/);
 
     expect(await screen.findByText('Below Millbrook Rovers on goal difference.')).toBeOnTheScreen();
+  });
+
+  test('a team that is playing shows the live score from its side', async () => {
+    await openTab('Standings', LIVE_WITH_GOAL);
+
+    expect(await findButton(/Harbour Lions, 0 points.*Playing, 0–1/)).toBeOnTheScreen();
   });
 
   test('pulling down reloads the table', async () => {
@@ -193,6 +213,37 @@ describe('match', () => {
 
     await findButton(/Goal, Tom Reyes/);
     expect(announce).toHaveBeenLastCalledWith('Goal for Foundry Athletic! Foundry Athletic 1, Harbour Lions 0');
+  });
+
+  test('an arriving goal is celebrated', async () => {
+    const { api } = await openMatch(LIVE);
+    await screen.findByText('Timeline');
+
+    changeTournament(api, LIVE_WITH_GOAL);
+
+    expect(await screen.findByText('GOAL!', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('a goal scored before the screen opened is not celebrated', async () => {
+    await openMatch(LIVE_WITH_GOAL);
+
+    await findButton(/Goal, Tom Reyes/);
+    expect(screen.queryByText('GOAL!', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('recorded appearances are listed as a line-up', async () => {
+    const appearance = buildGoal({ type: 'appearance', minute: null });
+    await openMatch({ ...LIVE, events: { r1m1: [appearance] } });
+
+    await screen.findByText('Line-ups');
+    expect(screen.getByText('Tom Reyes')).toBeOnTheScreen();
+  });
+
+  test('a league match shows the table rows of its two teams only', async () => {
+    await openMatch(HOME_WIN);
+
+    await findButton(/^1\. Foundry Athletic/);
+    expect(screen.getAllByRole('button', { name: /goal difference/ })).toHaveLength(2);
   });
 
   test('a shoot-out is shown beside the level score', async () => {

@@ -3,9 +3,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
 import { RowGroup } from '../../../components/Card.js';
+import { StepperRow, SwitchRow } from '../../../components/OptionRows.js';
 import { Sheet } from '../../../components/overlay/Sheet.js';
 import { useSchemaForm } from '../../../components/useSchemaForm.js';
-import { StepperRow, SwitchRow } from './OptionRows.js';
 
 const RULE_RANGES = {
   redCardBanLength: { min: 1, max: MAX_RED_CARD_BAN_LENGTH, initial: 1 },

@@ -15,7 +15,7 @@ import { BanRulesSheet } from './BanRulesSheet.js';
 function BanRow({ ban, player, team }) {
   return (
     <ListRow
-      leading={<Crest team={team} size={32} />}
+      leading={<Crest team={team} size={40} />}
       title={formatPlayerName(player)}
       caption={[team?.name, formatBan(ban)].filter(Boolean).join(' · ')}
       trailing={<EventIcon type={ban.reason} size={18} />}

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../components/Card.js';
 import { ListRow } from '../../../components/ListRow.js';
+import { SwitchRow } from '../../../components/OptionRows.js';
 import { LeagueOptionsSheet } from './LeagueOptionsSheet.js';
-import { SwitchRow } from './OptionRows.js';
 import { SeedingSheet } from './SeedingSheet.js';
 
 function formatOptions(t, { legCount, groupCount, qualifierCount, hasThirdPlaceMatch }) {

@@ -2,6 +2,7 @@ import { distributeTeams } from '@cupside/domain';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card.js';
 import { Crest } from '../../../components/football/Crest.js';
+import { NameText } from '../../../components/football/NameText.js';
 import { Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { formatGroupName } from '../../../i18n/matchNames.js';
@@ -19,15 +20,13 @@ export function GroupsPreview({ teamIds, teamsById, groupCount }) {
           aria-label={formatGroupName(groupIndex)}
           style={styles.card}
         >
-          <Text variant="label" weight={700} color="accentText">
+          <Text variant="label" weight={700} color="accentText" maxFontSizeMultiplier={1.4}>
             {formatGroupName(groupIndex)}
           </Text>
           {groupTeamIds.map((teamId) => (
             <Row key={teamId} gap="sm" role="listitem">
               <Crest team={teamsById.get(teamId)} />
-              <Text variant="label" numberOfLines={2} style={styles.name}>
-                {teamsById.get(teamId).name}
-              </Text>
+              <NameText name={teamsById.get(teamId).name} style={styles.name} />
             </Row>
           ))}
         </Card>

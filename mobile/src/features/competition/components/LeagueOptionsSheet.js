@@ -2,8 +2,8 @@ import { allowsThirdPlaceMatch, getMaxGroupCount, getQualifierRange } from '@cup
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
 import { RowGroup } from '../../../components/Card.js';
+import { StepperRow, SwitchRow } from '../../../components/OptionRows.js';
 import { Sheet } from '../../../components/overlay/Sheet.js';
-import { StepperRow, SwitchRow } from './OptionRows.js';
 
 const INITIAL_LEAGUE_QUALIFIER_COUNT = 4;
 const INITIAL_GROUP_QUALIFIER_COUNT = 2;

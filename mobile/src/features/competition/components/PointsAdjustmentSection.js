@@ -7,12 +7,20 @@ import { ListRow } from '../../../components/ListRow.js';
 import { useToast } from '../../../components/overlay/Toast.js';
 import { Section } from '../../../components/Section.js';
 import { Text } from '../../../components/Text.js';
-import { formatPointsAdjustment } from '../../../i18n/disciplineTexts.js';
+import { formatPointsAdjustment, formatSignedPoints } from '../../../i18n/disciplineTexts.js';
 import { useDisciplineEdits } from '../../../queries/competition/disciplineQueries.js';
 import { PointsAdjustmentSheet } from './PointsAdjustmentSheet.js';
 
 function compareTeams(first, second) {
   return Boolean(second.pointsAdjustment) - Boolean(first.pointsAdjustment) || first.name.localeCompare(second.name);
+}
+
+function AdjustmentMark({ points }) {
+  return (
+    <Text variant="numeral" color={points < 0 ? 'error' : 'success'}>
+      {formatSignedPoints(points)}
+    </Text>
+  );
 }
 
 /** Every team, those with an adjustment first. */
@@ -41,6 +49,7 @@ export function PointsAdjustmentSection({ tournament, teamsById }) {
             leading={<Crest team={team} size={32} />}
             title={team.name}
             caption={team.pointsAdjustment && formatPointsAdjustment(team.pointsAdjustment)}
+            trailing={team.pointsAdjustment ? <AdjustmentMark points={team.pointsAdjustment.points} /> : undefined}
             onPress={isTournamentOpen(tournament) ? () => setSelectedTeamId(team.id) : undefined}
           />
         ))}

@@ -5,10 +5,10 @@ import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { Crest } from '../../../components/football/Crest.js';
 import { FormTextField } from '../../../components/FormTextField.js';
+import { StepperRow } from '../../../components/OptionRows.js';
 import { FormSheet } from '../../../components/overlay/FormSheet.js';
 import { useSchemaForm } from '../../../components/useSchemaForm.js';
 import { formatSignedPoints } from '../../../i18n/disciplineTexts.js';
-import { StepperRow } from './OptionRows.js';
 
 const INITIAL_ADJUSTMENT = { points: -3, reason: '' };
 

@@ -6,16 +6,18 @@ import { ListRow } from '../../../components/ListRow.js';
 import { Column, Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { formatQualifierName } from '../../../i18n/matchNames.js';
+import { useTheme } from '../../../theme/ThemeContext.js';
 import { spacing } from '../../../theme/tokens.js';
 
 /** One qualifier slot. `teamId` is from `resolveQualifiers`, and `choiceTeamIds` are the tied teams that can take it. */
 export function QualifierRow({ slot, teamId, choiceTeamIds, points, teamsById, onPick }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const team = teamsById.get(teamId);
   const slotName = formatQualifierName(slot);
   const replacedTeam = slot.teamId !== teamId && teamsById.get(slot.teamId);
   return (
-    <Column>
+    <Column style={(replacedTeam || choiceTeamIds.length > 1) && { backgroundColor: colors.warningTint }}>
       <ListRow
         leading={<Crest team={team} size={32} />}
         title={team?.name ?? t(teamId === null ? 'competition.qualifiers.vacant' : 'football.undecided')}
@@ -24,7 +26,7 @@ export function QualifierRow({ slot, teamId, choiceTeamIds, points, teamsById, o
         }
         trailing={
           team && (
-            <Text variant="label" color="textSecondary">
+            <Text variant="bodyStrong" weight={800} maxFontSizeMultiplier={1.3}>
               {t('competition.qualifiers.points', { count: points })}
             </Text>
           )

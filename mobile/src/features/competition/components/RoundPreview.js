@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge.js';
 import { RowGroup } from '../../../components/Card.js';
 import { Crest } from '../../../components/football/Crest.js';
+import { NameText } from '../../../components/football/NameText.js';
 import { Section } from '../../../components/Section.js';
 import { Column, Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
@@ -14,18 +15,9 @@ function SideName({ team, name, hasSeeds, align }) {
   const { t } = useTranslation();
   return (
     <Column isFlexible>
-      <Text
-        variant="label"
-        weight={team ? 600 : 400}
-        color={team ? 'text' : 'textSecondary'}
-        align={align}
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
-      >
-        {name}
-      </Text>
+      <NameText name={name} weight={team ? 600 : 400} color={team ? 'text' : 'textSecondary'} align={align} />
       {hasSeeds && team && (
-        <Text variant="caption" color="textSecondary" align={align}>
+        <Text variant="caption" color="textSecondary" align={align} maxFontSizeMultiplier={1.4}>
           {t('competition.seeding.seed', { seed: team.seed })}
         </Text>
       )}
@@ -48,7 +40,7 @@ function FixtureRow({ homeTeam, awayTeam, homeName, awayName, hasSeeds }) {
     <PreviewRow label={t('football.versus', { homeName, awayName })}>
       <SideName team={homeTeam} name={homeName} hasSeeds={hasSeeds} align="right" />
       <Crest team={homeTeam} />
-      <Text variant="caption" color="textTertiary">
+      <Text variant="caption" color="textTertiary" maxFontSizeMultiplier={1.2}>
         {t('football.versusMark')}
       </Text>
       <Crest team={awayTeam} />

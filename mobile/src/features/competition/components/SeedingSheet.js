@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button.js';
 import { RowGroup } from '../../../components/Card.js';
 import { Crest } from '../../../components/football/Crest.js';
+import { NameText } from '../../../components/football/NameText.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { Sheet } from '../../../components/overlay/Sheet.js';
 import { Column, Row } from '../../../components/Stack.js';
@@ -37,14 +38,21 @@ export function SeedingSheet({ teams, groupCount, onChange, onClose }) {
       <RowGroup>
         {teams.map((team, index) => (
           <Row key={team.id} gap="sm" style={styles.row}>
-            <Text variant="numeral" size={16} color="textSecondary" align="center" style={styles.seed}>
+            <Text
+              variant="numeral"
+              size={16}
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={1.2}
+              style={styles.seed}
+            >
               {index + 1}
             </Text>
             <Crest team={team} size={28} />
             <Column isFlexible>
-              <Text variant="bodyStrong">{team.name}</Text>
+              <NameText name={team.name} variant="bodyStrong" />
               {groupCount > 1 && (
-                <Text variant="caption" color="textSecondary">
+                <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
                   {formatGroupName(groups.findIndex((groupTeamIds) => groupTeamIds.includes(team.id)))}
                 </Text>
               )}

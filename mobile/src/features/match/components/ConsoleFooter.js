@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button.js';
 import { Footer } from '../../../components/Footer.js';
 import { ToastBar } from '../../../components/overlay/Toast.js';
 import { Column } from '../../../components/Stack.js';
+import { useAnnouncement } from '../../../components/useAnnouncement.js';
 import { useBottomInset } from '../../../components/useBottomInset.js';
 import { spacing } from '../../../theme/tokens.js';
 import { createDraftEvent } from '../eventActions.js';
@@ -15,6 +16,7 @@ function EditOutcome({ editor, bottomInset = 0 }) {
   const { confirmation, sheet } = editor;
   // An open sheet shows the error itself.
   const errorMessage = sheet ? null : editor.errorMessage;
+  useAnnouncement(errorMessage ?? confirmation?.message);
   if (!errorMessage && !confirmation) return null;
   const undoAction = confirmation?.undoEdit && {
     label: t('match.undo'),

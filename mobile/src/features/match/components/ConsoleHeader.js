@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge.js';
 import { formatMatchStatus } from '../../../components/football/describeMatch.js';
+import { PulsingDot } from '../../../components/football/PulsingDot.js';
 import { Scoreboard } from '../../../components/football/Scoreboard.js';
 import { Header } from '../../../components/Header.js';
 import { Icon } from '../../../components/Icon.js';
@@ -11,7 +12,7 @@ import { Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { useNow } from '../../../components/useNow.js';
 import { formatRelativeDay, formatTime } from '../../../i18n/formatDates.js';
-import { formatMatchName, formatScore, getMatchSides, hasShootout } from '../../../i18n/matchNames.js';
+import { formatMatchName, getMatchSides, hasShootout } from '../../../i18n/matchNames.js';
 import { ThemeScope, useStyles } from '../../../theme/ThemeContext.js';
 
 function formatClock(elapsedMs) {
@@ -26,13 +27,12 @@ function MatchClock({ match }) {
   const isPaused = match.clockPausedAt !== null;
   return (
     <Row
-      gap="xs"
       accessible
       role="timer"
       aria-label={t(isPaused ? 'match.clock.paused' : 'match.clock.running', { time })}
       style={[styles.clock, isPaused && styles.pausedClock]}
     >
-      <Icon name={isPaused ? 'pause' : 'circle-medium'} size={16} color="white" />
+      {isPaused ? <Icon name="pause" size={16} color="white" /> : <PulsingDot />}
       <Text variant="bodyStrong" weight={700} isTabular maxFontSizeMultiplier={1.3}>
         {time}
       </Text>
@@ -47,7 +47,7 @@ function MatchStatus({ match }) {
   if (match.status === 'scheduled')
     return <Badge tone="strong" label={kickoff === null ? t('football.noTime') : formatRelativeDay(kickoff)} />;
   if (match.status === 'postponed') return <Badge tone="warning" label={t('football.status.postponed')} />;
-  if (hasShootout(match)) return <Badge tone="brand" label={formatScore(match)} />;
+  if (hasShootout(match)) return <Badge tone="brand" label={t('football.shootoutScore', match)} />;
   return <Badge tone="brand" label={formatMatchStatus(match)} />;
 }
 
@@ -94,8 +94,8 @@ const createStyles = ({ colors, spacing, radii }) =>
     scoreboard: { paddingTop: spacing.xs, paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
     clock: {
       minHeight: 28,
-      paddingLeft: 6,
-      paddingRight: spacing.md,
+      gap: 6,
+      paddingHorizontal: 10,
       borderRadius: radii.sm,
       backgroundColor: colors.live,
     },

@@ -1,11 +1,12 @@
 import { getPlayerTeamId, isPlayed, isVoidGoal } from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button.js';
 import { Card, RowGroup } from '../../../components/Card.js';
 import { Crest } from '../../../components/football/Crest.js';
 import { EventIcon } from '../../../components/football/EventIcon.js';
+import { useTextScale } from '../../../components/football/useTextScale.js';
 import { Icon } from '../../../components/Icon.js';
 import { Section } from '../../../components/Section.js';
 import { Column, Row } from '../../../components/Stack.js';
@@ -15,16 +16,20 @@ import { spacing, TOUCH_TARGET } from '../../../theme/tokens.js';
 import { getEventSubject, getEventSummary } from '../matchTexts.js';
 
 const RECENT_EVENT_COUNT = 8;
+const MIN_WIDTH_FOR_SYNC_LABEL = 360;
 
 function SyncMark({ isWaiting }) {
   const { t } = useTranslation();
+  const hasLabel = useWindowDimensions().width / useTextScale(1.4) >= MIN_WIDTH_FOR_SYNC_LABEL;
   if (!isWaiting) return <Icon name="check" size={18} color="success" />;
   return (
     <Row gap="xs">
-      <Icon name="clock-outline" size={14} color="warning" />
-      <Text variant="captionStrong" color="warning" maxFontSizeMultiplier={1.4}>
-        {t('match.events.waiting')}
-      </Text>
+      <Icon name="clock-outline" size={hasLabel ? 14 : 18} color="warning" />
+      {hasLabel && (
+        <Text variant="captionStrong" color="warning" maxFontSizeMultiplier={1.4}>
+          {t('match.events.waiting')}
+        </Text>
+      )}
     </Row>
   );
 }
@@ -62,7 +67,7 @@ function EventRow({ event, matchData, editor, isEditable }) {
               {subject}
             </Text>
             {captionKey && (
-              <Text variant="caption" color="textSecondary">
+              <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
                 {t(captionKey)}
               </Text>
             )}

@@ -53,6 +53,9 @@ export function MatchConsole({ matchData, query }) {
                 message={t(`match.locks.${lockReason}.message`)}
               />
             )}
+            {match.status === 'postponed' && (
+              <Banner tone="warning" icon="calendar-clock" title={t('football.noNewDate')} />
+            )}
             <ActionPanel matchData={matchData} actions={actions} />
             <EventList matchData={matchData} editor={editor} isEditable={isEditable} />
           </Column>

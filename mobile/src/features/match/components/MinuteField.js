@@ -25,7 +25,7 @@ export function MinuteField({ control, label }) {
       <Card variant="inset" style={styles.card}>
         <Row gap="xs">
           <Icon name="timer-outline" color="textSecondary" />
-          <Text variant="bodyStrong" style={styles.label}>
+          <Text variant="bodyStrong" maxFontSizeMultiplier={1.4} style={styles.label}>
             {fieldLabel}
           </Text>
           <IconButton

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RowGroup } from '../../../components/Card.js';
 import { Crest } from '../../../components/football/Crest.js';
+import { NameText } from '../../../components/football/NameText.js';
 import { Row } from '../../../components/Stack.js';
 import { Stepper } from '../../../components/Stepper.js';
-import { Text } from '../../../components/Text.js';
 import { spacing } from '../../../theme/tokens.js';
 
 /** `score` is `{ homeScore, awayScore }`. */
@@ -19,9 +19,7 @@ export function ScoreSteppers({ matchData, score, onChange }) {
         return (
           <Row key={side} gap="sm" padding="md" style={styles.row}>
             <Crest team={team} />
-            <Text variant="bodyStrong" maxFontSizeMultiplier={1.5} style={styles.name}>
-              {team.name}
-            </Text>
+            <NameText name={team.name} variant="bodyStrong" style={styles.name} />
             <Stepper
               label={t('match.teamScore', { teamName: team.name })}
               value={score[field]}

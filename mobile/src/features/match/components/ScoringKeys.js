@@ -20,9 +20,15 @@ function TeamKeys({ team, isCompact, onPress }) {
   });
   return (
     <Column gap="sm" isFlexible>
-      <Row gap="sm" justify="center">
+      <Row gap={isCompact ? 'xs' : 'sm'} justify="center">
         <Crest team={team} size={isCompact ? 20 : 26} />
-        <Text variant="bodyStrong" weight={700} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.teamName}>
+        <Text
+          variant={isCompact ? 'label' : 'bodyStrong'}
+          weight={700}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={styles.teamName}
+        >
           {team.name}
         </Text>
       </Row>

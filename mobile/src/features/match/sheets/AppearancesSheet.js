@@ -6,6 +6,7 @@ import {
 } from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner.js';
 import { Button } from '../../../components/Button.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
@@ -73,6 +74,7 @@ export function AppearancesSheet({ matchData, editor }) {
             variant="link"
             label={t(isEveryoneSelected ? 'match.appearances.clear' : 'match.appearances.selectAll')}
             onPress={() => setCheckedIds(isEveryoneSelected ? [] : eligiblePlayers.map(({ playerId }) => playerId))}
+            style={styles.selectionToggle}
           />
         </Row>
       )}
@@ -89,3 +91,5 @@ export function AppearancesSheet({ matchData, editor }) {
     </EditorSheet>
   );
 }
+
+const styles = StyleSheet.create({ selectionToggle: { paddingHorizontal: 0 } });

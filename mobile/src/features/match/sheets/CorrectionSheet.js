@@ -53,10 +53,11 @@ export function CorrectionSheet({ matchData, editor, previousEvent }) {
         </Row>
       }
     >
-      <Row role="radiogroup" isWrapped style={styles.kinds}>
+      <Row role="radiogroup" isWrapped>
         {Object.keys(FIELDS_BY_KIND).map((name) => (
           <Chip
             key={name}
+            isFlexible
             label={t(`match.correction.kinds.${name}`)}
             isSelected={name === kind}
             onPress={() => setKind(name)}
@@ -84,4 +85,4 @@ export function CorrectionSheet({ matchData, editor, previousEvent }) {
   );
 }
 
-const styles = StyleSheet.create({ kinds: { columnGap: 6 }, saveButton: { flex: 1 } });
+const styles = StyleSheet.create({ saveButton: { flex: 1 } });

@@ -1,15 +1,12 @@
 import { getEffectiveKickoff, listScheduleWarnings, MAX_DELAY_MINUTES } from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { Chip } from '../../../components/Chip.js';
-import { ListRow } from '../../../components/ListRow.js';
+import { StepperRow } from '../../../components/OptionRows.js';
 import { Row } from '../../../components/Stack.js';
-import { Stepper } from '../../../components/Stepper.js';
 import { formatDayAndTime, formatTime } from '../../../i18n/formatDates.js';
-import { spacing } from '../../../theme/tokens.js';
 import { ScheduleWarnings } from '../components/ScheduleWarnings.js';
 import { EditorSheet } from './EditorSheet.js';
 
@@ -38,10 +35,11 @@ export function DelaySheet({ matchData, editor }) {
       subtitle={t('match.delay.subtitle', { time: formatDayAndTime(match.kickoff) })}
       footer={<Button label={t(warnings.length > 0 ? 'match.saveAnyway' : 'match.save')} onPress={saveDelay} />}
     >
-      <Row role="radiogroup" isWrapped style={styles.presets}>
+      <Row role="radiogroup" isWrapped>
         {PRESET_MINUTES.map((count) => (
           <Chip
             key={count}
+            isFlexible
             label={count === 0 ? t('match.delay.none') : t('match.delay.preset', { count })}
             isSelected={count === delayMinutes}
             onPress={() => setDelayMinutes(count)}
@@ -49,24 +47,17 @@ export function DelaySheet({ matchData, editor }) {
         ))}
       </Row>
       <Card variant="inset">
-        <ListRow
+        <StepperRow
           title={t('match.delay.minutes')}
           caption={t('match.delay.newKickoff', { time: formatTime(getEffectiveKickoff(delayedMatch)) })}
-          trailing={
-            <Stepper
-              label={t('match.delay.minutes')}
-              value={delayMinutes}
-              min={0}
-              max={MAX_DELAY_MINUTES}
-              step={STEP_MINUTES}
-              onChange={setDelayMinutes}
-            />
-          }
+          value={delayMinutes}
+          min={0}
+          max={MAX_DELAY_MINUTES}
+          step={STEP_MINUTES}
+          onChange={setDelayMinutes}
         />
       </Card>
       <ScheduleWarnings warnings={warnings} matchData={matchData} />
     </EditorSheet>
   );
 }
-
-const styles = StyleSheet.create({ presets: { columnGap: spacing.xs } });

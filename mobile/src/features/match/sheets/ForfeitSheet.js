@@ -38,7 +38,7 @@ export function ForfeitSheet({ matchData, editor }) {
         {teams.map((team) => (
           <ChoiceRow
             key={team.id}
-            leading={<Crest team={team} size={36} />}
+            leading={<Crest team={team} size={40} />}
             title={team.name}
             isSelected={absentTeamIds.length === 1 && absentTeamIds[0] === team.id}
             onPress={() => setAbsentTeamIds([team.id])}

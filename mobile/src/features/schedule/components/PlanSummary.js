@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner.js';
 import { RowGroup } from '../../../components/Card.js';
+import { CrestPair } from '../../../components/football/CrestPair.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { Column } from '../../../components/Stack.js';
 import { SummaryTiles } from '../../../components/SummaryTiles.js';
@@ -31,6 +32,7 @@ function KeptClashes({ data, assignments, openRoute }) {
         {clashingMatches.slice(0, MAX_CLASH_COUNT).map((match) => (
           <ListRow
             key={match.id}
+            leading={<CrestPair {...getMatchSides(match, data)} />}
             title={t('football.versus', getMatchSides(match, data))}
             caption={[formatDayAndTime(getEffectiveKickoff(match)), data.venuesById.get(match.venueId)?.name]
               .filter(Boolean)

@@ -2,6 +2,7 @@ import { getEffectiveKickoff } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Crest } from '../../../components/football/Crest.js';
+import { NameText } from '../../../components/football/NameText.js';
 import { Column, Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { formatTime } from '../../../i18n/formatDates.js';
@@ -11,15 +12,7 @@ function SideLine({ team, name }) {
   return (
     <Row gap="sm">
       <Crest team={team} size={19} />
-      <Text
-        variant="label"
-        weight={team ? 600 : 400}
-        color={team ? 'text' : 'textSecondary'}
-        numberOfLines={1}
-        style={styles.name}
-      >
-        {name}
-      </Text>
+      <NameText name={name} weight={team ? 600 : 400} color={team ? 'text' : 'textSecondary'} style={styles.name} />
     </Row>
   );
 }
@@ -38,13 +31,13 @@ export function PlannedMatchRow({ match, data }) {
       role="listitem"
       aria-label={[time, t('football.versus', { homeName, awayName }), ...details].join(', ')}
     >
-      <Text variant="numeral" size={17} style={styles.time}>
+      <Text variant="numeral" size={17} maxFontSizeMultiplier={1.3} style={styles.time}>
         {time}
       </Text>
       <Column isFlexible gap="xs">
         <SideLine team={homeTeam} name={homeName} />
         <SideLine team={awayTeam} name={awayName} />
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {details.join(' · ')}
         </Text>
       </Column>

@@ -2,10 +2,8 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../../components/Chip.js';
 import { DateTimeField } from '../../../components/DateTimeField.js';
-import { ListRow } from '../../../components/ListRow.js';
+import { StepperRow, SwitchRow } from '../../../components/OptionRows.js';
 import { Column, Row } from '../../../components/Stack.js';
-import { Stepper } from '../../../components/Stepper.js';
-import { Switch } from '../../../components/Switch.js';
 import { Text } from '../../../components/Text.js';
 import { FieldError } from '../../../components/TextField.js';
 import { getValidationMessage } from '../../../i18n/errorMessages.js';
@@ -21,17 +19,14 @@ export function DateTimeOption({ control, name, ...props }) {
   return <DateTimeField {...useOption(control, name)} {...props} />;
 }
 
-export function StepperOption({ control, name, title, caption, ...stepperProps }) {
+export function StepperOption({ control, name, ...rowProps }) {
   const { value, onChange } = useOption(control, name);
-  const stepper = <Stepper label={title} value={value} onChange={onChange} {...stepperProps} />;
-  return <ListRow title={title} caption={caption} trailing={stepper} />;
+  return <StepperRow value={value} onChange={onChange} {...rowProps} />;
 }
 
-export function SwitchOption({ control, name, title, caption }) {
+export function SwitchOption({ control, name, ...rowProps }) {
   const { value, onChange } = useOption(control, name);
-  return (
-    <ListRow title={title} caption={caption} trailing={<Switch label={title} value={value} onChange={onChange} />} />
-  );
+  return <SwitchRow value={value} onChange={onChange} {...rowProps} />;
 }
 
 /** Any number of `choices`, each `{ value, label }`. The selection keeps their order. */
@@ -64,4 +59,4 @@ export function ChipsOption({ control, name, label, choices, isFlexible }) {
   );
 }
 
-const styles = StyleSheet.create({ chips: { columnGap: spacing.xs } });
+const styles = StyleSheet.create({ chips: { columnGap: spacing.sm } });

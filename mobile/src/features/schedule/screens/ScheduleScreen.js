@@ -31,7 +31,11 @@ export function ScheduleScreen({ navigation, route }) {
     if (!emptyState) return <ScheduleForm data={data} openRoute={openRoute} onRefresh={query.refetch} />;
     return (
       <PageScroll onRefresh={query.refetch}>
-        <EmptyState icon="calendar-clock" {...emptyState} />
+        <EmptyState
+          icon="calendar-clock"
+          action={{ label: t('competition.qualifiers.goBack'), onPress: () => navigation.goBack() }}
+          {...emptyState}
+        />
       </PageScroll>
     );
   }

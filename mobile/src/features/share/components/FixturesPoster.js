@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { RowGroup } from '../../../components/Card.js';
 import { Crest } from '../../../components/football/Crest.js';
 import { formatMatchStatus } from '../../../components/football/describeMatch.js';
+import { NameText } from '../../../components/football/NameText.js';
 import { RoundChips } from '../../../components/football/RoundChips.js';
 import { Column, Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
@@ -25,17 +26,13 @@ function FixtureRow({ match, homeTeam, awayTeam, homeName, awayName, venue }) {
   return (
     <Column gap="xs" padding="md">
       <Row gap="sm">
-        <Text variant="label" align="right" style={styles.name}>
-          {homeName}
-        </Text>
+        <NameText name={homeName} align="right" style={styles.name} />
         <Crest team={homeTeam} />
         <Text variant="bodyStrong" weight={800} color="accent" align="center" isTabular style={styles.center}>
           {hasStarted(match) ? formatScore(match) : scheduleText}
         </Text>
         <Crest team={awayTeam} />
-        <Text variant="label" style={styles.name}>
-          {awayName}
-        </Text>
+        <NameText name={awayName} style={styles.name} />
       </Row>
       {details.length > 0 && (
         <Text variant="caption" color="textSecondary" align="center">
@@ -75,4 +72,4 @@ export function FixturesPoster({ data: { tournament, matches, teamsById, venuesB
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 1 }, center: { minWidth: 48, maxWidth: 84 } });
+const styles = StyleSheet.create({ name: { flex: 1 }, center: { minWidth: 52, maxWidth: 84 } });

@@ -1,8 +1,9 @@
 import { buildTimeline, getEffectiveKickoff } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge.js';
 import { formatMatchStatus } from '../../../components/football/describeMatch.js';
+import { MatchBackdrop } from '../../../components/football/MatchBackdrop.js';
 import { MatchScorers } from '../../../components/football/MatchScorers.js';
 import { Scoreboard } from '../../../components/football/Scoreboard.js';
 import { Column } from '../../../components/Stack.js';
@@ -25,21 +26,29 @@ export function ResultPoster({ data: { tournament, matches, teamsById, venuesByI
       note={venuesById.get(match.venueId)?.name}
       onRefresh={onRefresh}
     >
-      <Column gap="xl" style={styles.result}>
-        <Scoreboard {...sides} match={match} headline={kickoff ? formatTime(kickoff) : undefined}>
-          {hasShootout(match) && (
-            <Text variant="label" color="accentText">
-              {t('tournament.match.shootoutScore', match)}
-            </Text>
-          )}
-          {match.status !== 'scheduled' && (
-            <Badge tone={match.status === 'live' ? 'live' : 'brand'} label={formatMatchStatus(match)} />
-          )}
-        </Scoreboard>
-        <MatchScorers timeline={buildTimeline(record)} rosterById={rosterById} />
-      </Column>
+      <View style={styles.frame}>
+        <MatchBackdrop match={match}>
+          <Column gap="xl" style={styles.result}>
+            <Scoreboard {...sides} match={match} headline={kickoff ? formatTime(kickoff) : undefined}>
+              {hasShootout(match) && (
+                <Text variant="label" color="accentText">
+                  {t('tournament.match.shootoutScore', match)}
+                </Text>
+              )}
+              {match.status !== 'scheduled' && (
+                <Badge tone={match.status === 'live' ? 'live' : 'brand'} label={formatMatchStatus(match)} />
+              )}
+            </Scoreboard>
+            <MatchScorers timeline={buildTimeline(record)} rosterById={rosterById} />
+          </Column>
+        </MatchBackdrop>
+      </View>
     </PosterPreview>
   );
 }
 
-const styles = StyleSheet.create({ result: { paddingVertical: spacing.xxl } });
+const styles = StyleSheet.create({
+  // The backdrop extends over the poster's padding.
+  frame: { marginHorizontal: -spacing.md, marginTop: -spacing.md },
+  result: { paddingHorizontal: spacing.md, paddingVertical: spacing.huge },
+});

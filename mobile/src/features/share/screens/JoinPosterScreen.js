@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { QrCode } from '../../../components/QrCode.js';
 import { Column } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
@@ -31,7 +32,7 @@ export function JoinPosterScreen({ route }) {
             {t('share.join.headline')}
           </Text>
           <QrCode value={link.url} />
-          <Text color="textSecondary" align="center">
+          <Text color="textSecondary" align="center" style={styles.message}>
             {t('share.join.message')}
           </Text>
         </Column>
@@ -41,3 +42,5 @@ export function JoinPosterScreen({ route }) {
 
   return <PosterScreen query={query} renderPoster={renderPoster} />;
 }
+
+const styles = StyleSheet.create({ message: { maxWidth: 232 } });

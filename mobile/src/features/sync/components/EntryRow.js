@@ -1,26 +1,44 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Badge } from '../../../components/Badge.js';
+import { Card } from '../../../components/Card.js';
+import { EventIcon } from '../../../components/football/EventIcon.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { IconTile } from '../../../components/IconTile.js';
 import { Column, Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { getErrorMessage } from '../../../i18n/errorMessages.js';
+import { spacing } from '../../../theme/tokens.js';
 import { describeEntry } from '../describeEntry.js';
 
+const MAX_FONT_SCALE_FOR_TRAILING_BADGE = 1.3;
 const STATUS_BADGES = {
   waiting: { icon: 'clock-outline', tone: 'neutral' },
   sending: { icon: 'cloud-upload-outline', tone: 'info' },
   held: { icon: 'pause', tone: 'warning' },
 };
 
+function CardTile({ type }) {
+  return (
+    <Card variant="inset" align="center" justify="center" style={styles.cardTile}>
+      <EventIcon type={type} size={22} />
+    </Card>
+  );
+}
+
 /** One queued edit. `error` says why it cannot be applied again; `onDiscard` replaces the status with a button. */
 export function EntryRow({ entry, status, error, onDiscard }) {
   const { t } = useTranslation();
   const { icon, title, detail } = describeEntry(t, entry);
-  const isRedCard = entry.eventType === 'red';
+  const hasLargeText = useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_TRAILING_BADGE;
+  const badge = status && <Badge label={t(`sync.status.${status}`)} {...STATUS_BADGES[status]} />;
   return (
     <Row gap="md" padding="md">
-      <IconTile icon={icon} tone={error ? 'neutral' : isRedCard ? 'error' : 'accent'} />
+      {icon === 'card' ? (
+        <CardTile type={entry.eventType} />
+      ) : (
+        <IconTile icon={icon} tone={error ? 'neutral' : 'accent'} />
+      )}
       <Column isFlexible>
         <Text variant="bodyStrong" color={error ? 'textSecondary' : 'text'}>
           {title}
@@ -35,6 +53,7 @@ export function EntryRow({ entry, status, error, onDiscard }) {
             {t('sync.impossible', { reason: getErrorMessage(error) })}
           </Text>
         )}
+        {hasLargeText && badge && <Row style={styles.badgeLine}>{badge}</Row>}
       </Column>
       {onDiscard ? (
         <IconButton
@@ -44,8 +63,13 @@ export function EntryRow({ entry, status, error, onDiscard }) {
           onPress={onDiscard}
         />
       ) : (
-        status && <Badge label={t(`sync.status.${status}`)} {...STATUS_BADGES[status]} />
+        !hasLargeText && badge
       )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  cardTile: { width: 40, height: 40, borderRadius: 12 },
+  badgeLine: { marginTop: spacing.xs },
+});

@@ -15,7 +15,7 @@ function MatchTitle({ entry }) {
   return (
     <Row gap="sm" padding="md">
       <Crest team={homeTeam} />
-      <Text variant="label" role="heading" align="center" style={styles.title}>
+      <Text variant="label" role="heading" align="center" maxFontSizeMultiplier={1.5} style={styles.title}>
         {t('football.versus', { homeName, awayName })}
       </Text>
       <Crest team={awayTeam} />

@@ -35,7 +35,7 @@ function NoticeBar({ heldCount, onDismiss }) {
     <View style={[styles.floating, { top: insets.top + HEADER_HEIGHT }]}>
       <Row role="alert" style={styles.bar}>
         <Icon name="sync-alert" color="error" />
-        <Text variant="label" style={styles.message}>
+        <Text variant="label" maxFontSizeMultiplier={1.4} style={styles.message}>
           {message}
         </Text>
         <Button variant="link" label={t('sync.notice.review')} onPress={() => navigation.navigate('SyncQueue')} />

@@ -22,20 +22,29 @@ import { groupMatchesByDay } from '../groupMatchesByDay.js';
 
 const buildMatchItem = (match) => ({ key: match.id, match });
 
-function buildDayHeading(day, undatedTitle) {
-  if (day === null) return { title: undatedTitle };
+// Spanish and Italian weekdays are in lower case.
+const capitalizeText = (text) => text[0].toUpperCase() + text.slice(1);
+
+function buildDayHeading(day) {
   const relativeName = findRelativeDayName(day);
-  return relativeName ? { title: relativeName, detail: formatDay(day) } : { title: formatDay(day) };
+  return relativeName ? { title: relativeName, detail: formatDay(day) } : { title: capitalizeText(formatDay(day)) };
 }
 
 // A list item holds a `heading`, a `match` or a `byeTeam`. The first item is always a heading.
 
 function listRoundItems({ t, matches, teamsById, round }) {
-  const groups = groupMatchesByDay(matches.filter((match) => match.round === round));
-  const undatedTitle = groups.length > 1 ? t('tournament.fixtures.noDate') : formatRoundName(round, matches);
+  const roundMatches = matches.filter((match) => match.round === round);
+  const groups = groupMatchesByDay(roundMatches);
+  const undatedHeading =
+    groups.length > 1
+      ? { title: t('tournament.fixtures.noDate') }
+      : {
+          title: formatRoundName(round, matches),
+          detail: t('competition.generation.matchCount', { count: roundMatches.length }),
+        };
   return [
     ...groups.flatMap((group) => [
-      { key: `day-${group.day}`, heading: buildDayHeading(group.day, undatedTitle) },
+      { key: `day-${group.day}`, heading: group.day === null ? undatedHeading : buildDayHeading(group.day) },
       ...group.matches.map(buildMatchItem),
     ]),
     ...listByeTeamIds({ matches, round })
@@ -59,11 +68,11 @@ function getCardTitle({ match, matches, isTeamView }) {
 function Heading({ title, detail }) {
   return (
     <Row align="baseline" isWrapped style={styles.heading}>
-      <Text variant="heading" role="heading">
+      <Text variant="heading" role="heading" maxFontSizeMultiplier={1.6}>
         {title}
       </Text>
       {Boolean(detail) && (
-        <Text variant="detail" color="textSecondary">
+        <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.6}>
           {detail}
         </Text>
       )}
@@ -107,15 +116,17 @@ export function FixtureList({ matches, teamsById, venuesById, myTeamId, isStale,
 
   return (
     <>
-      <RoundChips
-        options={rounds.map((round) => ({
-          round,
-          label: formatRoundName(round, matches),
-          shortLabel: formatShortRoundName(round, matches),
-        }))}
-        selectedRound={isTeamView ? null : selectedRound}
-        onSelect={selectRound}
-      />
+      {rounds.length > 1 && (
+        <RoundChips
+          options={rounds.map((round) => ({
+            round,
+            label: formatRoundName(round, matches),
+            shortLabel: formatShortRoundName(round, matches),
+          }))}
+          selectedRound={isTeamView ? null : selectedRound}
+          onSelect={selectRound}
+        />
+      )}
       <PageList
         data={items}
         renderItem={renderItem}

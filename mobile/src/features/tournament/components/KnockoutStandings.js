@@ -42,6 +42,7 @@ export function KnockoutStandings({ notice, onRefresh, ...bracketProps }) {
   const firstBracketRound = findFinal(matches).round - BRACKET_ROUND_COUNT + 1;
   const earlyRounds = listRounds(matches).filter((round) => round < firstBracketRound);
   const selectedRound = Math.min(pickedRound ?? getCurrentRound(matches), firstBracketRound);
+  const isEarlyRound = earlyRounds.includes(selectedRound);
   const champion = teamsById.get(getChampionId({ matches }));
   const options = [
     ...earlyRounds.map((round) => ({ round, label: formatRoundName(round, matches) })),
@@ -52,17 +53,18 @@ export function KnockoutStandings({ notice, onRefresh, ...bracketProps }) {
       {earlyRounds.length > 0 && (
         <RoundChips options={options} selectedRound={selectedRound} onSelect={setPickedRound} />
       )}
-      <PageScroll key={selectedRound} gap="sm" onRefresh={onRefresh} contentContainerStyle={styles.content}>
+      <PageScroll
+        key={selectedRound}
+        gap="sm"
+        onRefresh={onRefresh}
+        contentContainerStyle={!isEarlyRound && styles.bracket}
+      >
         {champion && <ChampionCard team={champion} />}
         {notice}
-        {earlyRounds.includes(selectedRound) ? (
-          <EarlyRound round={selectedRound} {...bracketProps} />
-        ) : (
-          <Bracket {...bracketProps} />
-        )}
+        {isEarlyRound ? <EarlyRound round={selectedRound} {...bracketProps} /> : <Bracket {...bracketProps} />}
       </PageScroll>
     </>
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.md } });
+const styles = StyleSheet.create({ bracket: { paddingHorizontal: spacing.md } });

@@ -4,6 +4,7 @@ import { Avatar } from '../../../components/Avatar.js';
 import { Separator } from '../../../components/Card.js';
 import { Crest } from '../../../components/football/Crest.js';
 import { EventIcon } from '../../../components/football/EventIcon.js';
+import { NameText } from '../../../components/football/NameText.js';
 import { Column, Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
@@ -37,18 +38,34 @@ export function LeaderRow({ leader, category, isFirst, isLast, onPress }) {
         onPress={() => onPress(leader.playerId)}
         style={styles.row}
       >
-        <Text variant="label" color="textSecondary" align="center" isTabular style={styles.rank}>
+        <Text
+          variant="label"
+          color="textSecondary"
+          align="center"
+          isTabular
+          maxFontSizeMultiplier={1.3}
+          style={styles.rank}
+        >
           {leader.rank}
         </Text>
         <Avatar {...leader.avatar} />
         <Column isFlexible>
-          <Text variant="bodyStrong" color={leader.hasPlayerCard ? 'text' : 'textSecondary'} numberOfLines={2}>
-            {leader.name}
-          </Text>
+          <NameText
+            name={leader.name}
+            variant="bodyStrong"
+            color={leader.hasPlayerCard ? 'text' : 'textSecondary'}
+            maxFontSizeMultiplier={1.5}
+          />
           <Row gap="xs">
             {leader.team && <Crest team={leader.team} size={14} />}
-            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.caption}>
-              {[leader.team?.name, detail].filter(Boolean).join(' · ')}
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
+              style={styles.caption}
+            >
+              {[leader.team?.name, category !== 'cards' && detail].filter(Boolean).join(' · ')}
             </Text>
           </Row>
         </Column>

@@ -1,4 +1,10 @@
-import { buildInitialStandings, getChampionId, listQualifyingTeamIds, splitByGroup } from '@cupside/domain';
+import {
+  buildInitialStandings,
+  getChampionId,
+  listLeagueMatches,
+  listQualifyingTeamIds,
+  splitByGroup,
+} from '@cupside/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +20,16 @@ import { spacing } from '../../../theme/tokens.js';
 import { StandingsNote } from './StandingsNote.js';
 import { StandingsRowDetails } from './StandingsRowDetails.js';
 
-export function LeagueStandings({ tournamentId, standingsRows, matches, teamsById, myTeamId, notice, onRefresh }) {
+export function LeagueStandings({
+  tournamentId,
+  standingsRows,
+  matches,
+  teamsById,
+  myTeamId,
+  isStale,
+  notice,
+  onRefresh,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasResults = standingsRows.some((row) => row.matchCount > 0);
@@ -23,6 +38,7 @@ export function LeagueStandings({ tournamentId, standingsRows, matches, teamsByI
     ? standingsRows.filter((row) => teamsById.has(row.teamId))
     : buildInitialStandings({ teams: [...teamsById.values()], matches });
   const championId = getChampionId({ matches, standingsRows: rows });
+  const liveMatches = isStale ? [] : listLeagueMatches(matches).filter((match) => match.status === 'live');
   const qualifyingTeamIds = listQualifyingTeamIds({ matches, standingsRows: rows });
   // `undefined` until the first tap, and `null` when the user has collapsed every row.
   const [pickedTeamId, setPickedTeamId] = useState();
@@ -33,7 +49,7 @@ export function LeagueStandings({ tournamentId, standingsRows, matches, teamsByI
     return (
       <>
         <StandingsTable
-          {...{ teamsById, myTeamId, championId, qualifyingTeamIds, expandedTeamId }}
+          {...{ teamsById, myTeamId, championId, qualifyingTeamIds, liveMatches, expandedTeamId }}
           rows={tableRows}
           onTeamPress={(teamId) => setPickedTeamId(teamId === expandedTeamId ? null : teamId)}
           renderDetails={(row) => (

@@ -1,4 +1,4 @@
-import { buildTimeline, isPlayed } from '@cupside/domain';
+import { buildTimeline, isKnockoutMatch, isPlayed } from '@cupside/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,9 +8,11 @@ import { Section } from '../../../components/Section.js';
 import { Column } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { getMatchSides } from '../../../i18n/matchNames.js';
-import { useGoalAnnouncement } from '../hooks/useGoalAnnouncement.js';
+import { useScoreAnnouncements } from '../hooks/useScoreAnnouncements.js';
+import { MatchForm } from './MatchForm.js';
+import { MatchLineUps } from './MatchLineUps.js';
 import { MatchNotices } from './MatchNotices.js';
-import { MatchPreview } from './MatchPreview.js';
+import { MatchStandings } from './MatchStandings.js';
 import { MatchSummary } from './MatchSummary.js';
 import { MatchTimeline } from './MatchTimeline.js';
 
@@ -23,14 +25,15 @@ export function MatchDetail({ tournamentId, query }) {
   const { match } = record;
   const sides = getMatchSides(match, { matches, teamsById });
   const timeline = buildTimeline(record);
-  useGoalAnnouncement(match, sides);
+  const openTeam = (teamId) => navigation.navigate('Team', { tournamentId, teamId });
+  useScoreAnnouncements({ matches: [match], teamsById });
 
   return (
     <PageScroll onRefresh={query.refetch} contentContainerStyle={styles.content}>
       <MatchSummary
         {...{ match, sides, timeline, rosterById, isStale }}
         venue={venuesById.get(match.venueId)}
-        onTeamPress={(teamId) => navigation.navigate('Team', { tournamentId, teamId })}
+        onTeamPress={openTeam}
       />
       <StaleDataBanner query={query} />
       <Column gap="lg" padding="lg">
@@ -48,12 +51,12 @@ export function MatchDetail({ tournamentId, query }) {
             )}
           </Section>
         )}
-        {!isPlayed(match) && (
-          <MatchPreview
-            {...{ match, sides, matches, teamsById }}
-            onMatchPress={({ id }) => navigation.push('Match', { tournamentId, matchId: id })}
-          />
-        )}
+        <MatchLineUps {...{ record, sides, rosterById }} />
+        {!isKnockoutMatch(match) && <MatchStandings {...{ tournamentId, match, teamsById }} onTeamPress={openTeam} />}
+        <MatchForm
+          {...{ match, sides, matches, teamsById }}
+          onMatchPress={({ id }) => navigation.push('Match', { tournamentId, matchId: id })}
+        />
       </Column>
     </PageScroll>
   );

@@ -1,4 +1,4 @@
-import { isAwarded, isWalkover } from '@cupside/domain';
+import { dependsOnLeagueStage, hasBothTeams, hasResult, isAwarded, isWalkover } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner.js';
 import { formatShootoutWinner } from '../../../components/football/describeMatch.js';
@@ -17,9 +17,10 @@ function describeAward({ t, match, sides }) {
   };
 }
 
-/** Explains what the score alone does not: an awarded result, a shoot-out, a postponement, a delay or unsent edits. */
+/** Explains what the score alone does not: an awarded result, a shoot-out, a postponement, a delay and so on. */
 export function MatchNotices({ match, sides }) {
   const { t } = useTranslation();
+  const needsTable = dependsOnLeagueStage(match) && !match.homeTeamId && !match.awayTeamId;
   const shootoutText = formatShootoutWinner(match, sides);
   return (
     <>
@@ -33,6 +34,12 @@ export function MatchNotices({ match, sides }) {
           icon="timer-sand"
           title={t('tournament.match.notice.delay', { count: match.delayMinutes })}
           message={t('tournament.match.notice.plannedKickoff', { time: formatTime(match.kickoff) })}
+        />
+      )}
+      {!hasBothTeams(match) && !hasResult(match) && (
+        <Banner
+          icon="tournament"
+          title={t(needsTable ? 'competition.qualifiers.matchNotice' : 'tournament.match.notice.undecided')}
         />
       )}
     </>

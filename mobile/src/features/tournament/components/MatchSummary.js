@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge.js';
 import { formatMatchStatus } from '../../../components/football/describeMatch.js';
 import { LiveBadge } from '../../../components/football/LiveBadge.js';
+import { MatchBackdrop } from '../../../components/football/MatchBackdrop.js';
 import { MatchScorers } from '../../../components/football/MatchScorers.js';
 import { Scoreboard } from '../../../components/football/Scoreboard.js';
 import { Icon } from '../../../components/Icon.js';
@@ -13,7 +14,7 @@ import { useNow } from '../../../components/useNow.js';
 import { formatRelativeDay, formatTime } from '../../../i18n/formatDates.js';
 import { hasShootout } from '../../../i18n/matchNames.js';
 import { useStyles } from '../../../theme/ThemeContext.js';
-import { MatchBackdrop } from './MatchBackdrop.js';
+import { GoalCelebration } from './GoalCelebration.js';
 
 function StatusBadge({ match, isStale }) {
   const { t } = useTranslation();
@@ -44,7 +45,7 @@ export function MatchSummary({ match, sides, timeline, rosterById, venue, isStal
           onTeamPress={onTeamPress}
         >
           {hasShootout(match) && (
-            <Text variant="label" color="accentText">
+            <Text variant="label" color="accentText" maxFontSizeMultiplier={1.3}>
               {t('tournament.match.shootoutScore', match)}
             </Text>
           )}
@@ -54,9 +55,10 @@ export function MatchSummary({ match, sides, timeline, rosterById, venue, isStal
       </Column>
       <Row gap="xs" justify="center" style={styles.venue}>
         <Icon name="map-marker-outline" size={15} color="textSecondary" />
-        <Text variant="detail" size={13} color="textSecondary" style={styles.venueName}>
+        <Text variant="detail" size={13} color="textSecondary" maxFontSizeMultiplier={1.5} style={styles.venueName}>
           {venue?.name ?? t('tournament.match.noVenue')}
         </Text>
+        <GoalCelebration match={match} sides={sides} />
       </Row>
     </MatchBackdrop>
   );

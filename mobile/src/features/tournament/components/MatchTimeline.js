@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card.js';
 import { EventIcon } from '../../../components/football/EventIcon.js';
+import { NameText } from '../../../components/football/NameText.js';
 import { Icon } from '../../../components/Icon.js';
 import { Column, Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
@@ -19,11 +20,34 @@ function Marker({ icon, headline, text }) {
   return (
     <Row gap="sm" accessible style={styles.marker}>
       {icon}
-      {Boolean(headline) && <Text variant="captionStrong">{headline}</Text>}
-      <Text variant="captionStrong" weight={600} color="textSecondary" style={styles.markerText}>
+      {Boolean(headline) && (
+        <Text variant="captionStrong" maxFontSizeMultiplier={1.4}>
+          {headline}
+        </Text>
+      )}
+      <Text
+        variant="captionStrong"
+        weight={600}
+        color="textSecondary"
+        maxFontSizeMultiplier={1.4}
+        style={styles.markerText}
+      >
         {text}
       </Text>
     </Row>
+  );
+}
+
+/** A pill on the centre line, or a dot for an event without a minute. */
+function MinuteMark({ text, isGoal }) {
+  const styles = useStyles(createStyles);
+  if (text === null) return <View style={[styles.dot, isGoal && styles.goalMinute]} />;
+  return (
+    <Column justify="center" style={[styles.minute, isGoal && styles.goalMinute]}>
+      <Text variant="captionStrong" color={isGoal ? 'onAccent' : 'text'} align="center" maxFontSizeMultiplier={1.3}>
+        {text}
+      </Text>
+    </Column>
   );
 }
 
@@ -48,30 +72,24 @@ function TeamEvent({ event, teamName, rosterEntry, onPlayerPress }) {
     >
       <Row gap="sm" isFlexible style={!isHome && styles.reversed}>
         <Column isFlexible>
-          <Text variant="label" weight={700} align={align} numberOfLines={2} maxFontSizeMultiplier={1.5}>
-            {name}
-          </Text>
-          <Text variant="caption" color="textSecondary" align={align} maxFontSizeMultiplier={1.5}>
+          <NameText name={name} weight={700} align={align} />
+          <Text variant="caption" color="textSecondary" align={align} maxFontSizeMultiplier={1.4}>
             {hasRunningScore ? `${typeName} · ` : typeName}
             {hasRunningScore && (
-              <Text variant="captionStrong" color="accentText" maxFontSizeMultiplier={1.5}>
+              <Text variant="captionStrong" color="accentText" maxFontSizeMultiplier={1.4}>
                 {t('football.score', event.score)}
               </Text>
             )}
           </Text>
           {Boolean(remark) && (
-            <Text variant="caption" color="textSecondary" align={align} maxFontSizeMultiplier={1.5}>
+            <Text variant="caption" color="textSecondary" align={align} maxFontSizeMultiplier={1.4}>
               {remark}
             </Text>
           )}
         </Column>
         <EventIcon type={event.type} isOwnGoal={event.isOwnGoal} size={22} />
       </Row>
-      <Column justify="center" style={[styles.minute, isGoal && styles.goalMinute]}>
-        <Text variant="captionStrong" color={isGoal ? 'onAccent' : 'text'} align="center" maxFontSizeMultiplier={1.3}>
-          {minuteText ?? '–'}
-        </Text>
-      </Column>
+      <MinuteMark text={minuteText} isGoal={isGoal} />
       <Column isFlexible />
     </Touchable>
   );
@@ -129,7 +147,13 @@ const createStyles = ({ colors, spacing, radii, isDark }) =>
       marginLeft: -1,
       backgroundColor: colors.outline,
     },
-    event: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    event: {
+      minHeight: TOUCH_TARGET,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingVertical: spacing.xs,
+    },
     reversed: { flexDirection: 'row-reverse' },
     minute: {
       minWidth: 38,
@@ -137,6 +161,7 @@ const createStyles = ({ colors, spacing, radii, isDark }) =>
       borderRadius: radii.full,
       backgroundColor: isDark ? colors.panelRaisedHigh : colors.separator,
     },
+    dot: { width: 12, height: 12, borderRadius: 6, backgroundColor: colors.neutralEdge },
     goalMinute: { backgroundColor: colors.accent },
     marker: {
       alignSelf: 'center',

@@ -9,7 +9,7 @@ import { LeagueStandings } from './LeagueStandings.js';
 import { QualificationBanner } from './QualificationBanner.js';
 
 /** A league with play-offs: its tables until the qualifiers are confirmed, and then its bracket. */
-export function PlayOffStandings({ tournamentId, standingsRows, isStale, onMatchPress, ...sharedProps }) {
+export function PlayOffStandings({ tournamentId, standingsRows, onMatchPress, ...sharedProps }) {
   const { t } = useTranslation();
   const { matches } = sharedProps;
   const [pickedStage, setPickedStage] = useState(null);
@@ -32,7 +32,7 @@ export function PlayOffStandings({ tournamentId, standingsRows, isStale, onMatch
       {stage === 'league' ? (
         <LeagueStandings {...sharedProps} {...{ tournamentId, standingsRows, notice }} />
       ) : (
-        <KnockoutStandings {...sharedProps} {...{ isStale, onMatchPress, notice }} matches={playOffMatches} />
+        <KnockoutStandings {...sharedProps} {...{ onMatchPress, notice }} matches={playOffMatches} />
       )}
     </>
   );

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { Avatar } from '../../../components/Avatar.js';
 import { Crest } from '../../../components/football/Crest.js';
+import { NameText } from '../../../components/football/NameText.js';
+import { useTextScale } from '../../../components/football/useTextScale.js';
 import { Icon } from '../../../components/Icon.js';
 import { Column, Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
@@ -17,6 +19,8 @@ const STEPS_BY_RANK = {
   3: { medalColor: 'bronze', avatarSize: 48, height: 60, countSize: 28 },
 };
 const INDEXES_LEFT_TO_RIGHT = [1, 0, 2];
+/** Room for a name of two lines and a team, so that level players stay level when one name wraps. */
+const NAMES_HEIGHT = 52;
 const TEXT_PROPS = { align: 'center', numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
 function Spotlight({ gradientId }) {
@@ -61,6 +65,7 @@ function Step({ leader, category, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { height, countSize } = STEPS_BY_RANK[leader.rank];
+  const namesHeight = NAMES_HEIGHT * useTextScale(TEXT_PROPS.maxFontSizeMultiplier);
   const isFirst = leader.rank === 1;
   return (
     <Touchable
@@ -72,12 +77,17 @@ function Step({ leader, category, onPress }) {
       {isFirst && <Spotlight gradientId={`spotlight-${leader.playerId}`} />}
       {isFirst && <Icon name="crown" size={22} color="accent" />}
       <Medallist leader={leader} />
-      <Text variant="label" weight={700} {...TEXT_PROPS} numberOfLines={2}>
-        {leader.name}
-      </Text>
-      <Text variant="caption" color="textSecondary" {...TEXT_PROPS}>
-        {leader.team?.name}
-      </Text>
+      <Column justify="center" style={[styles.names, { minHeight: namesHeight }]}>
+        <NameText
+          name={leader.name}
+          weight={700}
+          align="center"
+          maxFontSizeMultiplier={TEXT_PROPS.maxFontSizeMultiplier}
+        />
+        <Text variant="caption" color="textSecondary" {...TEXT_PROPS}>
+          {leader.team?.name}
+        </Text>
+      </Column>
       <Column justify="center" style={[styles.step, isFirst && styles.firstStep, { minHeight: height }]}>
         <Text variant="hero" size={countSize} color={isFirst ? 'onAccent' : 'text'} {...TEXT_PROPS}>
           {leader.count}
@@ -93,14 +103,16 @@ function Step({ leader, category, onPress }) {
 /** Up to three items of `buildLeaders`. Level players stand on steps of equal height. */
 export function Podium({ leaders, category, onPress }) {
   const styles = useStyles(createStyles);
+  const isLevelPair = leaders.length === 2 && leaders[1].rank === 1;
   return (
     <ThemeScope scheme="dark">
       <Row align="flex-end" style={styles.panel}>
-        {INDEXES_LEFT_TO_RIGHT.map((index) =>
+        {(isLevelPair ? [0, 1] : INDEXES_LEFT_TO_RIGHT).map((index) =>
           leaders[index] ? (
             <Step key={index} leader={leaders[index]} category={category} onPress={onPress} />
           ) : (
             <View key={index} style={styles.column}>
+              <View style={styles.vacantRing} />
               <View style={styles.step} />
             </View>
           ),
@@ -112,15 +124,31 @@ export function Podium({ leaders, category, onPress }) {
 
 const createStyles = ({ colors, spacing, radii }) =>
   StyleSheet.create({
-    panel: { gap: 6, paddingHorizontal: spacing.md, borderRadius: radii.lg, backgroundColor: colors.panel },
+    panel: {
+      overflow: 'hidden',
+      gap: 6,
+      paddingHorizontal: spacing.md,
+      borderRadius: radii.lg,
+      backgroundColor: colors.panel,
+    },
     column: { flex: 1, minWidth: 0, alignItems: 'center', paddingTop: spacing.md },
-    ring: { marginBottom: 6, padding: 2, borderWidth: 2, borderRadius: radii.full },
+    names: { alignSelf: 'stretch' },
+    ring: { marginBottom: 2, padding: 2, borderWidth: 2, borderRadius: radii.full },
+    vacantRing: {
+      marginBottom: spacing.sm,
+      width: 56,
+      height: 56,
+      borderRadius: 28,
+      borderWidth: 1.5,
+      borderStyle: 'dashed',
+      borderColor: colors.neutralEdge,
+    },
     medal: { position: 'absolute', left: -6, bottom: -4, width: 22, height: 22, borderRadius: 11 },
     crest: { position: 'absolute', right: -8, bottom: -4 },
     step: {
       alignSelf: 'stretch',
       minHeight: 44,
-      marginTop: spacing.sm,
+      marginTop: spacing.xs,
       borderTopLeftRadius: radii.sm,
       borderTopRightRadius: radii.sm,
       backgroundColor: colors.panelRaisedHigh,

@@ -8,7 +8,7 @@ import { spacing } from '../../../theme/tokens.js';
 export function StandingsNote({ icon, iconColor = 'textSecondary', children }) {
   return (
     <Row gap="sm" align="flex-start" style={styles.note}>
-      <Icon name={icon} size={16} color={iconColor} />
+      <Icon name={icon} size={16} color={iconColor} isScalable />
       <Text variant="caption" color="textSecondary" style={styles.text}>
         {children}
       </Text>

@@ -30,17 +30,17 @@ export function StandingsRowDetails({ row, rows, matches, teamsById, onViewTeam 
       {tieExplanations.length > 0 && (
         <Row gap="xs" align="flex-start" style={styles.tie}>
           <Icon name="scale-balance" size={16} color="textSecondary" />
-          <Text variant="caption" style={styles.text}>
+          <Text variant="caption" maxFontSizeMultiplier={1.5} style={styles.text}>
             {tieExplanations.join(' ')}
           </Text>
         </Row>
       )}
-      <Row>
-        <Text variant="caption" color="textSecondary" style={styles.text}>
+      <Row isWrapped justify="space-between" style={styles.footer}>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
           <Trans
             i18nKey="football.table.goals"
             values={row}
-            components={{ number: <Text variant="captionStrong" /> }}
+            components={{ number: <Text variant="captionStrong" maxFontSizeMultiplier={1.5} /> }}
           />
         </Text>
         <Button
@@ -56,8 +56,9 @@ export function StandingsRowDetails({ row, rows, matches, teamsById, onViewTeam 
 }
 
 const styles = StyleSheet.create({
-  details: { paddingTop: spacing.xs, paddingLeft: 30, paddingRight: spacing.sm },
+  details: { paddingTop: spacing.xs, paddingLeft: spacing.xxxl, paddingRight: spacing.sm },
   tie: { marginTop: spacing.md },
   text: { flex: 1 },
+  footer: { columnGap: spacing.md, marginTop: spacing.xs },
   link: { paddingHorizontal: 0, gap: 0 },
 });

@@ -2,6 +2,8 @@ import { getCurrentRound, isTournamentOpen, listLeagueMatches, listRounds } from
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useTextScale } from '../../../components/football/useTextScale.js';
 import { Header } from '../../../components/Header.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { ActionSheet } from '../../../components/overlay/ActionSheet.js';
@@ -12,6 +14,8 @@ import { useSession } from '../../../queries/session/SessionContext.js';
 import { useMatchesQuery } from '../../../queries/tournament/matchQueries.js';
 import { useIsOrganizer } from '../../../queries/tournament/membershipQueries.js';
 import { useMyTeamId, useTournamentQuery } from '../../../queries/tournament/tournamentQueries.js';
+
+const MIN_WIDTH_FOR_TOWN = 350;
 
 function formatStage({ t, tournament, matches }) {
   if (!isTournamentOpen(tournament)) return t(`tournament.header.${tournament.status}`);
@@ -37,6 +41,8 @@ export function TournamentHeader({ tournamentId, bellButton, menuActions = [] })
   const myTeamId = useMyTeamId(tournamentId);
   const { isGuest } = useSession().user;
   const openReport = useOpenReport();
+  const { width } = useWindowDimensions();
+  const hasRoomForTown = width / useTextScale(1.4) >= MIN_WIDTH_FOR_TOWN;
   if (!tournament) return <Header variant="band" />;
 
   return (
@@ -44,7 +50,9 @@ export function TournamentHeader({ tournamentId, bellButton, menuActions = [] })
       <Header
         variant="band"
         title={tournament.name}
-        subtitle={[tournament.town, formatStage({ t, tournament, matches })].filter(Boolean).join(' · ')}
+        subtitle={[hasRoomForTown && tournament.town, formatStage({ t, tournament, matches })]
+          .filter(Boolean)
+          .join(' · ')}
         actions={
           <>
             {isOrganizer ? (

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
 import { EmptyState } from '../../../components/EmptyState.js';
+import { MatchBackdrop } from '../../../components/football/MatchBackdrop.js';
 import { Footer } from '../../../components/Footer.js';
 import { Header } from '../../../components/Header.js';
 import { IconButton } from '../../../components/IconButton.js';
@@ -12,8 +13,8 @@ import { Screen } from '../../../components/Screen.js';
 import { formatDayAndTime } from '../../../i18n/formatDates.js';
 import { formatMatchName } from '../../../i18n/matchNames.js';
 import { useMatchDetailQuery } from '../../../queries/match/useMatchDetailQuery.js';
-import { MatchBackdrop } from '../components/MatchBackdrop.js';
 import { MatchDetail } from '../components/MatchDetail.js';
+import { MatchSkeleton } from '../components/MatchSkeleton.js';
 import { useCanManageMatches } from '../hooks/useCanManageMatches.js';
 
 function MatchHeader({ tournament, record: { match }, matches, headerActions }) {
@@ -70,7 +71,7 @@ export function MatchScreen({ navigation, route, headerActions }) {
   return (
     <Screen>
       {hasMatch ? <MatchHeader {...query.data} headerActions={headerActions} /> : <Header />}
-      <QueryState query={query} hasStaleBanner={false}>
+      <QueryState query={query} skeleton={<MatchSkeleton />} hasStaleBanner={false}>
         {renderMatch}
       </QueryState>
       {hasMatch && canManage && (

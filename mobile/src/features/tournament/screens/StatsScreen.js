@@ -5,6 +5,7 @@ import { useRosterWithPhotosByIdQuery } from '../../../queries/moderation/roster
 import { usePlayerStatsQuery } from '../../../queries/tournament/statsQueries.js';
 import { useTeamsByIdQuery } from '../../../queries/tournament/tournamentQueries.js';
 import { Leaderboard } from '../components/Leaderboard.js';
+import { StatsSkeleton } from '../components/StatsSkeleton.js';
 
 export function StatsScreen({ navigation, route }) {
   const { tournamentId } = route.params;
@@ -15,7 +16,7 @@ export function StatsScreen({ navigation, route }) {
     teamsById: useTeamsByIdQuery(tournamentId),
   });
   return (
-    <QueryState query={query}>
+    <QueryState query={query} skeleton={<StatsSkeleton />}>
       {(data) => (
         <Leaderboard
           {...data}

@@ -1,40 +1,35 @@
-import { dependsOnLeagueStage, hasBothTeams, hasResult, listPreviousMeetings, listTeamResults } from '@cupside/domain';
+import { hasBothTeams, hasResult, isPlayed, listPreviousMeetings, listTeamResults } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../../components/Banner.js';
 import { RowGroup } from '../../../components/Card.js';
 import { Crest } from '../../../components/football/Crest.js';
 import { FormGuide } from '../../../components/football/FormGuide.js';
 import { MatchCard } from '../../../components/football/MatchCard.js';
+import { NameText } from '../../../components/football/NameText.js';
 import { Section } from '../../../components/Section.js';
 import { Column, Row } from '../../../components/Stack.js';
-import { Text } from '../../../components/Text.js';
 import { formatMatchName, getMatchSides } from '../../../i18n/matchNames.js';
 
-/** What there is to know about a match that has not been played: each team's form, and their earlier meetings. */
-export function MatchPreview({ match, sides, matches, teamsById, onMatchPress }) {
+/** Each team's recent results, and their other meetings in this tournament. */
+export function MatchForm({ match, sides, matches, teamsById, onMatchPress }) {
   const { t } = useTranslation();
   const teams = [sides.homeTeam, sides.awayTeam].filter(Boolean);
-  const needsTable = dependsOnLeagueStage(match) && teams.length === 0;
-  const meetings = listPreviousMeetings({ matches, match });
+
+  // Once a match is under way, an empty form guide says nothing.
+  const hasForm = isPlayed(match)
+    ? matches.some((other) => other.id !== match.id && hasResult(other))
+    : teams.length > 0;
+  const meetings = hasBothTeams(match) ? listPreviousMeetings({ matches, match }) : [];
   return (
     <>
-      {!hasBothTeams(match) && !hasResult(match) && (
-        <Banner
-          icon="tournament"
-          title={t(needsTable ? 'competition.qualifiers.matchNotice' : 'tournament.match.notice.undecided')}
-        />
-      )}
-      {teams.length > 0 && (
+      {hasForm && (
         <Section title={t('tournament.match.form')}>
           <RowGroup>
             {teams.map((team) => (
-              <Column key={team.id} gap="md" padding="md">
+              <Column key={team.id} gap="sm" padding="md">
                 <Row gap="sm">
                   <Crest team={team} />
-                  <Text variant="bodyStrong" style={styles.teamName}>
-                    {team.name}
-                  </Text>
+                  <NameText name={team.name} variant="bodyStrong" maxFontSizeMultiplier={1.6} style={styles.teamName} />
                 </Row>
                 <FormGuide results={listTeamResults({ matches, teamId: team.id })} teamsById={teamsById} />
               </Column>
@@ -42,13 +37,8 @@ export function MatchPreview({ match, sides, matches, teamsById, onMatchPress })
           </RowGroup>
         </Section>
       )}
-      {hasBothTeams(match) && (
+      {meetings.length > 0 && (
         <Section title={t('tournament.match.previousMeetings')}>
-          {meetings.length === 0 && (
-            <Text variant="detail" color="textSecondary">
-              {t('tournament.match.firstMeeting')}
-            </Text>
-          )}
           {meetings.map((meeting) => (
             <MatchCard
               key={meeting.id}

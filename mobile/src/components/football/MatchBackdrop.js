@@ -1,8 +1,8 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { getKit } from '../../../theme/identityColors.js';
-import { ThemeScope, useTheme } from '../../../theme/ThemeContext.js';
+import { getKit } from '../../theme/identityColors.js';
+import { ThemeScope, useTheme } from '../../theme/ThemeContext.js';
 
 const KIT_OPACITY = 0.42;
 
