@@ -7,6 +7,8 @@ export function countFormatMatches({ format, teamCount }) {
   return format === 'league' ? (teamCount * (teamCount - 1)) / 2 : teamCount - 1;
 }
 
+export const canGenerateFirstFixtures = ({ teams, matches }) => matches.length === 0 && teams.length >= MIN_TEAM_COUNT;
+
 /** A postponed match is not a gap in the setup: it had a time, and lost it. */
 const needsKickoff = (match) => match.status === 'scheduled' && match.kickoff === null;
 
@@ -29,7 +31,7 @@ export function getSetupProgress({ tournament, venues, teams, matches }) {
   return {
     steps,
     currentStepName: matches.some(hasStarted) ? null : (currentStep?.name ?? null),
-    canGenerateFixtures: !hasFixtures && teams.length >= MIN_TEAM_COUNT,
+    canGenerateFixtures: canGenerateFirstFixtures({ teams, matches }),
     unscheduledMatches,
   };
 }

@@ -1,4 +1,4 @@
-import { DomainError } from '@cupside/domain';
+import { DomainError, isTeamManager } from '@cupside/domain';
 
 export function allowAnyCaller() {}
 
@@ -55,10 +55,9 @@ export function requireOwner(context) {
   }
 }
 
-/** Organizers manage every team; a captain manages `team` only if it is their own. */
 export function requireTeamManager(context, team) {
   requireMember(context);
-  if (context.membership.role !== 'organizer' && team?.captainId !== context.userId) {
+  if (!isTeamManager({ team, userId: context.userId, isOrganizer: context.membership.role === 'organizer' })) {
     throw new DomainError('captain-required', `userId=${context.userId} does not manage teamId=${team?.id}`);
   }
 }

@@ -1,14 +1,19 @@
-import { createObjectSchema, getLinkExpiry, LINK_KINDS, LINK_VALIDITY_DAYS, linkFields } from '@cupside/domain';
+import {
+  createObjectSchema,
+  getLinkExpiry,
+  LINK_VALIDITY_DAYS,
+  linkFields,
+  listCreatableLinkKinds,
+} from '@cupside/domain';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
 import { Card, RowGroup } from '../../../components/Card.js';
 import { ChoiceRow } from '../../../components/ChoiceRow.js';
 import { Crest } from '../../../components/football/Crest.js';
-import { ListRow } from '../../../components/ListRow.js';
 import { Sheet } from '../../../components/overlay/Sheet.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
-import { Column } from '../../../components/Stack.js';
+import { Column, Row } from '../../../components/Stack.js';
 import { Stepper } from '../../../components/Stepper.js';
 import { Text } from '../../../components/Text.js';
 import { FieldError } from '../../../components/TextField.js';
@@ -47,12 +52,16 @@ function ValidityField({ control }) {
   const { value, onChange } = useController({ control, name: 'validityDays' }).field;
   const { min, max } = LINK_VALIDITY_DAYS;
   return (
-    <Card variant="inset">
-      <ListRow
-        title={t('link.create.validity')}
-        caption={t('link.list.validity.active', { day: formatDay(getLinkExpiry(value, now)) })}
-        trailing={<Stepper label={t('link.create.validity')} {...{ value, min, max, onChange }} />}
-      />
+    <Card variant="inset" padding="md">
+      <Row gap="xs" justify="space-between" isWrapped>
+        <Column>
+          <Text variant="bodyStrong">{t('link.create.validity')}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t('link.list.validity.active', { day: formatDay(getLinkExpiry(value, now)) })}
+          </Text>
+        </Column>
+        <Stepper label={t('link.create.validity')} {...{ value, min, max, onChange }} />
+      </Row>
     </Card>
   );
 }
@@ -61,7 +70,7 @@ function ValidityField({ control }) {
 export function CreateLinkSheet({ tournamentId, teamId, teams, onCreated, onClose }) {
   const { t } = useTranslation();
   const creation = useCreateLinkMutation();
-  const kinds = LINK_KINDS.filter((kind) => (kind === 'access' ? !teamId : teams.length > 0));
+  const kinds = listCreatableLinkKinds({ teamId, teamCount: teams.length });
   const form = useSchemaForm(linkSchema, {
     kind: kinds[0],
     teamId: teamId ?? null,

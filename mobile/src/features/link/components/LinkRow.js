@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge.js';
 import { Card } from '../../../components/Card.js';
 import { Crest } from '../../../components/football/Crest.js';
@@ -13,23 +13,33 @@ import { spacing } from '../../../theme/tokens.js';
 
 const STATUS_TONES = { active: 'success', closed: 'neutral', expired: 'neutral', revoked: 'error' };
 
-/** Only an active link can be opened. `status` is `closed` for an otherwise active link of an ended tournament. */
-export function LinkRow({ link, team, status, onPress }) {
+/** Only an active link can be opened. `link` is an item of `listLinksByStatus`. */
+export function LinkRow({ link, team, onPress }) {
   const { t } = useTranslation();
+  const { status } = link;
   const isActive = status === 'active';
+  const nameColor = isActive ? 'text' : 'textSecondary';
   const content = (
     <Row gap="md" padding="md">
       {team ? (
-        <Crest team={team} size={40} />
+        <View style={!isActive && styles.inactiveCrest}>
+          <Crest team={team} size={40} />
+        </View>
       ) : (
         <IconTile icon="ticket-confirmation-outline" tone={isActive ? 'accent' : 'neutral'} />
       )}
       <Column isFlexible>
         <Row isWrapped style={styles.line}>
-          <Text variant="bodyStrong">{t(`link.kinds.${link.kind}.name`)}</Text>
+          <Text variant="bodyStrong" color={nameColor}>
+            {t(`link.kinds.${link.kind}.name`)}
+          </Text>
           <Badge tone={STATUS_TONES[status]} label={t(`link.list.status.${status}`)} />
         </Row>
-        {team && <Text variant="detail">{team.name}</Text>}
+        {team && (
+          <Text variant="detail" color={nameColor}>
+            {team.name}
+          </Text>
+        )}
         <Row isWrapped style={styles.line}>
           <Text variant="detail" weight={600} color="textSecondary">
             {t('link.list.useCount', { count: link.uses })}
@@ -47,4 +57,4 @@ export function LinkRow({ link, team, status, onPress }) {
   return <Card>{isActive ? <Touchable onPress={onPress}>{content}</Touchable> : content}</Card>;
 }
 
-const styles = StyleSheet.create({ line: { columnGap: spacing.sm } });
+const styles = StyleSheet.create({ line: { columnGap: spacing.sm }, inactiveCrest: { opacity: 0.45 } });

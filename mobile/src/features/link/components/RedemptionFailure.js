@@ -21,6 +21,8 @@ const REFUSALS = {
   'tournament-closed': { textKey: 'closed', icon: 'flag-checkered' },
 };
 
+const FAILURE_ICONS = { 'rate-limited': 'timer-sand' };
+
 function NextSteps() {
   const { t } = useTranslation();
   return (
@@ -77,7 +79,7 @@ export function RedemptionFailure({ error, isOffline, onRetry }) {
     <>
       <PageScroll>
         <EmptyState
-          icon={isOffline ? 'cloud-off-outline' : 'whistle-outline'}
+          icon={isOffline ? 'cloud-off-outline' : (FAILURE_ICONS[error.code] ?? 'whistle-outline')}
           title={t(isOffline ? 'link.failures.offline.title' : 'link.failures.otherTitle')}
           message={isOffline ? t('link.failures.offline.message') : getErrorMessage(error)}
         />

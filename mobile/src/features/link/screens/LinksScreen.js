@@ -1,4 +1,4 @@
-import { getLinkStatus, isLinkActive, isTournamentOpen } from '@cupside/domain';
+import { isTournamentOpen, listLinksByStatus } from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import linkArtwork from '../../../assets/artwork/link.svg';
@@ -24,7 +24,6 @@ function LinkList({ data: { links, tournament, teamsById }, teamId, onRefresh })
   const [isCreating, setIsCreating] = useState(false);
   const [selectedLinkId, setSelectedLinkId] = useState(null);
   const selectedLink = links.find((link) => link.id === selectedLinkId);
-  const activeFirstLinks = [...links].sort((first, second) => isLinkActive(second, now) - isLinkActive(first, now));
   const isOpen = isTournamentOpen(tournament);
 
   function handleCreated(linkId) {
@@ -43,15 +42,10 @@ function LinkList({ data: { links, tournament, teamsById }, teamId, onRefresh })
         />
       )}
       <PageList
-        data={activeFirstLinks}
+        data={listLinksByStatus({ links, tournament, now })}
         onRefresh={onRefresh}
         renderItem={({ item: link }) => (
-          <LinkRow
-            link={link}
-            team={teamsById.get(link.teamId)}
-            status={!isOpen && isLinkActive(link, now) ? 'closed' : getLinkStatus(link, now)}
-            onPress={() => setSelectedLinkId(link.id)}
-          />
+          <LinkRow link={link} team={teamsById.get(link.teamId)} onPress={() => setSelectedLinkId(link.id)} />
         )}
         ListEmptyComponent={
           <EmptyState

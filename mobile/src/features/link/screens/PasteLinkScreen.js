@@ -1,6 +1,9 @@
 import { createObjectSchema, findLinkToken, pastedLinkSchema } from '@cupside/domain';
 import { getStringAsync } from 'expo-clipboard';
+import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import linkArtwork from '../../../assets/artwork/link.svg';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { FormLayout } from '../../../components/FormLayout.js';
@@ -14,10 +17,14 @@ import { Text } from '../../../components/Text.js';
 import { useSchemaForm } from '../../../components/useSchemaForm.js';
 import { usePendingLink } from '../../../queries/link/usePendingLink.js';
 
+/** Below this window height, in unscaled text units, the artwork would push the field out of view. */
+const MIN_HEIGHT_FOR_ARTWORK = 760;
+
 const pasteSchema = createObjectSchema({ text: pastedLinkSchema });
 
 export function PasteLinkScreen({ navigation }) {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
   const { savePendingLink } = usePendingLink();
   const { control, setValue, setError, createSubmitHandler } = useSchemaForm(pasteSchema, { text: '' });
 
@@ -38,11 +45,16 @@ export function PasteLinkScreen({ navigation }) {
     <Screen>
       <Header isModal />
       <FormLayout footer={<Button label={t('link.paste.submit')} onPress={handleSubmit} />}>
+        {height / fontScale >= MIN_HEIGHT_FOR_ARTWORK && (
+          <Image source={linkArtwork} accessibilityLabel="" contentFit="contain" style={styles.artwork} />
+        )}
         <Column gap="xs">
-          <Text variant="title" role="heading">
+          <Text variant="title" role="heading" align="center">
             {t('link.paste.title')}
           </Text>
-          <Text color="textSecondary">{t('link.paste.message')}</Text>
+          <Text color="textSecondary" align="center">
+            {t('link.paste.message')}
+          </Text>
         </Column>
         <FormTextField
           control={control}
@@ -71,3 +83,5 @@ export function PasteLinkScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ artwork: { alignSelf: 'center', width: 182, height: 154 } });

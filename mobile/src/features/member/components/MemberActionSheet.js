@@ -1,4 +1,4 @@
-import { isLinkActive } from '@cupside/domain';
+import { findRevocableUsedLink, managesLinks } from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/Avatar.js';
@@ -24,7 +24,7 @@ const CONSEQUENCE_ICONS = {
 function listConsequences({ t, action, member, team }) {
   const isApplicableByKey = {
     'remove.team': Boolean(team),
-    'remove.links': member.role === 'organizer' || team?.captainId === member.userId,
+    'remove.links': managesLinks(member, team),
   };
   return Object.entries(CONSEQUENCE_ICONS[action])
     .filter(([key]) => isApplicableByKey[`${action}.${key}`] ?? true)
@@ -38,8 +38,9 @@ function listConsequences({ t, action, member, team }) {
 function UsedLinkOption({ member, value, onChange }) {
   const { t } = useTranslation();
   const [now] = useState(Date.now);
-  const link = useLinksQuery({ tournamentId: member.tournamentId }).data?.find(({ id }) => id === member.linkId);
-  if (!link || !isLinkActive(link, now)) return null;
+  const links = useLinksQuery({ tournamentId: member.tournamentId }).data ?? [];
+  const link = findRevocableUsedLink({ membership: member, links, now });
+  if (!link) return null;
   const label = t('member.actions.remove.revokeLink');
   return (
     <Card>
@@ -81,7 +82,7 @@ export function MemberActionSheet({ action, member, directory, onClose, onDone =
       onClose={onClose}
     >
       <ConsequenceList items={listConsequences({ t, action, member, team })} />
-      {isRemoval && member.linkId && member.role !== 'organizer' && (
+      {isRemoval && member.linkId && (
         <UsedLinkOption member={member} value={revokesUsedLink} onChange={setRevokesUsedLink} />
       )}
     </ConfirmationSheet>

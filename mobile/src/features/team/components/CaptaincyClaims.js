@@ -5,12 +5,14 @@ import { RowGroup } from '../../../components/Card.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { useToast } from '../../../components/overlay/Toast.js';
 import { Section } from '../../../components/Section.js';
+import { useIsTextLarge } from '../../../components/useIsTextLarge.js';
 import { formatDayAndTime } from '../../../i18n/formatDates.js';
 import { useDecideClaimsMutation } from '../../../queries/link/captaincyMutations.js';
 
 /** An organizer's one decision on all of a team's claims. `captain` is the current captain's roster entry, if any. */
 export function CaptaincyClaims({ team, claimants, captain }) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const { showToast, showErrorToast } = useToast();
   const { mutateAsync: decideClaims, isPending, variables } = useDecideClaimsMutation();
 
@@ -36,12 +38,13 @@ export function CaptaincyClaims({ team, claimants, captain }) {
         {claimants.map((claimant) => (
           <ListRow
             key={claimant.id}
-            leading={<Avatar id={claimant.id} name={claimant.name} />}
+            leading={!isTextLarge && <Avatar id={claimant.id} name={claimant.name} />}
             title={claimant.name}
             caption={formatDayAndTime(claimant.captaincyClaim.claimedAt)}
             trailing={
               <Button
                 isCompact
+                maxFontScale={1.3}
                 label={t('link.claim.confirm')}
                 aria-label={t('link.claim.confirmLabel', { name: claimant.name })}
                 {...getDecisionProps(claimant)}

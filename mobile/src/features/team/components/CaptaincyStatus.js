@@ -5,14 +5,15 @@ import { Banner } from '../../../components/Banner.js';
 import { useSession } from '../../../queries/session/SessionContext.js';
 import { CaptaincyClaims } from './CaptaincyClaims.js';
 
-/** What is unsettled about a team's captaincy: claims to decide, the user's own claim, or a vacancy. */
+/** What is unsettled about a team's captaincy: claims to decide, the user's own claim, or a vacancy that concerns them. */
 export function CaptaincyStatus({ team, players, isOrganizer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useSession();
   const { id: teamId, tournamentId } = team;
   const claimants = listClaimants(players, teamId);
-  const ownClaim = players.find((player) => player.id === user.playerId)?.captaincyClaim;
+  const ownEntry = players.find((player) => player.id === user.playerId);
+  const ownClaim = ownEntry?.captaincyClaim;
 
   if (isOrganizer && claimants.length > 0) {
     const captain = players.find((player) => isCaptain(player, team));
@@ -37,7 +38,8 @@ export function CaptaincyStatus({ team, players, isOrganizer }) {
       />
     );
   }
-  if (team.captainId || team.isWithdrawn) return null;
+  const isVacant = !team.captainId && !team.isWithdrawn;
+  if (!isVacant || !(isOrganizer || ownEntry)) return null;
   const openCaptainLink = () => navigation.navigate('Invite', { tournamentId, teamId, kind: 'captain' });
   return (
     <Banner

@@ -1,33 +1,32 @@
 import { isCaptain } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
-import { Card, RowGroup } from '../../../components/Card.js';
+import { RowGroup } from '../../../components/Card.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { Section } from '../../../components/Section.js';
+import { useIsTextLarge } from '../../../components/useIsTextLarge.js';
+import { AddPlayerButton } from './AddPlayerButton.js';
 import { RosterColumnTitles, RosterRow } from './RosterRow.js';
 
 /** `onOpenMenu` is passed only for those who manage the roster. */
 export function Roster({ team, players, playerStats, bans, myPlayerId, onOpenPlayer, onOpenMenu }) {
   const { t } = useTranslation();
-  if (players.length === 0) {
-    return (
-      <Section title={t('team.roster.title')}>
-        <Card variant="inset" padding="xs">
+  const isTextLarge = useIsTextLarge();
+  const hasPlayers = players.length > 0;
+  const hasCount = hasPlayers && !isTextLarge;
+  const captainFirstPlayers = [...players].sort((first, second) => isCaptain(second, team) - isCaptain(first, team));
+  return (
+    <Section
+      title={hasCount ? t('team.roster.titleWithCount', { playerCount: players.length }) : t('team.roster.title')}
+      trailing={hasPlayers && <RosterColumnTitles hasMenu={Boolean(onOpenMenu)} />}
+    >
+      <RowGroup>
+        {!hasPlayers && (
           <ListRow
             icon="tshirt-crew-outline"
             title={t('team.roster.emptyTitle')}
             caption={t(onOpenMenu ? 'team.roster.emptyForManager' : 'team.roster.emptyForMember')}
           />
-        </Card>
-      </Section>
-    );
-  }
-  const captainFirstPlayers = [...players].sort((first, second) => isCaptain(second, team) - isCaptain(first, team));
-  return (
-    <Section
-      title={t('team.roster.titleWithCount', { playerCount: players.length })}
-      trailing={<RosterColumnTitles hasMenu={Boolean(onOpenMenu)} />}
-    >
-      <RowGroup>
+        )}
         {captainFirstPlayers.map((player) => (
           <RosterRow
             key={player.id}
@@ -40,6 +39,7 @@ export function Roster({ team, players, playerStats, bans, myPlayerId, onOpenPla
             onOpenMenu={onOpenMenu && (() => onOpenMenu(player))}
           />
         ))}
+        {onOpenMenu && <AddPlayerButton team={team} />}
       </RowGroup>
     </Section>
   );

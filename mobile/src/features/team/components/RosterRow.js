@@ -11,10 +11,13 @@ import { TOUCH_TARGET } from '../../../theme/tokens.js';
 import { RowMenuButton } from './RowMenuButton.js';
 
 const MIN_WIDTH_FOR_AVATAR = 360;
+const CELL_WIDTH = 36;
+const MAX_CELL_FONT_SCALE = 1.3;
 
 function CellText(props) {
-  const styles = useStyles(createStyles);
-  return <Text align="center" isTabular maxFontSizeMultiplier={1.2} style={styles.cell} {...props} />;
+  const { fontScale } = useWindowDimensions();
+  const width = CELL_WIDTH * Math.min(Math.max(fontScale, 1), MAX_CELL_FONT_SCALE);
+  return <Text align="center" isTabular maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} style={{ width }} {...props} />;
 }
 
 export function RosterColumnTitles({ hasMenu }) {
@@ -62,7 +65,7 @@ export function RosterRow({ player, stats, ban, isCaptain, isOwnRow, onPress, on
           <Avatar id={player.id} name={player.name} photoUrl={player.photoUrl} size={36} />
         )}
         <Row isFlexible isWrapped style={styles.name}>
-          <Text variant="bodyStrong" style={styles.nameText}>
+          <Text variant="bodyStrong" maxFontSizeMultiplier={1.5} style={styles.nameText}>
             {player.name}
           </Text>
           {isCaptain && <Badge tone="brand" label={t('team.roster.captain')} />}
@@ -90,7 +93,6 @@ export function RosterRow({ player, stats, ban, isCaptain, isOwnRow, onPress, on
 const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
     main: { flex: 1, minHeight: 54, flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
-    cell: { width: 38 },
     name: { columnGap: spacing.sm, rowGap: 2, paddingLeft: spacing.sm },
     nameText: { flexShrink: 1 },
     titles: { marginRight: spacing.sm },

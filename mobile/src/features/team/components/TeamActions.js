@@ -1,4 +1,4 @@
-import { findTeamDeletionError, hasTeam, planTeamDeletion } from '@cupside/domain';
+import { canWithdrawTeam, findTeamDeletionError, planTeamDeletion } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
 import { Crest } from '../../../components/football/Crest.js';
@@ -81,13 +81,12 @@ export function TeamActions({ team, matches, sheetName, onSheetChange, onDeleted
       title={name}
       actions={[
         { icon: 'pencil-outline', title: t('team.menu.rename'), onPress: () => onSheetChange('rename') },
-        !team.isWithdrawn &&
-          matches.some((match) => hasTeam(match, team.id)) && {
-            icon: 'flag-outline',
-            title: t('team.menu.withdraw'),
-            caption: t('team.menu.withdrawCaption'),
-            onPress: () => onSheetChange('withdrawal'),
-          },
+        canWithdrawTeam(team, matches) && {
+          icon: 'flag-outline',
+          title: t('team.menu.withdraw'),
+          caption: t('team.menu.withdrawCaption'),
+          onPress: () => onSheetChange('withdrawal'),
+        },
         team.isWithdrawn && {
           icon: 'undo',
           title: t('team.menu.undoWithdrawal'),

@@ -1,8 +1,18 @@
-import { findNextTeamMatch, getChampionId, isTournamentOpen, listTeamPlayers, listTeamResults } from '@cupside/domain';
+import {
+  findNextTeamMatch,
+  getChampionId,
+  getTeamPermissions,
+  isTournamentOpen,
+  listTeamPlayers,
+  listTeamResults,
+  listTransferTeams,
+} from '@cupside/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button.js';
 import { MatchCard } from '../../../components/football/MatchCard.js';
+import { Footer } from '../../../components/Footer.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { PageScroll } from '../../../components/PageScroll.js';
 import { StaleDataBanner, useIsQueryOffline } from '../../../components/QueryState.js';
@@ -16,7 +26,6 @@ import { CaptaincyStatus } from './CaptaincyStatus.js';
 import { PlayerActions } from './PlayerActions.js';
 import { RecentResults } from './RecentResults.js';
 import { Roster } from './Roster.js';
-import { RosterFooter } from './RosterFooter.js';
 import { TeamActions } from './TeamActions.js';
 import { TeamBar, TeamHeader } from './TeamHeader.js';
 import { TeamNotices } from './TeamNotices.js';
@@ -41,11 +50,14 @@ export function TeamDetails({ team, query }) {
   const [selectedPlayerId, setSelectedPlayerId] = useState(null);
 
   const isOpen = isTournamentOpen(tournament);
-  const canEditTeam = isOpen && isOrganizer;
-  const canEditRoster = isOpen && (isOrganizer || team.captainId === user.id);
+  const { canEditTeam, canEditRoster, canInvite } = getTeamPermissions({
+    tournament,
+    team,
+    userId: user.id,
+    isOrganizer,
+  });
   const players = listTeamPlayers(rosterEntries, teamId);
   const selectedPlayer = players.find((player) => player.id === selectedPlayerId);
-  const otherTeams = [...teamsById.values()].filter((other) => other.id !== teamId && !other.isWithdrawn);
   const results = listTeamResults({ matches, teamId });
   const standingsRow = standingsRows.find((row) => row.teamId === teamId);
   const nextMatch = findNextTeamMatch({ matches, teamId });
@@ -121,12 +133,20 @@ export function TeamDetails({ team, query }) {
           />
         )}
       </PageScroll>
-      {canEditRoster && <RosterFooter team={team} />}
+      {canInvite && (
+        <Footer>
+          <Button
+            icon="share-variant"
+            label={t('link.team.inviteTeammates')}
+            onPress={() => navigation.navigate('Invite', { tournamentId, teamId, kind: 'team' })}
+          />
+        </Footer>
+      )}
       {canEditRoster && selectedPlayer && (
         <PlayerActions
           player={selectedPlayer}
           team={team}
-          transferTeams={isOrganizer ? otherTeams.sort((first, second) => first.name.localeCompare(second.name)) : []}
+          transferTeams={isOrganizer ? listTransferTeams([...teamsById.values()], teamId) : []}
           sheetName={playerSheetName}
           onSheetChange={setPlayerSheetName}
         />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Badge } from '../../../components/Badge.js';
 import { Crest } from '../../../components/football/Crest.js';
@@ -9,7 +9,7 @@ import { SummaryTiles } from '../../../components/SummaryTiles.js';
 import { Text } from '../../../components/Text.js';
 import { getKit } from '../../../theme/identityColors.js';
 import { ThemeScope, useTheme } from '../../../theme/ThemeContext.js';
-import { spacing } from '../../../theme/tokens.js';
+import { NARROW_WIDTH, spacing } from '../../../theme/tokens.js';
 
 const TILES_OVERLAP = 36;
 const LONG_NAME_LENGTH = 30;
@@ -41,20 +41,27 @@ export function TeamBar({ team, hasTitle, actions }) {
   );
 }
 
+function getNameVariant(name, isNarrow) {
+  if (name.length > LONG_NAME_LENGTH) return 'heading';
+  return isNarrow ? 'headline' : 'title';
+}
+
 /** Crest and name on the kit color, with the summary tiles over its lower edge. It extends across the page gutter. */
 export function TeamHeader({ team, tournamentName, tiles }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_WIDTH;
   const kitStyle = { backgroundColor: getKit(team.id).primary };
   return (
     <View style={styles.container}>
       <Row gap="lg" style={[styles.band, styles.clipped, kitStyle]}>
         <KitStripes />
         <ThemeScope scheme="dark">
-          <Crest team={team} size={68} />
+          <Crest team={team} size={isNarrow ? 56 : 68} />
         </ThemeScope>
         <Column isFlexible gap="xs" align="flex-start">
           <Text
-            variant={team.name.length > LONG_NAME_LENGTH ? 'heading' : 'title'}
+            variant={getNameVariant(team.name, isNarrow)}
             weight={800}
             maxFontSizeMultiplier={1.3}
             role="heading"
@@ -62,7 +69,7 @@ export function TeamHeader({ team, tournamentName, tiles }) {
           >
             {team.name}
           </Text>
-          <Text variant="detail" weight={500} color="white" numberOfLines={2}>
+          <Text variant="detail" weight={500} color="white" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {tournamentName}
           </Text>
           {team.isWithdrawn && <Badge tone="error" icon="flag-outline" label={t('football.withdrawn')} />}

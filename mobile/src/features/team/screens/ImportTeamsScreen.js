@@ -2,7 +2,7 @@ import { parseTeamList, planTeamImport } from '@cupside/domain';
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button.js';
 import { FormLayout } from '../../../components/FormLayout.js';
 import { Header } from '../../../components/Header.js';
@@ -20,6 +20,8 @@ import { ImportExamples } from '../components/ImportExamples.js';
 import { ImportPreview } from '../components/ImportPreview.js';
 import { ImportSourceButtons } from '../components/ImportSourceButtons.js';
 
+const INPUT_HEIGHT = 148;
+
 /** The translation `[key, values]` under `teamImport.<group>` that counts what `plan` adds. */
 function getCountTranslation(group, { newTeamCount, newPlayerCount }) {
   return newTeamCount > 0
@@ -30,6 +32,7 @@ function getCountTranslation(group, { newTeamCount, newPlayerCount }) {
 function ImportForm({ data, navigation }) {
   const { t } = useTranslation();
   const { showToast } = useToast();
+  const { fontScale } = useWindowDimensions();
   const { tournament } = data;
   const teamImport = useTeamImportMutation(data);
   const [importId] = useState(createId);
@@ -86,7 +89,7 @@ function ImportForm({ data, navigation }) {
         onChangeText={changeText}
         errorMessage={sourceError}
         hint={isDirty && parsedTeams.length + errors.length === 0 && t('teamImport.noTeams')}
-        inputStyle={styles.input}
+        inputStyle={{ height: INPUT_HEIGHT * fontScale }}
       />
       <ImportSourceButtons
         onText={(addedText) => changeText(isDirty ? `${text}\n${addedText}` : addedText)}
@@ -107,5 +110,3 @@ export function ImportTeamsScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ input: { height: 148 } });

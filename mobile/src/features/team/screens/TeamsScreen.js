@@ -1,4 +1,4 @@
-import { isTournamentOpen, listTeamPlayers } from '@cupside/domain';
+import { canGenerateFirstFixtures, isTournamentOpen, listTeamPlayers } from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner.js';
@@ -31,6 +31,7 @@ function TeamsContent({ tournament, teams, matches, rosterEntries, navigation, o
   const isOpen = isTournamentOpen(tournament);
   const isFull = teams.length >= tournament.maxTeams;
   const openGeneration = () => navigation.navigate('GenerateFixtures', { tournamentId });
+  const openImport = () => navigation.navigate('ImportTeams', { tournamentId });
 
   function openMenu(team) {
     setSelectedTeamId(team.id);
@@ -41,7 +42,8 @@ function TeamsContent({ tournament, teams, matches, rosterEntries, navigation, o
     <>
       <PageScroll onRefresh={onRefresh} automaticallyAdjustKeyboardInsets>
         {!isOpen && <Banner icon="lock-outline" title={t('errors.tournament-closed')} />}
-        {isOpen && !isFull && <AddTeamForm onSubmit={addTeam} />}
+        {isOpen && <RegenerationNotice teams={teams} matches={matches} onRegenerate={openGeneration} />}
+        {isOpen && !isFull && <AddTeamForm onSubmit={addTeam} onOpenImport={openImport} />}
         {isOpen && isFull && (
           <Banner
             tone="success"
@@ -50,18 +52,6 @@ function TeamsContent({ tournament, teams, matches, rosterEntries, navigation, o
             message={t('team.list.fullMessage')}
           />
         )}
-        {isOpen && (
-          <Card>
-            <ListRow
-              icon="content-paste"
-              title={t('teamImport.open')}
-              caption={t('teamImport.openCaption')}
-              aria-label={t('teamImport.open')}
-              onPress={() => navigation.navigate('ImportTeams', { tournamentId })}
-            />
-          </Card>
-        )}
-        {isOpen && <RegenerationNotice teams={teams} matches={matches} onRegenerate={openGeneration} />}
         {teams.length === 0 ? (
           <EmptyState
             icon="shield-outline"
@@ -86,8 +76,19 @@ function TeamsContent({ tournament, teams, matches, rosterEntries, navigation, o
             </RowGroup>
           </Section>
         )}
+        {isOpen && isFull && (
+          <Card>
+            <ListRow
+              icon="content-paste"
+              title={t('teamImport.open')}
+              caption={t('teamImport.openCaption')}
+              aria-label={t('teamImport.open')}
+              onPress={openImport}
+            />
+          </Card>
+        )}
       </PageScroll>
-      {isOpen && matches.length === 0 && teams.length >= 2 && (
+      {isOpen && canGenerateFirstFixtures({ teams, matches }) && (
         <Footer>
           <Button label={t('competition.generation.title')} trailingIcon="arrow-right" onPress={openGeneration} />
         </Footer>

@@ -1,15 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
 import { PlayerFormSheet } from '../../../components/football/PlayerFormSheet.js';
-import { Footer } from '../../../components/Footer.js';
 import { useToast } from '../../../components/overlay/Toast.js';
 import { useRosterEdits } from '../../../queries/team/useRosterEdits.js';
 
-export function RosterFooter({ team }) {
+export function AddPlayerButton({ team }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { showToast } = useToast();
   const { addPlayer } = useRosterEdits(team.tournamentId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -21,23 +18,14 @@ export function RosterFooter({ team }) {
   }
 
   return (
-    <Footer>
-      {!team.isWithdrawn && (
-        <Button
-          icon="share-variant"
-          label={t('link.team.inviteTeammates')}
-          onPress={() =>
-            navigation.navigate('Invite', { tournamentId: team.tournamentId, teamId: team.id, kind: 'team' })
-          }
-        />
-      )}
+    <>
       <Button
-        variant="text"
+        variant="link"
         icon="account-plus"
         label={t('team.playerForm.addTitle')}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <PlayerFormSheet team={team} onSubmit={handleSubmit} onClose={() => setIsSheetOpen(false)} />}
-    </Footer>
+    </>
   );
 }
