@@ -1,24 +1,34 @@
-import { getNameKey } from '../schemas/index.js';
+import { normalizeText } from '../schemas/index.js';
 
 const COMBINING_MARKS = /[\u0300-\u036F]/g;
+const WORD_SEPARATORS = /[\s'’.-]+/;
 
-/** Ignores case, spacing and accents. */
-const getSearchKey = (text) => getNameKey(text).normalize('NFD').replace(COMBINING_MARKS, '');
+export const MEMBER_PAGE_SIZE = 50;
+export const MAX_MEMBER_SEARCH_LENGTH = 100;
 
-/** Adds a `searchKey` to each membership, and sorts organizers first and then by that key. */
-export function indexMembers(memberships) {
-  const getRoleOrder = ({ role }) => (role === 'organizer' ? 0 : 1);
-  // `localeCompare` is a native call on Hermes, too slow for a sort of thousands of names.
-  const compareKeys = (first, second) => Number(first > second) - Number(first < second);
-  return memberships
-    .map((membership) => ({ ...membership, searchKey: getSearchKey(membership.displayName) }))
-    .sort(
-      (first, second) => getRoleOrder(first) - getRoleOrder(second) || compareKeys(first.searchKey, second.searchKey),
-    );
+/** The words of `text`, without case and accents. */
+export function listSearchWords(text) {
+  const foldedText = normalizeText(text).toLowerCase().normalize('NFD').replace(COMBINING_MARKS, '');
+  return foldedText.split(WORD_SEPARATORS).filter(Boolean);
 }
 
-/** The `members`, from `indexMembers`, whose name contains every word of `searchText`. */
+function listPrefixes(word) {
+  const characters = [...word];
+  return characters.map((_character, index) => characters.slice(0, index + 1).join(''));
+}
+
+/** The membership fields by which Firestore sorts and searches `displayName`. */
+export function buildMemberSearchFields(displayName) {
+  const words = listSearchWords(displayName);
+  return { sortKey: words.join(' '), namePrefixes: [...new Set(words.flatMap(listPrefixes))] };
+}
+
+/** The `members` in whose name each word of `searchText` starts a word. */
 export function searchMembers(members, searchText) {
-  const words = searchText.split(/\s+/).map(getSearchKey);
-  return members.filter(({ searchKey }) => words.every((word) => searchKey.includes(word)));
+  const searchWords = listSearchWords(searchText);
+  if (searchWords.length === 0) return members;
+  return members.filter(({ displayName }) => {
+    const nameWords = listSearchWords(displayName);
+    return searchWords.every((searchWord) => nameWords.some((nameWord) => nameWord.startsWith(searchWord)));
+  });
 }

@@ -1,6 +1,11 @@
-import { getDisplayName } from '@cupside/domain';
+import { buildMemberSearchFields, getDisplayName } from '@cupside/domain';
 
-/** `displayName`, `playerId` and `isGuest` are copies from the user, whose own document is private. */
+/** The changeable fields that a membership copies from the user, whose own document is private. */
+export function buildMemberProfile(user) {
+  const displayName = getDisplayName(user);
+  return { displayName, ...buildMemberSearchFields(displayName), isGuest: user.isGuest };
+}
+
 export function buildMembership({ tournamentId, user, role, state, now }) {
   return {
     id: user.id,
@@ -8,9 +13,8 @@ export function buildMembership({ tournamentId, user, role, state, now }) {
     userId: user.id,
     role,
     state,
-    displayName: getDisplayName(user),
+    ...buildMemberProfile(user),
     playerId: user.playerId,
-    isGuest: user.isGuest,
     requestedAt: now,
     decidedAt: state === 'pending' ? null : now,
   };

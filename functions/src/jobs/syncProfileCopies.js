@@ -1,4 +1,5 @@
 import { getDisplayName, getPublicName } from '@cupside/domain';
+import { buildMemberProfile } from '../firestore/memberships.js';
 import { getUserRef } from '../firestore/refs.js';
 import { runInTransaction } from '../firestore/runInTransaction.js';
 
@@ -7,7 +8,7 @@ const PROFILE_COPIES = [
   {
     getCollection: (firestore) => firestore.collectionGroup('memberships'),
     userIdField: 'userId',
-    buildFields: (user) => ({ displayName: getDisplayName(user), isGuest: user.isGuest }),
+    buildFields: buildMemberProfile,
   },
   {
     getCollection: (firestore) => firestore.collectionGroup('roster'),

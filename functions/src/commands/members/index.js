@@ -1,6 +1,7 @@
 export { decideAccessRequests } from './decideAccessRequests.js';
 export { demoteMember } from './demoteMember.js';
 export { leaveTournament } from './leaveTournament.js';
+export { listMembers } from './listMembers.js';
 export { mergePlayer } from './mergePlayer.js';
 export { promoteMember } from './promoteMember.js';
 export { removeMember } from './removeMember.js';

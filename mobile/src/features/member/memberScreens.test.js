@@ -1,3 +1,4 @@
+import { MEMBER_PAGE_SIZE, searchMembers } from '@cupside/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildMembership,
@@ -13,29 +14,51 @@ import { navigationRef } from '../../navigation/navigationRef.js';
 
 const PRIYA = { tournamentId: TOURNAMENT_ID, userId: 'priya' };
 
-function buildMember(userId, displayName, fields) {
-  const membership = buildMembership({ id: userId, userId, playerId: `player-${userId}`, displayName, ...fields });
-  return { [`${TOURNAMENT_PATH}/memberships/${userId}`]: membership };
+const buildMember = (userId, displayName, fields) =>
+  buildMembership({ id: userId, userId, playerId: `player-${userId}`, displayName, ...fields });
+const buildPriya = () => buildMember('priya', 'Priya Nair', { linkId: 'link-1' });
+const buildTwoPages = () => [
+  ...Array.from({ length: MEMBER_PAGE_SIZE }, (_, index) => buildMember(`alex-${index}`, `Alex ${index}`)),
+  buildPriya(),
+];
+
+/** A `listMembers` that pages through `members`, which a test may change. Its cursor is an index. */
+function createListMembers(members) {
+  return function listMembers({ state, searchText, cursor }) {
+    const membersInState = members.filter((member) => member.state === state);
+    const matches = searchMembers(membersInState, searchText);
+    const endIndex = (cursor ?? 0) + MEMBER_PAGE_SIZE;
+    return {
+      members: matches.slice(cursor ?? 0, endIndex),
+      nextCursor: endIndex < matches.length ? endIndex : null,
+      totalCount: membersInState.length,
+    };
+  };
 }
 
-function openScreen(routeName, { params, documents, commands, ...options } = {}) {
+function openScreen(routeName, { params, documents, commands, members = [buildPriya()], ...options } = {}) {
   return renderApp({
-    documents: {
-      ...buildTournamentDocuments({ role: 'organizer', ...options }),
-      ...buildMember('priya', 'Priya Nair', { linkId: 'link-1' }),
-      ...documents,
-    },
-    commands,
+    documents: { ...buildTournamentDocuments({ role: 'organizer', ...options }), ...documents },
+    commands: { listMembers: createListMembers(members), ...commands },
     route: [routeName, { tournamentId: TOURNAMENT_ID, ...params }],
   });
+}
+
+const searchByName = async (text) => fireEvent.changeText(await screen.findByLabelText('Search by name'), text);
+const getListedMembers = () => screen.getAllByTestId('page-scroll').at(-1).props.data;
+
+async function loadSecondPage() {
+  await pressButton('Show more');
+  await waitFor(() => expect(getListedMembers()).toHaveLength(MEMBER_PAGE_SIZE + 1));
 }
 
 test.each(['Members', 'TransferOwnership', 'MergePlayer'])(
   'pulling down on %s loads a new member',
   async (routeName) => {
-    const { api } = await openScreen(routeName, { params: { playerId: 'player-1' } });
+    const members = [buildPriya()];
+    await openScreen(routeName, { members, params: { playerId: 'player-1' } });
     await expectText('Priya Nair');
-    api.setDocuments(buildMember('sam', 'Sam Whitlock'), { isSilent: true });
+    members.push(buildMember('sam', 'Sam Whitlock'));
 
     await pullToRefresh();
 
@@ -43,13 +66,78 @@ test.each(['Members', 'TransferOwnership', 'MergePlayer'])(
   },
 );
 
-test('search finds a member beyond the rendered rows', async () => {
-  const otherMembers = Array.from({ length: 50 }, (_, index) => buildMember(`user-${index + 2}`, `Alex ${index}`));
-  await openScreen('Members', { documents: Object.assign({}, ...otherMembers) });
+test('opening loads one page, and counts every member', async () => {
+  await openScreen('Members', { members: buildTwoPages() });
 
-  fireEvent.changeText(await screen.findByLabelText('Search by name'), 'nair');
+  await expectText(`Members · ${MEMBER_PAGE_SIZE + 1}`);
+  expect(getListedMembers()).toHaveLength(MEMBER_PAGE_SIZE);
+});
+
+test('"Show more" appends the next page', async () => {
+  await openScreen('Members', { members: buildTwoPages() });
+
+  await loadSecondPage();
+
+  expect(getListedMembers().at(-1).displayName).toBe('Priya Nair');
+});
+
+test('opening again starts with one page', async () => {
+  await openScreen('Members', { members: buildTwoPages() });
+  await loadSecondPage();
+  await act(async () => navigationRef.goBack());
+
+  await act(async () => navigationRef.navigate('Members', { tournamentId: TOURNAMENT_ID }));
+
+  expect(getListedMembers()).toHaveLength(MEMBER_PAGE_SIZE);
+});
+
+test('search finds a member beyond the loaded page', async () => {
+  await openScreen('Members', { members: buildTwoPages() });
+
+  await searchByName('nair');
 
   await expectText('Priya Nair');
+});
+
+test('offline, a fully loaded list is searched on the phone', async () => {
+  const { network } = await openScreen('Members');
+  await expectText('Priya Nair');
+  await act(async () => network.setIsOnline(false));
+
+  await searchByName('zidane');
+
+  await expectText('Nobody by that name');
+});
+
+test('offline, a search of a partly loaded list says that it is incomplete', async () => {
+  const { network } = await openScreen('Members', { members: buildTwoPages() });
+  await expectText('Alex 0');
+  await act(async () => network.setIsOnline(false));
+
+  await searchByName('nair');
+
+  await expectText('Not all members were searched');
+  expect(screen.queryByText('Nobody by that name')).toBeNull();
+});
+
+test('the transfer picker requests registered members only', async () => {
+  const { api } = await openScreen('TransferOwnership');
+
+  await waitFor(() => expect(api.listSentParams('listMembers')[0]).toMatchObject({ isRegisteredOnly: true }));
+});
+
+test('a removal updates the lists', async () => {
+  const members = [buildPriya()];
+  function removeMember() {
+    members[0] = { ...members[0], state: 'removed' };
+  }
+  await openScreen('Members', { members, commands: { removeMember } });
+  await pressButton(/Priya Nair/);
+  await pressButton('Remove from tournament');
+
+  await pressButton('Remove');
+
+  await expectText('Removed · 1');
 });
 
 test('removal offers to revoke the link that the member used', async () => {

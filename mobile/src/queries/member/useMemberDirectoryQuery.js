@@ -1,13 +1,12 @@
 import { combineQueries } from '../core/combineQueries.js';
 import { useRosterWithPhotosByIdQuery } from '../moderation/rosterPhotoQueries.js';
 import { useTeamsByIdQuery, useTournamentQuery } from '../tournament/tournamentQueries.js';
-import { useMembersQuery } from './memberQueries.js';
 
-/** The members, with what their rows show: `{ tournament, members, rosterById, teamsById }`. */
-export function useMemberDirectoryQuery(tournamentId) {
+/** The data of each of `listQueriesByName`, with what member rows show: `{ tournament, rosterById, teamsById }`. */
+export function useMemberDirectoryQuery(tournamentId, listQueriesByName) {
   return combineQueries({
+    ...listQueriesByName,
     tournament: useTournamentQuery(tournamentId),
-    members: useMembersQuery(tournamentId),
     rosterById: useRosterWithPhotosByIdQuery(tournamentId),
     teamsById: useTeamsByIdQuery(tournamentId),
   });

@@ -15,6 +15,11 @@ export const withdrawAccessRequest = {
   refusedRoles: ACTIVE_USERS_ONLY,
 };
 
+export const listMembers = {
+  buildParams: ({ tournamentId }) => ({ tournamentId, state: 'approved', isRegisteredOnly: false, searchText: '' }),
+  refusedRoles: ORGANIZERS_ONLY,
+};
+
 const buildTargetParams = (role) => (fixture) => ({
   tournamentId: fixture.tournamentId,
   userId: fixture.clients[role].userId,

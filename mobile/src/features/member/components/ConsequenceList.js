@@ -10,7 +10,7 @@ export function ConsequenceList({ items }) {
     <Card variant="inset" padding="lg" gap="md">
       {items.filter(Boolean).map(({ icon, text }) => (
         <Row key={text} gap="md" align="flex-start">
-          <Icon name={icon} size={20} color="textSecondary" />
+          <Icon name={icon} size={20} isScalable color="textSecondary" />
           <Text variant="detail" style={styles.text}>
             {text}
           </Text>

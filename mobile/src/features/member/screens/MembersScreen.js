@@ -9,6 +9,7 @@ import { QueryState } from '../../../components/QueryState.js';
 import { Screen } from '../../../components/Screen.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { useMemberDirectoryQuery } from '../../../queries/member/useMemberDirectoryQuery.js';
+import { useMemberListQuery } from '../../../queries/member/useMemberListQuery.js';
 import { MemberActionSheet } from '../components/MemberActionSheet.js';
 import { MemberList } from '../components/MemberList.js';
 import { MemberMenu } from '../components/MemberMenu.js';
@@ -32,21 +33,21 @@ function InvitationCard({ onPress }) {
 function MemberDirectory({ query, openRoute }) {
   const { t } = useTranslation();
   const directory = query.data;
-  const { tournament, members } = directory;
+  const { tournament } = directory;
   const [state, setState] = useState('approved');
   const [menuMember, setMenuMember] = useState(null);
   const [selection, setSelection] = useState(null);
-  const hasOnlyOwner = state === 'approved' && members.approved.length === 1;
+  const hasOnlyOwner = state === 'approved' && directory.approved.totalCount === 1;
   const tabs = STATES.map((value) => ({
     value,
-    label: t(`member.list.tabs.${value}`, { memberCount: members[value].length }),
+    label: t(`member.list.tabs.${value}`, { memberCount: directory[value].totalCount }),
   }));
 
   return (
     <>
       <MemberList
         query={query}
-        members={members[state]}
+        list={directory[state]}
         trailingIcon="dots-vertical"
         onSelect={setMenuMember}
         header={<SegmentedControl options={tabs} value={state} onChange={setState} />}
@@ -78,7 +79,10 @@ function MemberDirectory({ query, openRoute }) {
 export function MembersScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { tournamentId } = route.params;
-  const query = useMemberDirectoryQuery(tournamentId);
+  const query = useMemberDirectoryQuery(tournamentId, {
+    approved: useMemberListQuery({ tournamentId, state: 'approved' }),
+    removed: useMemberListQuery({ tournamentId, state: 'removed' }),
+  });
   const openRoute = (name, params) => navigation.navigate(name, { tournamentId, ...params });
   return (
     <Screen>

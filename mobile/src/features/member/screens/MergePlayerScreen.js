@@ -8,12 +8,13 @@ import { ListRow } from '../../../components/ListRow.js';
 import { QueryState } from '../../../components/QueryState.js';
 import { Screen } from '../../../components/Screen.js';
 import { useMemberDirectoryQuery } from '../../../queries/member/useMemberDirectoryQuery.js';
+import { useMemberListQuery } from '../../../queries/member/useMemberListQuery.js';
 import { MemberList } from '../components/MemberList.js';
 import { MergeSheet } from '../components/MergeSheet.js';
 
 function MergeTargetPicker({ query, playerId, navigation }) {
   const { t } = useTranslation();
-  const { members, rosterById } = query.data;
+  const { candidates, rosterById } = query.data;
   // The merge rewrites the entry before its reply arrives, so the screen keeps the entry as it was on opening.
   const [player] = useState(rosterById.get(playerId));
   const [selectedMember, setSelectedMember] = useState(null);
@@ -23,7 +24,8 @@ function MergeTargetPicker({ query, playerId, navigation }) {
     <>
       <MemberList
         query={query}
-        members={members.approved.filter((member) => member.userId !== player.userId)}
+        list={candidates}
+        excludedUserId={player.userId}
         onSelect={setSelectedMember}
         header={
           <Card variant="inset">
@@ -51,7 +53,7 @@ function MergeTargetPicker({ query, playerId, navigation }) {
 export function MergePlayerScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { tournamentId, playerId } = route.params;
-  const query = useMemberDirectoryQuery(tournamentId);
+  const query = useMemberDirectoryQuery(tournamentId, { candidates: useMemberListQuery({ tournamentId }) });
   return (
     <Screen>
       <Header title={t('member.merge.title')} subtitle={query.data?.tournament.name} />

@@ -7,6 +7,7 @@ import { ListRow } from '../../../components/ListRow.js';
 import { QueryState } from '../../../components/QueryState.js';
 import { Screen } from '../../../components/Screen.js';
 import { useMemberDirectoryQuery } from '../../../queries/member/useMemberDirectoryQuery.js';
+import { useMemberListQuery } from '../../../queries/member/useMemberListQuery.js';
 import { useSession } from '../../../queries/session/SessionContext.js';
 import { MemberActionSheet } from '../components/MemberActionSheet.js';
 import { MemberList } from '../components/MemberList.js';
@@ -15,17 +16,18 @@ function OwnerPicker({ query, navigation }) {
   const { t } = useTranslation();
   const { userId } = useSession();
   const [selectedMember, setSelectedMember] = useState(null);
-  const { tournament, members } = query.data;
-  const candidates = members.approved.filter((member) => !member.isGuest && member.userId !== userId);
+  const { tournament, candidates } = query.data;
+  const hasCandidates = candidates.members.some((member) => member.userId !== userId);
 
   return (
     <>
       <MemberList
         query={query}
-        members={candidates}
+        list={candidates}
+        excludedUserId={userId}
         onSelect={setSelectedMember}
         header={
-          candidates.length > 0 && (
+          hasCandidates && (
             <Card variant="accent">
               <ListRow
                 icon="crown-outline"
@@ -64,7 +66,10 @@ function OwnerPicker({ query, navigation }) {
 
 export function TransferOwnershipScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const query = useMemberDirectoryQuery(route.params.tournamentId);
+  const { tournamentId } = route.params;
+  const query = useMemberDirectoryQuery(tournamentId, {
+    candidates: useMemberListQuery({ tournamentId, isRegisteredOnly: true }),
+  });
   return (
     <Screen>
       <Header title={t('member.actions.transfer.title')} subtitle={query.data?.tournament.name} />
