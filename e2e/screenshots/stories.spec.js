@@ -77,6 +77,9 @@ test('the composer and own posts', async ({ openPhone, backend }) => {
     'That file can’t be read. Choose another photo or video.',
     'story-composer.unreadable',
   );
+  await chooseFromLibrary(phone, 'celebration.jpg');
+  await captureWhenVisible(phone, 'Post story', 'story-composer.photo');
+  await phone.tapButton('Change');
   await chooseFromLibrary(phone, 'goal.mp4');
   await captureWhenVisible(phone, 'Post story', 'story-composer.video');
   await phone.tapButton('Post story');

@@ -1,2 +1,3 @@
 export * from './mediaRules.js';
 export * from './storyOrder.js';
+export * from './storyVisibility.js';

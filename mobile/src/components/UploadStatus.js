@@ -57,8 +57,8 @@ export function UploadStatus({ phase: givenPhase, progress, error, leading, onRe
           </Text>
         )}
       </Column>
-      <Column>
-        {canRetry && <IconButton icon="refresh" label={t('upload.retry')} onPress={onRetry} />}
+      <Column style={styles.buttons}>
+        {canRetry && <IconButton icon="refresh" variant="plain" label={t('upload.retry')} onPress={onRetry} />}
         {onDiscard && (
           <IconButton icon="trash-can-outline" variant="plain" label={t('upload.discard')} onPress={onDiscard} />
         )}
@@ -70,6 +70,8 @@ export function UploadStatus({ phase: givenPhase, progress, error, leading, onRe
 const createStyles = ({ colors, spacing, radii }) =>
   StyleSheet.create({
     row: { paddingVertical: spacing.md, paddingLeft: spacing.md, paddingRight: spacing.xs },
+    // Two stacked targets extend into the row's padding, so the row keeps its height when a retry appears.
+    buttons: { marginVertical: -spacing.md },
     texts: { paddingRight: spacing.sm },
     track: {
       alignSelf: 'stretch',

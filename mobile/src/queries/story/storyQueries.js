@@ -1,4 +1,4 @@
-import { compareStoryOrder } from '@cupside/domain';
+import { compareStoryOrder, listVisibleStories } from '@cupside/domain';
 import { useCallback, useEffect, useMemo } from 'react';
 import { logError } from '../../adapters/logError.js';
 import { combineQueries, mapQuery } from '../core/combineQueries.js';
@@ -26,13 +26,10 @@ export function useStoriesQuery(tournamentId) {
   });
   const { stories, views } = query.data ?? {};
 
-  const data = useMemo(() => {
-    if (!stories) return undefined;
-    const seenIds = new Set(views.map(({ storyId }) => storyId));
-    return stories
-      .filter(({ authorId }) => !blockedUserIds.has(authorId))
-      .map((story) => ({ ...story, isSeen: story.authorId === user.id || seenIds.has(story.id) }));
-  }, [stories, views, blockedUserIds, user.id]);
+  const data = useMemo(
+    () => stories && listVisibleStories({ stories, views, userId: user.id, blockedUserIds }),
+    [stories, views, blockedUserIds, user.id],
+  );
   return mapQuery(query, data);
 }
 

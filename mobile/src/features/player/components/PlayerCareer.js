@@ -18,7 +18,7 @@ export function PlayerCareerSkeleton() {
   );
 }
 
-/** A `getPlayerCard` result: the card, then `children`, then the totals by tournament. */
+/** A `getPlayerCard` result: the card, then `children`, the totals by tournament and the share button. */
 export function PlayerCareer({ card, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -28,20 +28,21 @@ export function PlayerCareer({ card, children }) {
     <>
       <PlayerCard {...{ name, photoUrl, team, shirtNumber, isCaptain, totals }} />
       {children}
-      <Button
-        variant="link"
-        icon="share-variant-outline"
-        label={t('share.action')}
-        onPress={() =>
-          navigation.navigate('SharePlayerCard', { playerId: card.playerId, tournamentId: params?.tournamentId })
-        }
-      />
       {tournaments.length > 0 && (
         <TournamentTotals
           tournaments={tournaments}
           onOpenTournament={(tournamentId) => navigation.push('Tournament', { tournamentId })}
         />
       )}
+      <Button
+        variant="secondary"
+        isCompact
+        icon="share-variant-outline"
+        label={t('share.action')}
+        onPress={() =>
+          navigation.navigate('SharePlayerCard', { playerId: card.playerId, tournamentId: params?.tournamentId })
+        }
+      />
     </>
   );
 }

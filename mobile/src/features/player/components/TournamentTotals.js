@@ -1,6 +1,6 @@
 import { PLAYER_STAT_NAMES } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { RowGroup } from '../../../components/Card.js';
 import { PlayerStatIcon } from '../../../components/football/PlayerStatIcon.js';
 import { TournamentTile } from '../../../components/football/TournamentTile.js';
@@ -8,14 +8,53 @@ import { Section } from '../../../components/Section.js';
 import { Column, Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
-import { spacing } from '../../../theme/tokens.js';
+import { NARROW_WIDTH, spacing } from '../../../theme/tokens.js';
 
 function getCountColor(statName, count) {
   if (count === 0) return 'textTertiary';
   return statName === 'goalCount' ? 'accentText' : 'text';
 }
 
-function TournamentRow({ tournament, onPress }) {
+function Count({ statName, totals, ...textProps }) {
+  const count = totals[statName];
+  return (
+    <Text variant="bodyStrong" align="center" isTabular color={getCountColor(statName, count)} {...textProps}>
+      {count}
+    </Text>
+  );
+}
+
+function CountColumns({ totals }) {
+  return (
+    <Row>
+      {PLAYER_STAT_NAMES.map((statName) => (
+        <Count
+          key={statName}
+          statName={statName}
+          totals={totals}
+          maxFontSizeMultiplier={1.2}
+          style={styles.statColumn}
+        />
+      ))}
+    </Row>
+  );
+}
+
+function CountsWithIcons({ totals }) {
+  return (
+    <Row isWrapped style={styles.countsWithIcons}>
+      {PLAYER_STAT_NAMES.map((statName) => (
+        <Row key={statName} gap="xs">
+          <PlayerStatIcon statName={statName} />
+          <Count statName={statName} totals={totals} />
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+/** Without `hasColumns`, the counts stand under the names. */
+function TournamentRow({ tournament, hasColumns, onPress }) {
   const { t } = useTranslation();
   const { name, team, startDate, totals } = tournament;
   const caption = [team?.name, startDate.slice(0, 4)].filter(Boolean).join(' · ');
@@ -30,28 +69,17 @@ function TournamentRow({ tournament, onPress }) {
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {caption}
         </Text>
+        {!hasColumns && <CountsWithIcons totals={totals} />}
       </Column>
-      <Row>
-        {PLAYER_STAT_NAMES.map((statName) => (
-          <Text
-            key={statName}
-            variant="bodyStrong"
-            align="center"
-            isTabular
-            maxFontSizeMultiplier={1.2}
-            color={getCountColor(statName, totals[statName])}
-            style={styles.statColumn}
-          >
-            {totals[statName]}
-          </Text>
-        ))}
-      </Row>
+      {hasColumns && <CountColumns totals={totals} />}
     </Touchable>
   );
 }
 
 export function TournamentTotals({ tournaments, onOpenTournament }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasColumns = width / fontScale >= NARROW_WIDTH;
   const columnIcons = (
     <Row style={styles.columnIcons}>
       {PLAYER_STAT_NAMES.map((statName) => (
@@ -62,10 +90,15 @@ export function TournamentTotals({ tournaments, onOpenTournament }) {
     </Row>
   );
   return (
-    <Section title={t('player.byTournament')} trailing={columnIcons}>
+    <Section title={t('player.byTournament')} trailing={hasColumns && columnIcons}>
       <RowGroup>
         {tournaments.map((tournament) => (
-          <TournamentRow key={tournament.id} tournament={tournament} onPress={() => onOpenTournament(tournament.id)} />
+          <TournamentRow
+            key={tournament.id}
+            tournament={tournament}
+            hasColumns={hasColumns}
+            onPress={() => onOpenTournament(tournament.id)}
+          />
         ))}
       </RowGroup>
     </Section>
@@ -75,5 +108,6 @@ export function TournamentTotals({ tournaments, onOpenTournament }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md, paddingRight: spacing.sm },
   columnIcons: { paddingRight: spacing.sm + 1 },
+  countsWithIcons: { columnGap: spacing.lg, marginTop: spacing.xs },
   statColumn: { width: 28 },
 });

@@ -59,7 +59,12 @@ export function EditProfileScreen({ navigation }) {
         </Text>
         {!user.isGuest && (
           <Card variant="inset">
-            <ListRow icon="email-lock-outline" title={user.email} caption={t('player.edit.emailHint')} />
+            <ListRow
+              icon="email-lock-outline"
+              title={t('player.edit.emailHint')}
+              caption={user.email}
+              captionProps={{ numberOfLines: 1, ellipsizeMode: 'middle' }}
+            />
           </Card>
         )}
       </FormLayout>

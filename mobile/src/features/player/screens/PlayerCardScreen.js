@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card.js';
 import { EmptyState } from '../../../components/EmptyState.js';
@@ -77,7 +78,6 @@ function WithheldCard({ playerId }) {
 }
 
 function CardContent({ card }) {
-  if (useBlockedUserIds().has(card.userId)) return <BlockedCard name={card.name} />;
   return (
     <PlayerCareer card={card}>
       {card.accountType !== 'registered' && <AccountTypeNote accountType={card.accountType} />}
@@ -89,17 +89,23 @@ function UnlockedCard({ playerId, tournamentId }) {
   const { t } = useTranslation();
   const { user } = useSession();
   const query = usePlayerCardQuery({ playerId, tournamentId });
+  const blockedUserIds = useBlockedUserIds();
+  // Once a block reaches the server, it withholds the card, and with it the user's id and name.
+  const [lastCard, setLastCard] = useState(null);
+  if (query.data && query.data !== lastCard) setLastCard(query.data);
   const { userId, name } = query.data ?? {};
   const isOtherUser = Boolean(userId) && userId !== user.id;
+
+  function renderCard(card) {
+    if (blockedUserIds.has(lastCard?.userId)) return <BlockedCard name={lastCard.name} />;
+    return card ? <CardContent card={card} /> : <WithheldCard playerId={playerId} />;
+  }
+
   return (
     <Screen>
       <Header title={t('player.cardTitle')} actions={isOtherUser && <ProfileMenu userId={userId} name={name} />} />
       <QueryState query={query} skeleton={<PlayerCareerSkeleton />}>
-        {(card) => (
-          <PageScroll onRefresh={query.refetch}>
-            {card ? <CardContent card={card} /> : <WithheldCard playerId={playerId} />}
-          </PageScroll>
-        )}
+        {(card) => <PageScroll onRefresh={query.refetch}>{renderCard(card)}</PageScroll>}
       </QueryState>
     </Screen>
   );
@@ -107,5 +113,9 @@ function UnlockedCard({ playerId, tournamentId }) {
 
 export function PlayerCardScreen({ route }) {
   const { playerId, tournamentId } = route.params;
-  return useSession().user.isGuest ? <LockedCard /> : <UnlockedCard playerId={playerId} tournamentId={tournamentId} />;
+  return useSession().user.isGuest ? (
+    <LockedCard />
+  ) : (
+    <UnlockedCard key={playerId} playerId={playerId} tournamentId={tournamentId} />
+  );
 }

@@ -18,8 +18,8 @@ function GuestProfile({ user, query }) {
   return (
     <PageScroll onRefresh={query.refetch}>
       <PlayerCard name={getDisplayName(user)} isLocked />
-      <GuestStatsNote totals={query.data?.totals} />
       <RegistrationPrompt />
+      <GuestStatsNote totals={query.data?.totals} />
     </PageScroll>
   );
 }

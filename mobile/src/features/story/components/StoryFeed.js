@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import storiesArtwork from '../../../assets/artwork/stories.svg';
 import { Button } from '../../../components/Button.js';
 import { EmptyState } from '../../../components/EmptyState.js';
 import { PageList, PageScroll } from '../../../components/PageScroll.js';
@@ -23,7 +24,7 @@ export function StoryFeed({ stories, unpublishedStories, uploads, onOpen, onAdd,
     return (
       <PageScroll onRefresh={onRefresh}>
         <EmptyState
-          icon="camera-outline"
+          artwork={storiesArtwork}
           title={t('story.empty.title')}
           message={t(onAdd ? 'story.empty.message' : 'story.empty.withoutUpload')}
           action={addAction}

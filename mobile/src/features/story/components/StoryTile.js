@@ -21,11 +21,13 @@ export function StoryTile({ story, now, onPress }) {
       <View style={styles.picture}>
         <Image source={story.previewUrl} accessibilityLabel="" style={StyleSheet.absoluteFill} />
         <EdgeShade edge="bottom" height={100} />
-        <Row gap="xs" isWrapped>
-          {!story.isSeen && <Badge tone="brand" label={t('story.new')} />}
-          {story.mediaType === 'video' && <DurationBadge durationMs={story.durationMs} />}
-        </Row>
+        <Row>{!story.isSeen && <Badge tone="brand" label={t('story.new')} />}</Row>
         <Column>
+          {story.mediaType === 'video' && (
+            <Row style={styles.duration}>
+              <DurationBadge durationMs={story.durationMs} />
+            </Row>
+          )}
           <Text variant="captionStrong" {...textProps}>
             {story.author.name}
           </Text>
@@ -50,5 +52,6 @@ const createStyles = ({ colors, spacing, radii }) =>
       backgroundColor: colors.panelRaised,
       overflow: 'hidden',
     },
+    duration: { marginBottom: spacing.xs },
     ring: { ...StyleSheet.absoluteFill, borderRadius: radii.md, borderWidth: 3, borderColor: colors.accent },
   });

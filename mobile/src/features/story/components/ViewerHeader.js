@@ -20,16 +20,11 @@ export function ViewerHeader({ story, now, onMenuPress, onClose }) {
         <Avatar id={playerId} name={name} photoUrl={photoUrl} size={36} />
       </View>
       <Column isFlexible>
-        <Row gap="sm" align="baseline">
-          <Text variant="bodyStrong" weight={700} style={styles.name} {...textProps}>
-            {name}
-          </Text>
-          <Text variant="caption" style={styles.age} {...textProps}>
-            {formatStoryAge(story, now)}
-          </Text>
-        </Row>
+        <Text variant="bodyStrong" weight={700} {...textProps}>
+          {name}
+        </Text>
         <Text variant="caption" {...textProps}>
-          {tournament?.name}
+          {[formatStoryAge(story, now), tournament?.name].filter(Boolean).join(' · ')}
         </Text>
       </Column>
       <IconButton icon="dots-vertical" variant="onImage" label={t('story.viewer.menu')} onPress={onMenuPress} />
@@ -42,6 +37,4 @@ const createStyles = ({ colors, spacing, radii }) =>
   StyleSheet.create({
     header: { paddingLeft: spacing.md, paddingRight: spacing.sm },
     ring: { marginRight: spacing.sm, padding: 2, borderRadius: radii.full, borderWidth: 2, borderColor: colors.accent },
-    name: { flexShrink: 1 },
-    age: { flexShrink: 0 },
   });

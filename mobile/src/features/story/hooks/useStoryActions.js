@@ -1,3 +1,4 @@
+import { listStoryActions } from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBlockActions } from '../../../queries/moderation/blockQueries.js';
@@ -33,22 +34,26 @@ export function useStoryActions(story) {
     trailing: null,
     onPress: () => runWhileBusy(() => confirmDeletion(story)),
   };
-  if (story.authorId === userId) return { isBusy, menuActions: [{ ...deletion, title: t('story.delete.action') }] };
-
-  const menuActions = [
-    {
+  const rowsByAction = {
+    report: {
       icon: 'flag-outline',
       title: t('story.viewer.report'),
       caption: t('story.viewer.reportCaption'),
       onPress: reportStory,
     },
-    {
+    block: {
       icon: 'account-cancel-outline',
       title: t('story.viewer.block', { name: author.name }),
       trailing: null,
       onPress: () => runWhileBusy(() => confirmBlock(author)),
     },
-    isOrganizer && { ...deletion, title: t('story.remove.action') },
-  ];
-  return { isBusy, menuActions, reportStory };
+    delete: { ...deletion, title: t('story.delete.action') },
+    remove: { ...deletion, title: t('story.remove.action') },
+  };
+  const actions = listStoryActions({ story, userId, isOrganizer });
+  return {
+    isBusy,
+    menuActions: actions.map((action) => rowsByAction[action]),
+    reportStory: actions.includes('report') ? reportStory : undefined,
+  };
 }

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import lockedArtwork from '../../../assets/artwork/stories-locked.svg';
 import { EmptyState } from '../../../components/EmptyState.js';
 import { PageScroll } from '../../../components/PageScroll.js';
 import { QueryState } from '../../../components/QueryState.js';
@@ -15,7 +16,7 @@ function LockedStories({ navigation }) {
   return (
     <PageScroll>
       <EmptyState
-        icon="lock-outline"
+        artwork={lockedArtwork}
         title={t('story.locked.title')}
         message={t('story.locked.message')}
         action={{

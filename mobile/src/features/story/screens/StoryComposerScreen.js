@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import storiesArtwork from '../../../assets/artwork/stories.svg';
 import { Button } from '../../../components/Button.js';
 import { EmptyState } from '../../../components/EmptyState.js';
 import { Footer } from '../../../components/Footer.js';
@@ -55,16 +56,18 @@ export function StoryComposerScreen({ navigation, route }) {
           </PageScroll>
           <Footer>
             {post.error && <MediaErrorBanner error={post.error} />}
-            <Row gap="sm">
+            <Row gap="sm" align="stretch">
               <Button
                 variant="secondary"
                 label={t('story.composer.replace')}
                 disabled={post.isPending}
+                maxFontScale={1.4}
                 onPress={clearMedia}
               />
               <Button
                 label={t('story.composer.post')}
                 icon="send"
+                maxFontScale={1.4}
                 isLoading={post.isPending || post.isSuccess}
                 onPress={() => post.mutate({ kind: 'story', tournamentId, ...media })}
                 style={styles.postButton}
@@ -75,7 +78,7 @@ export function StoryComposerScreen({ navigation, route }) {
       ) : (
         <PageScroll gap="md">
           <EmptyState
-            icon="camera-outline"
+            artwork={storiesArtwork}
             title={t('story.composer.heading')}
             message={t('story.composer.audience')}
           />
