@@ -79,12 +79,11 @@ test('a registered player opens links', async ({ openPhone, backend }) => {
   const takenCaptainLink = await createLeagueLink('captain', teams[1]);
   await joinByLink(backend, takenCaptainLink, { firstName: 'Daniel', lastName: 'Okafor' });
   const followOnly = 'I’m not playing, just follow';
-  const waitForLeaving = () =>
-    expect
-      .poll(
-        async () => (await backend.readDocument(`tournaments/${tournamentId}/roster/${player.user.playerId}`)).teamId,
-      )
-      .toBeNull();
+  async function waitForLeaving() {
+    const entryPath = `tournaments/${tournamentId}/roster/${player.user.playerId}`;
+    await expect.poll(async () => (await backend.readDocument(entryPath)).teamId).toBeNull();
+    await expect(phone.getText('You’re following, not playing')).toBeHidden();
+  }
 
   await captureOutcome(await createLeagueLink('access'), 'You’re in', 'link.access-granted');
   await captureOutcome(takenCaptainLink, 'Captaincy pending', 'link.captaincy-pending');
@@ -185,6 +184,18 @@ test('links with long names, and after the tournament has ended', async ({ openP
   await captureWhenVisible(playerPhone, 'It isn’t taking new players or followers.', 'link.tournament-ended');
 });
 
+test('too many link attempts', async ({ openPhone, backend }) => {
+  const user = await backend.createGuestClient();
+  await backend.firestore
+    .doc(`rateLimits/linkAttemptsPerHour-${user.userId}`)
+    .set({ count: 30, windowEndsAt: Date.now() + 3_600_000 });
+  const phone = await openPhone({ user });
+
+  await openLink(phone, { token: 'abc' });
+
+  await captureWhenVisible(phone, /You can open 30 links an hour/, 'link.rate-limited');
+});
+
 test('the landing page', async ({ openPhone, backend }) => {
   const phone = await openPhone();
   const { joinUrl } = backend.environment;
@@ -197,4 +208,6 @@ test('the landing page', async ({ openPhone, backend }) => {
   await captureScreen(phone, 'landing-page.invitation');
   await phone.page.goto(joinUrl);
   await captureWhenVisible(phone, 'This link is incomplete', 'landing-page.incomplete');
+  await phone.page.goto(`${backend.environment.httpFunctionUrl}/unknown`);
+  await captureWhenVisible(phone, 'Page not found', 'landing-page.not-found');
 });

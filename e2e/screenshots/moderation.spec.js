@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addRosterUser } from '../../dev/backend/addRosterUser.js';
 import { readSignInCode } from '../../dev/backend/readSignInCode.js';
 import {
@@ -89,7 +90,12 @@ test('rules, privacy and tournament reports', async ({ openPhone, backend }) => 
 
 test('moderator console', async ({ page, backend }) => {
   const { organizer, tournamentId, createPlayer } = await createLeague(backend);
-  const moderator = await backend.createUserClient({ firstName: 'Ines', lastName: 'Duarte', isModerator: true });
+  const moderator = await backend.createUserClient({
+    firstName: 'Ines',
+    lastName: 'Duarte',
+    email: `ines.${randomUUID().slice(0, 6)}@example.com`,
+    isModerator: true,
+  });
   const [reporter, author] = [await createPlayer('Maya', 'Lindqvist'), await createPlayer('Callum', 'Reid')];
   const story = await writeStory(backend.services, author, { tournamentId });
   await writeStory(backend.services, reporter, { tournamentId, moderation: 'pending' });
@@ -125,6 +131,8 @@ test('moderator console', async ({ page, backend }) => {
   await captureWithText({ page }, 'deleted for good', 'moderator-console.confirmation');
   await page.getByRole('dialog').getByRole('button', { name: 'Remove media' }).click();
   await expect(page.getByRole('status')).toHaveText('Media removed');
+
+  await captureWithText({ page }, 'Media removed', 'moderator-console.empty-queue');
 
   await openQueue('Audit log');
   await captureWithText({ page }, 'Tournament hidden', 'moderator-console.audit-log');

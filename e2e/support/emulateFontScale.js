@@ -31,8 +31,11 @@ function scaleTexts(page, fontScale) {
 export async function emulateFontScale(page, fontScale) {
   // React renders against unscaled texts; otherwise a size that it writes would be mistaken for a scaled one.
   await scaleTexts(page, 1);
-  // The web pages and the e-mail have no `window.cupside`.
-  await page.evaluate((scale) => window.cupside?.setFontScale(scale), fontScale);
+  await page.evaluate((scale) => {
+    // The web pages and the e-mail have no `window.cupside`. A browser scales them by the root font size.
+    if (window.cupside) window.cupside.setFontScale(scale);
+    else document.documentElement.style.fontSize = `${scale * 100}%`;
+  }, fontScale);
   await waitForPaint(page);
   await scaleTexts(page, fontScale);
 }

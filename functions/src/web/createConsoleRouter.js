@@ -7,8 +7,10 @@ const BODY_HTML = `
   <h1>Moderator console</h1>
   <div id="account" class="button-row" hidden>
     <span id="account-email" class="secondary-text"></span>
-    <button id="refresh" class="secondary">Refresh</button>
-    <button id="sign-out" class="secondary">Sign out</button>
+    <div class="button-row">
+      <button id="refresh" class="secondary">Refresh</button>
+      <button id="sign-out" class="secondary">Sign out</button>
+    </div>
   </div>
 </div>
 <noscript><p class="error">The console needs JavaScript.</p></noscript>

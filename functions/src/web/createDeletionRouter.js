@@ -32,7 +32,8 @@ const BODY_HTML = `
   <button id="delete" class="destructive">Delete my account</button>
   <button id="sign-out" class="secondary">Keep it and sign out</button>
 </div>
-<section id="done" class="stack" role="status" hidden>
+<section id="done" class="stack centered" role="status" hidden>
+  <img class="artwork" src="assets/done.svg" alt="" width="148" height="148">
   <h1>Your account is deleted</h1>
   <p class="secondary-text">You’re signed out on every phone. Your name and photos leave your tournaments in the next few minutes.</p>
 </section>

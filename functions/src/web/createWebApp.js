@@ -20,6 +20,13 @@ const ROUTER_FACTORIES = [
   createSessionRouter,
 ];
 
+const NOT_FOUND_HTML = `
+<section class="stack centered">
+  <img class="artwork" src="assets/invitation-invalid.svg" alt="" width="260" height="220">
+  <h1>Page not found</h1>
+  <p class="secondary-text">Part of the address may be missing. If it was an invitation, ask for the link again.</p>
+</section>`;
+
 function setSecurityHeaders(_request, response, next) {
   response.set({
     'Content-Security-Policy': "default-src 'self'; base-uri 'none'; form-action 'self'; frame-ancestors 'none'",
@@ -30,7 +37,7 @@ function setSecurityHeaders(_request, response, next) {
 }
 
 function sendNotFound(_request, response) {
-  response.status(404).send(renderPage({ title: 'Page not found', bodyHtml: '<h1>Page not found</h1>' }));
+  response.status(404).send(renderPage({ title: 'Page not found', bodyHtml: NOT_FOUND_HTML }));
 }
 
 function sendFailure(error, _request, response, _next) {

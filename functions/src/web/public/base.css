@@ -17,6 +17,7 @@
 :root {
   color-scheme: light dark;
   --accent: #ffcc00;
+  --focus: #896d00;
   --page: #fff;
   --card: #fff;
   --inset: #f5f7fa;
@@ -29,6 +30,7 @@
 
 @media (prefers-color-scheme: dark) {
   :root {
+    --focus: #ffcc00;
     --page: #000;
     --card: #161616;
     --inset: #1a1a1a;
@@ -51,7 +53,7 @@ body {
   background: var(--page);
   color: var(--text);
   font:
-    16px/1.45 Outfit,
+    1rem/1.45 Outfit,
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
@@ -63,12 +65,13 @@ body {
   padding: 12px 16px;
   background: var(--accent);
   color: #000;
-  font-size: 20px;
+  font-size: 1.25rem;
   font-weight: 800;
 }
 main,
 .stack {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 16px;
 }
 main {
@@ -76,10 +79,10 @@ main {
   padding: 24px 16px;
 }
 .narrow {
-  max-width: 440px;
+  max-width: 27.5rem;
 }
 .wide {
-  max-width: 960px;
+  max-width: 60rem;
 }
 h1,
 h2,
@@ -87,12 +90,13 @@ p {
   margin: 0;
 }
 h1 {
-  font-size: 28px;
+  /* Capped by the width, so that a long word still fits a phone at large text. */
+  font-size: min(1.75rem, 11vw);
   font-weight: 800;
   line-height: 1.2;
 }
 h2 {
-  font-size: 18px;
+  font-size: 1.125rem;
   font-weight: 600;
 }
 .secondary-text {
@@ -101,6 +105,12 @@ h2 {
 .error {
   color: var(--error);
   font-weight: 600;
+}
+.centered {
+  text-align: center;
+}
+.artwork {
+  justify-self: center;
 }
 .card {
   padding: 16px;
@@ -111,10 +121,11 @@ h2 {
 label {
   display: grid;
   gap: 8px;
-  font-size: 14px;
+  font-size: 0.875rem;
   font-weight: 600;
 }
 input {
+  width: 100%;
   min-height: 50px;
   padding: 0 12px;
   border: 1px solid var(--field-outline);
@@ -122,7 +133,7 @@ input {
   background: var(--card);
   color: inherit;
   font:
-    16px Outfit,
+    1rem Outfit,
     system-ui,
     sans-serif;
 }
@@ -132,13 +143,15 @@ button,
   align-items: center;
   justify-content: center;
   min-height: 48px;
-  padding: 0 20px;
+  padding: 8px 20px;
   border: 1px solid transparent;
   border-radius: 14px;
   background: var(--accent);
   color: #000;
   font: inherit;
   font-weight: 600;
+  line-height: 1.25;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
 }
@@ -151,12 +164,31 @@ button,
   background: #d32f2f;
   color: #fff;
 }
+button:hover:enabled,
+.button:hover {
+  filter: brightness(0.95);
+}
+:focus-visible {
+  outline: 2px solid var(--focus);
+  outline-offset: 2px;
+}
+input:focus-visible {
+  outline-offset: -1px;
+}
+label:has(+ .error:not([hidden])) input {
+  border-color: var(--error);
+  outline-color: var(--error);
+}
+label + .error {
+  margin-top: -8px;
+  font-size: 0.875rem;
+}
 button:disabled {
   opacity: 0.5;
   cursor: default;
 }
 dialog.card {
-  width: min(420px, 100% - 32px);
+  width: min(26rem, 100% - 32px);
   padding: 24px;
   border-radius: 20px;
   color: inherit;
@@ -166,6 +198,9 @@ dialog .button-row {
   flex-wrap: wrap;
   justify-content: flex-end;
   gap: 8px;
+}
+dialog button {
+  flex-grow: 1;
 }
 dialog::backdrop {
   background: #0009;

@@ -1,9 +1,8 @@
 main:has(#sign-in:not([hidden])) {
-  max-width: 440px;
+  max-width: 27.5rem;
 }
-main,
 #content {
-  grid-template-columns: minmax(0, 1fr);
+  container-type: inline-size;
 }
 #content[inert] {
   opacity: 0.6;
@@ -19,9 +18,12 @@ main,
 .title-bar {
   justify-content: space-between;
 }
+#account-email {
+  font-size: 0.875rem;
+}
 .button-row button {
-  padding: 0 16px;
-  font-size: 14px;
+  padding: 8px 16px;
+  font-size: 0.875rem;
 }
 .secondary.error {
   color: var(--error);
@@ -44,6 +46,9 @@ nav a {
   text-decoration: none;
   white-space: nowrap;
 }
+nav .badge {
+  flex-shrink: 0;
+}
 nav a:hover,
 nav a[aria-current] {
   color: var(--text);
@@ -55,7 +60,7 @@ nav a[aria-current] {
 .badge {
   padding: 2px 8px;
   border-radius: 6px;
-  font-size: 12px;
+  font-size: 0.75rem;
   font-weight: 600;
 }
 .badge-neutral {
@@ -80,7 +85,8 @@ nav a[aria-current] {
 }
 .item-body {
   display: grid;
-  flex: 1 1 260px;
+  grid-template-columns: minmax(0, 1fr);
+  flex: 1 1 16rem;
   gap: 12px;
 }
 .preview,
@@ -103,27 +109,18 @@ nav a[aria-current] {
 .initial {
   height: 160px;
   background: #ffcc0033;
-  font-size: 40px;
+  font-size: 56px;
   font-weight: 800;
   text-transform: uppercase;
 }
-@media (width < 540px) {
-  nav a {
-    padding: 0 8px;
-    font-size: 14px;
-  }
-  .initial {
-    display: none;
-  }
-}
 .reports {
-  max-height: 320px;
+  max-height: 20rem;
   margin: 0;
   padding: 0 12px;
   overflow-y: auto;
   border-radius: 10px;
   background: var(--inset);
-  font-size: 14px;
+  font-size: 0.875rem;
   list-style: none;
 }
 .reports li {
@@ -160,9 +157,8 @@ td:nth-child(2) {
 }
 table {
   width: 100%;
-  min-width: 640px;
   border-collapse: collapse;
-  font-size: 14px;
+  font-size: 0.875rem;
 }
 th,
 td {
@@ -178,9 +174,10 @@ td:first-child {
 .notice {
   position: fixed;
   bottom: 24px;
-  left: 50%;
+  inset-inline: 16px;
+  width: fit-content;
+  margin-inline: auto;
   padding: 12px 20px;
-  transform: translateX(-50%);
   border-radius: 14px;
   background: var(--text);
   color: var(--page);
@@ -189,4 +186,54 @@ td:first-child {
 }
 .notice:empty {
   padding: 0;
+}
+
+/* In rem, so that large text on a wide window gets this layout too. */
+@container (width < 36rem) {
+  nav {
+    gap: 8px;
+    border-bottom: 0;
+  }
+  nav a {
+    padding: 4px 14px;
+    border: 1px solid var(--outline);
+    border-radius: 24px;
+    font-size: 0.875rem;
+    white-space: normal;
+  }
+  nav a[aria-current] {
+    border-color: var(--accent);
+    background: var(--accent);
+    color: #000;
+  }
+  nav a[aria-current] .badge {
+    background: #000;
+    color: #fff;
+  }
+  .initial {
+    display: none;
+  }
+  .preview {
+    width: 100%;
+  }
+  .item button {
+    flex-grow: 1;
+  }
+  thead {
+    display: none;
+  }
+  tr {
+    display: grid;
+    gap: 2px;
+    padding: 12px 16px;
+  }
+  tr + tr {
+    border-top: 1px solid var(--outline);
+  }
+  td,
+  td:first-child {
+    padding: 0;
+    border-top: 0;
+    white-space: normal;
+  }
 }
