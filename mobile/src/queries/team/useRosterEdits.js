@@ -1,4 +1,4 @@
-import { createRosterEntry, getPlayerChanges, isCaptain, requireWithinLimit } from '@cupside/domain';
+import { createRosterEntry, getPlayerChanges, isCaptain, listTeamPlayers, requireWithinLimit } from '@cupside/domain';
 import { createId } from '../core/createId.js';
 import { getTournamentPath } from '../core/paths.js';
 import { useQueuedEdits } from '../queue/useQueuedEdits.js';
@@ -12,7 +12,7 @@ export function useRosterEdits(tournamentId) {
   const getTeamPath = (teamId) => getTournamentPath(tournamentId, 'teams', teamId);
 
   function requireRosterCapacity(teamId) {
-    requireWithinLimit('playersPerTeam', rosterEntries.filter((entry) => entry.teamId === teamId).length + 1);
+    requireWithinLimit('playersPerTeam', listTeamPlayers(rosterEntries, teamId).length + 1);
   }
 
   function listCaptaincyChanges(player, team) {

@@ -1,38 +1,16 @@
-import { createRosterEntry } from '@cupside/domain';
+import { createRosterEntry, LIMITS } from '@cupside/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildTournamentDocuments, TOURNAMENT_ID, TOURNAMENT_PATH, USER_ID } from '../../../../test/factories.js';
-import { pullToRefresh, renderApp } from '../../../../test/renderApp.js';
+import { TOURNAMENT_ID, TOURNAMENT_PATH, USER_ID } from '../../../../test/factories.js';
+import { pullToRefresh } from '../../../../test/renderApp.js';
 import { pressButton } from '../../../../test/screenSteps.js';
-
-const TEAM_PATH = `${TOURNAMENT_PATH}/teams/team-1`;
-const NO_FIXTURES = { generateFixtures: () => [] };
-const ONE_RESULT = {
-  matchChanges: { r1m1: { status: 'finished', homeScore: 1 } },
-  events: { r1m1: [{ id: 'goal-1', matchId: 'r1m1', type: 'goal', teamId: 'team-1', playerId: 'player-1' }] },
-};
-
-/** Opens `routeName` as an organizer by default, and waits for its data. */
-async function openScreen(routeName, { editDocuments, commands, ...options } = {}) {
-  const documents = buildTournamentDocuments({ role: 'organizer', ...options });
-  const adapters = await renderApp({
-    documents: { ...documents, ...editDocuments?.(documents) },
-    commands,
-    route: [routeName, { tournamentId: TOURNAMENT_ID, teamId: 'team-1' }],
-  });
-  await screen.findAllByText('Foundry Athletic');
-  return adapters;
-}
-
-async function openScreenOffline(routeName, options) {
-  const adapters = await openScreen(routeName, options);
-  await act(async () => adapters.network.setIsOnline(false));
-  return adapters;
-}
-
-async function addTeam(name) {
-  fireEvent.changeText(screen.getByLabelText('Team name'), name);
-  await pressButton('Add team');
-}
+import {
+  addTeam,
+  NO_FIXTURES,
+  ONE_RESULT,
+  openScreen,
+  openScreenOffline,
+  TEAM_PATH,
+} from '../../../../test/teamSteps.js';
 
 const addCaptaincy = (documents) => ({
   [TEAM_PATH]: { ...documents[TEAM_PATH], captainId: USER_ID },
@@ -172,6 +150,25 @@ describe('Team', () => {
     expect(await screen.findByRole('button', { name: /Noor Patel, number 14.*Waiting to send/ })).toBeOnTheScreen();
   });
 
+  test('a deleted player does not count towards the limit of a team', async () => {
+    const deletedEntries = Array.from({ length: LIMITS.playersPerTeam }, (_item, index) => {
+      const entry = createRosterEntry({
+        tournamentId: TOURNAMENT_ID,
+        teamId: 'team-1',
+        playerId: `deleted-${index}`,
+        name: '',
+      });
+      return [`${TOURNAMENT_PATH}/roster/${entry.id}`, { ...entry, isDeleted: true }];
+    });
+    await openScreenOffline('Team', { editDocuments: () => Object.fromEntries(deletedEntries) });
+    await pressButton('Add a player');
+
+    fireEvent.changeText(screen.getByLabelText('Player name'), 'Noor Patel');
+    await pressButton('Add player');
+
+    expect(await screen.findByRole('button', { name: /^Noor Patel/ })).toBeOnTheScreen();
+  });
+
   test('a transfer sends the chosen team', async () => {
     const transferPlayer = jest.fn();
     await openScreen('Team', { commands: { transferPlayer } });
@@ -212,74 +209,5 @@ describe('Team', () => {
     act(() => api.setDocuments({ [TEAM_PATH]: null }));
 
     expect(await screen.findByText('Team not found')).toBeOnTheScreen();
-  });
-});
-
-describe('GenerateFixtures', () => {
-  const createGenerateFixtures = () => jest.fn(() => ({ matchCount: 3 }));
-
-  test('a knockout is generated in the reordered seeds', async () => {
-    const generateFixtures = createGenerateFixtures();
-    await openScreen('GenerateFixtures', {
-      ...NO_FIXTURES,
-      tournament: { format: 'knockout' },
-      commands: { generateFixtures },
-    });
-    await pressButton(/Seeding/);
-
-    await pressButton('Move Millbrook Rovers up');
-    await pressButton('Done');
-    await pressButton('Confirm fixtures');
-
-    await screen.findByText('3 matches are ready');
-    expect(generateFixtures.mock.calls[0][0].teamIds).toEqual(['team-2', 'team-1', 'team-3', 'team-4']);
-  });
-
-  test('replacing fixtures waits for a confirmation', async () => {
-    const generateFixtures = createGenerateFixtures();
-    await openScreen('GenerateFixtures', { commands: { generateFixtures } });
-
-    await pressButton('Replace fixtures');
-
-    expect(screen.getByText('Replace the fixtures?')).toBeOnTheScreen();
-    expect(generateFixtures).not.toHaveBeenCalled();
-  });
-
-  test('a result blocks generation, with the reason', async () => {
-    await openScreen('GenerateFixtures', ONE_RESULT);
-
-    expect(screen.getByText(/A match is live or has a result/)).toBeOnTheScreen();
-  });
-
-  test('generation needs a connection', async () => {
-    await openScreenOffline('GenerateFixtures', NO_FIXTURES);
-
-    expect(screen.getByText('Generating fixtures needs a connection')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Confirm fixtures' })).toBeDisabled();
-  });
-
-  test('an unsent edit blocks generation', async () => {
-    await openScreen('Teams', { ...NO_FIXTURES, commands: { addTeam: () => new Promise(() => {}) } });
-    await addTeam('Dockside');
-
-    await pressButton('Generate fixtures');
-
-    expect(await screen.findByText('1 edit hasn’t been sent')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Confirm fixtures' })).toBeDisabled();
-  });
-
-  test('the preview of 496 matches renders only its first rounds', async () => {
-    const addTeams = (documents) =>
-      Object.fromEntries(
-        Array.from({ length: 28 }, (_, index) => {
-          const team = { ...documents[TEAM_PATH], id: `extra-${index}`, name: `Team ${index}`, seed: index + 5 };
-          return [`${TOURNAMENT_PATH}/teams/${team.id}`, team];
-        }),
-      );
-
-    await openScreen('GenerateFixtures', { ...NO_FIXTURES, editDocuments: addTeams });
-
-    expect(screen.getByLabelText('Matches: 496')).toBeOnTheScreen();
-    expect(screen.queryByText('Round 31')).toBeNull();
   });
 });
