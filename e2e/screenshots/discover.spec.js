@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { createRosterEntry } from '@cupside/domain';
+import { createRosterEntry, MINUTE_MS } from '@cupside/domain';
 import {
   addFollower,
   buildEventEdit,
@@ -12,7 +12,6 @@ import { failCommand } from '../support/failCommand.js';
 import { expect, test } from '../support/fixtures.js';
 import { setLocationPermission } from '../support/setLocationPermission.js';
 
-const MINUTE_MS = 60_000;
 const POSITION_UNAVAILABLE_CODE = 2;
 const TIMEOUT_CODE = 3;
 const createPosition = () => ({ lat: randomInt(40, 48), lng: randomInt(20, 170) });

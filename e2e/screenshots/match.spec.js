@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@cupside/domain';
 import { addDays, format, set } from 'date-fns';
 import { buildEventEdit, createTournament, editMatch } from '../../dev/seed/tournaments.js';
 import { captureScreen } from '../support/captureScreen.js';
@@ -14,7 +15,6 @@ import {
 import { pickDateTime } from '../support/pickDateTime.js';
 
 const KICKOFF = set(addDays(new Date(), 1), { hours: 14, minutes: 0, seconds: 0, milliseconds: 0 }).getTime();
-const MINUTE_MS = 60_000;
 
 const captureState = (phone, state) => captureScreen(phone, `match-management.${state}`);
 

@@ -1,10 +1,9 @@
+import { HOUR_MS } from '@cupside/domain';
 import { createTournament, editMatch } from '../../dev/seed/tournaments.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { failCommand } from '../support/failCommand.js';
 import { expect, test } from '../support/fixtures.js';
 import { fillWizard } from '../support/wizardSteps.js';
-
-const HOUR_MS = 3_600_000;
 
 async function openDashboard({ openPhone, organizer, tournamentId, ...contextOptions }) {
   const phone = await openPhone({ user: organizer, ...contextOptions });

@@ -1,9 +1,9 @@
+import { HOUR_MS } from '@cupside/domain';
 import { startOfDay } from 'date-fns';
 import { createTournament, editMatch, getDateFromToday } from '../../dev/seed/tournaments.js';
 import { captureScreen, captureWhenVisible } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 
-const HOUR_MS = 3_600_000;
 const ROSTER_CSV = [
   'Team;Player;Number',
   'Red Lions;Tom Reyes;9',

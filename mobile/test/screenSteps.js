@@ -21,6 +21,8 @@ export async function pressButtons(...names) {
   for (const name of names) await pressButton(name);
 }
 
+export const enterText = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
 export const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 export const expectRoute = (name) => waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe(name));

@@ -1,8 +1,6 @@
 import { addDays, set } from 'date-fns';
 import { buildEventEdit } from '../tournaments.js';
 
-export const MINUTE_MS = 60_000;
-
 export const getKickoff = (dayOffset, hours) =>
   set(addDays(new Date(), dayOffset), { hours, minutes: 0, seconds: 0, milliseconds: 0 }).getTime();
 

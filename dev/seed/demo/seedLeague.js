@@ -1,6 +1,7 @@
+import { MINUTE_MS } from '@cupside/domain';
 import { roundToNearestMinutes } from 'date-fns';
 import { createTournament, DEMO_POSITION, editMatch, getDateFromToday } from '../tournaments.js';
-import { buildPlayEdits, buildScheduleEdit, getKickoff, MINUTE_MS } from './matchEdits.js';
+import { buildPlayEdits, buildScheduleEdit, getKickoff } from './matchEdits.js';
 
 const CURRENT_ROUND = 4;
 const MATCHES_PER_ROUND = 4;

@@ -1,6 +1,6 @@
+import { MINUTE_MS } from '@cupside/domain';
 import { writeStory } from '../stories.js';
 
-const MINUTE_MS = 60_000;
 const STORIES = [
   { login: 'organizer', fileName: 'trophy.jpg', ageMinutes: 1500 },
   { login: 'captain', fileName: 'kickoff.jpg', ageMinutes: 95 },

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { HOUR_MS } from '../index.js';
 import { createMatch } from '../match/matchRecord.js';
 import { findUpcomingMatch } from './findUpcomingMatch.js';
 
-const HOUR_MS = 3_600_000;
 const NOW = Date.UTC(2027, 4, 9, 12);
 const buildMatch = (id, fields) => createMatch({ id, round: 1, position: 1, ...fields });
 

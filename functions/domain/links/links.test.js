@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { DAY_MS } from '../index.js';
 import { createObjectSchema, parseParams } from '../schemas/index.js';
 import {
   buildLink,
@@ -14,7 +15,6 @@ import {
   planRedemption,
 } from './index.js';
 
-const DAY_MS = 86_400_000;
 const TOKEN = '0123456789abcdef0123456789abcdef';
 const NO_CHANGES = { grantsAccess: false, joinsTeam: false, claimsCaptaincy: false };
 const team = { id: 'lions', captainId: null };

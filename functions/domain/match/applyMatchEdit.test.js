@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { getEffectiveKickoff, getExpectedState, getMatchMinute, LIMITS } from '../index.js';
+import { getEffectiveKickoff, getExpectedState, getMatchMinute, LIMITS, MINUTE_MS } from '../index.js';
 import { createLeague } from '../test/createCompetition.js';
 
 // A plays B at home.
 const MATCH_ID = 'r1m1';
-const MINUTE_MS = 60_000;
 
 const createScheduledMatch = () => createLeague(['A', 'B']);
 

@@ -10,9 +10,9 @@ import {
   getScheduleNotificationType,
   isReminderDue,
   listNotificationScorers,
+  MINUTE_MS,
 } from '../index.js';
 
-const MINUTE_MS = 60_000;
 const NOW = Date.UTC(2027, 3, 4, 9);
 const GOAL_EDIT = { type: 'addEvent', event: { type: 'goal' } };
 

@@ -1,7 +1,6 @@
-import { DomainError } from '@cupside/domain';
+import { DAY_MS, DomainError } from '@cupside/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { GRPC_STATUS } from '../firestore/grpcStatus.js';
-import { DAY_MS } from '../firestore/rateLimits.js';
 
 const RECEIPT_LIFETIME_MS = 90 * DAY_MS;
 

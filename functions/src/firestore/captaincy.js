@@ -1,5 +1,5 @@
 import { hasPendingClaim } from '@cupside/domain';
-import { GRPC_STATUS } from './grpcStatus.js';
+import { commitUnlessChanged } from './commitUnlessChanged.js';
 import { getRosterRef, getTeamsRef } from './refs.js';
 
 /**
@@ -31,14 +31,9 @@ export async function grantVacantCaptaincy(firestore, { tournamentId, teamId, pl
   const isVacant = teamSnapshot.exists && !teamSnapshot.get('captainId');
   if (!isVacant || !hasPendingClaim(entry) || entry.teamId !== teamId) return;
 
-  try {
-    await firestore
-      .batch()
-      .update(teamRef, { captainId: entry.userId }, { lastUpdateTime: teamSnapshot.updateTime })
-      .update(entryRef, { captaincyClaim: null }, { lastUpdateTime: entrySnapshot.updateTime })
-      .commit();
-  } catch (error) {
-    if (error.code !== GRPC_STATUS.FAILED_PRECONDITION) throw error;
-    await grantVacantCaptaincy(firestore, { tournamentId, teamId, playerId });
-  }
+  const batch = firestore
+    .batch()
+    .update(teamRef, { captainId: entry.userId }, { lastUpdateTime: teamSnapshot.updateTime })
+    .update(entryRef, { captaincyClaim: null }, { lastUpdateTime: entrySnapshot.updateTime });
+  if (!(await commitUnlessChanged(batch))) await grantVacantCaptaincy(firestore, { tournamentId, teamId, playerId });
 }

@@ -1,9 +1,6 @@
 import { DomainError } from '@cupside/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
-export const HOUR_MS = 3_600_000;
-export const DAY_MS = 24 * HOUR_MS;
-
 /**
  * Throws `rate-limited` when `subject` has used `limit` in its current window. Returns the function that
  * records one use, to be called after the transaction's last read.

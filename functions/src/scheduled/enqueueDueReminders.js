@@ -1,7 +1,6 @@
-import { getEffectiveKickoff, isReminderDue, MAX_DELAY_MINUTES, REMINDER_LEAD_MS } from '@cupside/domain';
+import { DAY_MS, getEffectiveKickoff, isReminderDue, MAX_DELAY_MINUTES, REMINDER_LEAD_MS } from '@cupside/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import pMap from 'p-map';
-import { DAY_MS } from '../firestore/rateLimits.js';
 import { getTournamentRef } from '../firestore/refs.js';
 import { runInTransaction } from '../firestore/runInTransaction.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '../firestore/rateLimits.js';
+import { DAY_MS, HOUR_MS } from '@cupside/domain';
 import { runInTransaction } from '../firestore/runInTransaction.js';
 import { claimUrls, getMediaClaimRef, releaseUrls } from '../media/mediaClaims.js';
 

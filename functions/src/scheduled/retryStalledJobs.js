@@ -1,5 +1,5 @@
+import { DAY_MS } from '@cupside/domain';
 import pMap from 'p-map';
-import { DAY_MS } from '../firestore/rateLimits.js';
 import { STALLED_JOB_AGE_MS } from '../jobs/enqueueJob.js';
 import { executeJob } from '../jobs/executeJob.js';
 import { logError } from '../logError.js';

@@ -1,7 +1,7 @@
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
-import { DomainError, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_RESEND_DELAY_MS } from '@cupside/domain';
+import { DAY_MS, DomainError, HOUR_MS, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_RESEND_DELAY_MS } from '@cupside/domain';
 import { Timestamp } from 'firebase-admin/firestore';
-import { checkRateLimit, DAY_MS, HOUR_MS } from '../firestore/rateLimits.js';
+import { checkRateLimit } from '../firestore/rateLimits.js';
 
 export const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { HOUR_MS } from '@cupside/domain';
 import { Timestamp } from 'firebase-admin/firestore';
-import { HOUR_MS } from '../firestore/rateLimits.js';
 
 const SESSION_LIFETIME_MS = 8 * HOUR_MS;
 

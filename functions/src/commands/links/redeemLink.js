@@ -1,6 +1,13 @@
-import { booleanSchema, createObjectSchema, getRedemptionOutcome, isLinkActive, isOnRoster } from '@cupside/domain';
+import {
+  booleanSchema,
+  createObjectSchema,
+  getRedemptionOutcome,
+  HOUR_MS,
+  isLinkActive,
+  isOnRoster,
+} from '@cupside/domain';
 import { string } from 'yup';
-import { checkRateLimit, HOUR_MS } from '../../firestore/rateLimits.js';
+import { checkRateLimit } from '../../firestore/rateLimits.js';
 import { getRosterRef, getTeamsRef, getTournamentRef } from '../../firestore/refs.js';
 import { runInTransaction } from '../../firestore/runInTransaction.js';
 import { submitCaptaincyClaim } from '../../firestore/submitCaptaincyClaim.js';

@@ -1,6 +1,6 @@
-import { createObjectSchema, DomainError, getRequestRetryAt, idSchema, LIMITS } from '@cupside/domain';
+import { createObjectSchema, DAY_MS, DomainError, getRequestRetryAt, idSchema, LIMITS } from '@cupside/domain';
 import { buildMembership } from '../../firestore/memberships.js';
-import { checkRateLimit, DAY_MS } from '../../firestore/rateLimits.js';
+import { checkRateLimit } from '../../firestore/rateLimits.js';
 import { getMembershipsRef } from '../../firestore/refs.js';
 import { listOrganizerIds, writeInboxEntries } from '../../notifications/inbox.js';
 import { requireActiveUser } from '../authorization.js';

@@ -1,6 +1,12 @@
-import { createEnumSchema, createObjectSchema, DomainError, idSchema, reportTargetSchema } from '@cupside/domain';
+import {
+  createEnumSchema,
+  createObjectSchema,
+  DAY_MS,
+  DomainError,
+  idSchema,
+  reportTargetSchema,
+} from '@cupside/domain';
 import { Timestamp } from 'firebase-admin/firestore';
-import { DAY_MS } from '../../firestore/rateLimits.js';
 import { writeAuditEntry } from '../../moderation/auditLog.js';
 import { MODERATION_ACTIONS } from '../../moderation/moderationActions.js';
 import { loadTargetState } from '../../moderation/targetState.js';

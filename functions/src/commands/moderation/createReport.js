@@ -1,12 +1,13 @@
 import {
   createObjectSchema,
+  DAY_MS,
   getTargetKey,
   isStoryTarget,
   LIMITS,
   reportFields,
   reportTargetSchema,
 } from '@cupside/domain';
-import { checkRateLimit, DAY_MS } from '../../firestore/rateLimits.js';
+import { checkRateLimit } from '../../firestore/rateLimits.js';
 import { getMembershipsRef, getStoriesRef, getTournamentRef, getUserRef } from '../../firestore/refs.js';
 import { requireRegisteredUser } from '../authorization.js';
 

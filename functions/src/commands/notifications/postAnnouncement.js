@@ -1,5 +1,5 @@
-import { announcementFields, createObjectSchema, DomainError, idSchema, LIMITS } from '@cupside/domain';
-import { checkRateLimit, DAY_MS } from '../../firestore/rateLimits.js';
+import { announcementFields, createObjectSchema, DAY_MS, DomainError, idSchema, LIMITS } from '@cupside/domain';
+import { checkRateLimit } from '../../firestore/rateLimits.js';
 import { getAnnouncementsRef } from '../../firestore/refs.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { requireOrganizer } from '../authorization.js';

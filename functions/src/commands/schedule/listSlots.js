@@ -1,7 +1,5 @@
-import { addCalendarDays, listMatchDates } from '@cupside/domain';
+import { addCalendarDays, listMatchDates, MINUTE_MS } from '@cupside/domain';
 import { TZDate } from '@date-fns/tz';
-
-const MINUTE_MS = 60_000;
 
 function getInstant(date, time, timeZone) {
   const [year, month, day] = date.split('-').map(Number);

@@ -2,6 +2,7 @@ import {
   createEnumSchema,
   createIntegerSchema,
   createObjectSchema,
+  DAY_MS,
   DomainError,
   idSchema,
   LIMITS,
@@ -10,7 +11,7 @@ import {
   mediaUrlSchema,
   requireAllowedDuration,
 } from '@cupside/domain';
-import { checkRateLimit, DAY_MS } from '../../firestore/rateLimits.js';
+import { checkRateLimit } from '../../firestore/rateLimits.js';
 import { getStoriesRef } from '../../firestore/refs.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { claimUrls, requireUnclaimedFile } from '../../media/mediaClaims.js';

@@ -1,5 +1,5 @@
-import { createObjectSchema, LIMITS, mediaUrlSchema } from '@cupside/domain';
-import { checkRateLimit, DAY_MS } from '../../firestore/rateLimits.js';
+import { createObjectSchema, DAY_MS, LIMITS, mediaUrlSchema } from '@cupside/domain';
+import { checkRateLimit } from '../../firestore/rateLimits.js';
 import { getUserRef } from '../../firestore/refs.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { claimUrls, getMediaClaimRef, releaseUrls, requireUnclaimedFile } from '../../media/mediaClaims.js';

@@ -1,6 +1,7 @@
 import {
   createListSchema,
   createObjectSchema,
+  DAY_MS,
   getPublicName,
   LIMITS,
   timeZoneSchema,
@@ -8,7 +9,7 @@ import {
   venueFields,
 } from '@cupside/domain';
 import { buildMembership } from '../../firestore/memberships.js';
-import { checkRateLimit, DAY_MS } from '../../firestore/rateLimits.js';
+import { checkRateLimit } from '../../firestore/rateLimits.js';
 import { getMembershipsRef, getTournamentRef, getVenuesRef } from '../../firestore/refs.js';
 import { requireRegisteredUser } from '../authorization.js';
 import { deriveTournamentFields } from './deriveTournamentFields.js';

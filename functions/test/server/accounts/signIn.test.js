@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { MINUTE_MS } from '@cupside/domain';
 import { listMail, readSignInCode } from '../../../../dev/backend/readSignInCode.js';
 import { enterAsGuest, registerAccount } from '../../../../dev/seed/accounts.js';
 import { dispatchCommand } from '../../../src/commands/dispatchCommand.js';
 import { getSignInCodeRef } from '../../../src/signIn/signInCodes.js';
 import { assertRefused, backend } from '../backend.js';
 
-const MINUTE_MS = 60_000;
 const START_TIME = Date.now();
 const NAMES = { firstName: 'Daniel', lastName: 'Okafor' };
 

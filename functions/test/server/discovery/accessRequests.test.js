@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY_MS } from '@cupside/domain';
 import { createTournament } from '../../../../dev/seed/tournaments.js';
-import { DAY_MS } from '../../../src/firestore/rateLimits.js';
 import { assertRefused, backend } from '../backend.js';
 
 const organizer = await backend.createUserClient();

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { LIMITS } from '@cupside/domain';
+import { DAY_MS, LIMITS } from '@cupside/domain';
 import { createIsolatedBackend } from '../../../../dev/backend/createIsolatedBackend.js';
 import { writeMembership } from '../../../../dev/seed/members.js';
 import {
@@ -10,7 +10,6 @@ import {
   buildTournamentParams,
   createTournament,
 } from '../../../../dev/seed/tournaments.js';
-import { DAY_MS } from '../../../src/firestore/rateLimits.js';
 import { getMatchRecordsRef, getTournamentRef } from '../../../src/firestore/refs.js';
 import { backend as sharedBackend } from '../backend.js';
 import { listWrittenPaths } from './listWrittenPaths.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { LIMITS } from '@cupside/domain';
+import { DAY_MS, LIMITS } from '@cupside/domain';
 import { addRosterUser } from '../../../../dev/backend/addRosterUser.js';
 import {
   blockUser,
@@ -11,7 +11,6 @@ import {
 } from '../../../../dev/seed/moderation.js';
 import { writeStory } from '../../../../dev/seed/stories.js';
 import { createTournament } from '../../../../dev/seed/tournaments.js';
-import { DAY_MS } from '../../../src/firestore/rateLimits.js';
 import { runInTransaction } from '../../../src/firestore/runInTransaction.js';
 import { updateUserProfile } from '../../../src/firestore/updateUserProfile.js';
 import { assertRefused, backend } from '../backend.js';

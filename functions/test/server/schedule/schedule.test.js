@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { getExpectedState } from '@cupside/domain';
+import { getExpectedState, HOUR_MS } from '@cupside/domain';
 import { switchNotificationsOn } from '../../../../dev/seed/notifications.js';
 import { buildScheduleOptions } from '../../../../dev/seed/scheduleOptions.js';
 import { addFollower, createTournament, editMatch, listMatches } from '../../../../dev/seed/tournaments.js';
 import { listSlots } from '../../../src/commands/schedule/listSlots.js';
 import { assertRefused, backend } from '../backend.js';
 
-const HOUR_MS = 3_600_000;
 const listKickoffs = (matches) => matches.map(({ kickoff }) => kickoff);
 
 /** A league of 3 teams on 2 venues: 3 matches, no two of which can be played at once. */

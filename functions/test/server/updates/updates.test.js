@@ -4,13 +4,13 @@ import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'nod
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
+import { DAY_MS } from '@cupside/domain';
 import {
   convertCertificateToCertificatePEM,
   convertKeyPairToPEM,
   generateKeyPair,
   generateSelfSignedCodeSigningCertificate,
 } from '@expo/code-signing-certificates';
-import { DAY_MS } from '../../../src/firestore/rateLimits.js';
 import { publishUpdate, rollBackUpdate } from '../../../src/updates/publishUpdate.js';
 import { backend } from '../backend.js';
 import { createUpdateClient } from './createUpdateClient.js';

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createMemoryStorage } from '../../../test/createMemoryStorage.js';
 import { buildTournament, buildUser, TOURNAMENT_ID, USER_ID } from '../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
-import { expectRoute, expectText, pressButton } from '../../../test/screenSteps.js';
+import { enterText, expectRoute, expectText, pressButton } from '../../../test/screenSteps.js';
 import { ApiError, NETWORK_ERROR_CODE } from '../../api/ApiError.js';
 import { navigationRef } from '../../navigation/navigationRef.js';
 import { createEntryStore } from '../../offline/createEntryStore.js';
@@ -14,7 +14,6 @@ const GUEST = buildUser({ firstName: '', lastName: '', email: null, isGuest: tru
 const TOKEN_REPLY = { userId: USER_ID, customToken: USER_ID };
 const PROFILE_ROUTE = ['Home', { screen: 'Profile' }];
 
-const enterText = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const expectSignedIn = async () => expect(await screen.findByRole('tab', { name: 'Profile' })).toBeOnTheScreen();
 const rejectWith = (code, values) => Promise.reject(new ApiError(code, `code=${code}`, values));
 

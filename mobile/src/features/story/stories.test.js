@@ -122,14 +122,24 @@ describe('composer', () => {
     await waitFor(() => expect(api.getDocument(`users/${USER_ID}/blocks/author-1`)).not.toBeNull());
   });
 
-  test('signing out warns about an unsent upload, and then erases its file', async () => {
-    const { fileStore } = await renderStories({ adapters: createStalledMedia() });
+  async function startSignOutDuringUpload() {
+    const adapters = await renderStories({ adapters: createStalledMedia() });
     await postPhoto();
     await screen.findByText('Uploading');
     navigationRef.navigate('Settings');
-
     await pressButton(/Sign out/);
-    await screen.findByText(/1 photo or video hasn’t been uploaded yet/);
+    return adapters;
+  }
+
+  test('signing out warns about an unsent upload', async () => {
+    await startSignOutDuringUpload();
+
+    expect(await screen.findByText(/1 photo or video hasn’t been uploaded yet/)).toBeOnTheScreen();
+  });
+
+  test('signing out erases the file of an unsent upload', async () => {
+    const { fileStore } = await startSignOutDuringUpload();
+
     await pressButton('Sign out anyway');
 
     await waitFor(() => expect(fileStore.listPaths()).toEqual([]));

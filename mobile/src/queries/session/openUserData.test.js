@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from '@cupside/domain';
 import { createInterruptedProcess } from '../../../test/createInterruptedProcess.js';
 import { createMatchServer } from '../../../test/createMatchServer.js';
 import { TOURNAMENT_ID, TOURNAMENT_PATH } from '../../../test/factories.js';
@@ -6,8 +7,6 @@ import { ApiError, NETWORK_ERROR_CODE } from '../../api/ApiError.js';
 import { getLiveQueryOptions } from '../core/getLiveQueryOptions.js';
 
 const MATCH_ID = 'r1m1';
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const createLiveServer = (options) =>
   createMatchServer({ matchChanges: { [MATCH_ID]: { status: 'live' } }, ...options });

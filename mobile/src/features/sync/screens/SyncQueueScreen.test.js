@@ -17,8 +17,6 @@ const SCORER_EDIT = {
 
 const buildScoreEdit = (homeScore, awayScore) => ({ type: 'enterFinalScore', homeScore, awayScore });
 
-/** The handler is not awaited, because it may be waiting for a dialog. */
-
 /** Returns the storage of a phone that queued `edits` without signal. */
 async function queueEdits(server, { matchId = MATCH_ID, edits = [START_EDIT, SCORER_EDIT] } = {}) {
   const phone = await openOrganizerData(server);

@@ -1,4 +1,4 @@
-import { groupMatchDay } from '@cupside/domain';
+import { groupMatchDay, MINUTE_MS } from '@cupside/domain';
 import { startOfDay } from 'date-fns/startOfDay';
 import { addDays } from 'date-fns/addDays';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,6 @@ import { Section } from '../../../../components/Section.js';
 import { useNow } from '../../../../components/useNow.js';
 import { OrganizerMatchCard } from '../OrganizerMatchCard.js';
 
-const MINUTE_MS = 60_000;
 const MAX_MATCH_COUNTS = { live: Infinity, today: 6, overdue: 3, next: 3 };
 
 /** `groupNames` selects and orders the groups of `groupMatchDay`. */

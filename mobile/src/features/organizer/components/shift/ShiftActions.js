@@ -1,4 +1,4 @@
-import { groupMatchDay, isShiftable } from '@cupside/domain';
+import { groupMatchDay, isShiftable, MINUTE_MS } from '@cupside/domain';
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useState } from 'react';
@@ -9,8 +9,6 @@ import { Section } from '../../../../components/Section.js';
 import { useNow } from '../../../../components/useNow.js';
 import { DelayDaySheet } from './DelayDaySheet.js';
 import { PostponeRoundSheet } from './PostponeRoundSheet.js';
-
-const MINUTE_MS = 60_000;
 
 /** The dashboard's changes to many matches at once. `data` is that of `useOrganizerQuery`. */
 export function ShiftActions({ data }) {
