@@ -1,5 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStyles } from '../theme/ThemeContext.js';
+import { NARROW_WIDTH } from '../theme/tokens.js';
 import { Card } from './Card.js';
 import { Column, Row } from './Stack.js';
 import { Text } from './Text.js';
@@ -7,6 +8,7 @@ import { Text } from './Text.js';
 /** A row of up to four figures. `tiles` is `[{ label, value }]`. */
 export function SummaryTiles({ tiles, style }) {
   const styles = useStyles(createStyles);
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   return (
     <Card style={style}>
       <Row align="stretch" style={styles.row}>
@@ -22,7 +24,7 @@ export function SummaryTiles({ tiles, style }) {
             <Text variant="numeral" size={24} align="center">
               {value}
             </Text>
-            <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+            <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={isNarrow ? 1 : 1.3}>
               {label}
             </Text>
           </Column>

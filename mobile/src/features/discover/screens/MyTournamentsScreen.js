@@ -47,7 +47,7 @@ export function MyTournamentsScreen({ navigation, headerActions }) {
       />
       <QueryState query={query}>
         {(groups) => (
-          <PageScroll onRefresh={query.refetch} contentContainerStyle={styles.content}>
+          <PageScroll onRefresh={query.refetch}>
             <UnsentEditsBanner onReview={() => navigation.navigate('SyncQueue')} />
             <FeaturedMatches
               tournaments={listActiveTournaments(groups)}
@@ -70,5 +70,4 @@ export function MyTournamentsScreen({ navigation, headerActions }) {
 
 const styles = StyleSheet.create({
   createButton: { marginRight: spacing.xs, paddingHorizontal: spacing.lg, borderRadius: radii.full },
-  content: { paddingTop: spacing.xs },
 });

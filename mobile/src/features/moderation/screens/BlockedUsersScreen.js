@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Avatar } from '../../../components/Avatar.js';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
@@ -14,18 +14,19 @@ import { Text } from '../../../components/Text.js';
 import { useIsTextLarge } from '../../../components/useIsTextLarge.js';
 import { formatDay } from '../../../i18n/formatDates.js';
 import { useBlockActions, useBlockedUsersQuery } from '../../../queries/moderation/blockQueries.js';
-import { spacing } from '../../../theme/tokens.js';
+import { NARROW_WIDTH, spacing } from '../../../theme/tokens.js';
 
 function BlockedUserRow({ block }) {
   const { t } = useTranslation();
   const { unblockUser } = useBlockActions();
   const isTextLarge = useIsTextLarge();
+  const hasAvatar = useWindowDimensions().width >= NARROW_WIDTH && !isTextLarge;
   const name = block.name ?? t('moderation.blockedUsers.unknownName');
   return (
     <Card padding="md">
       <Row gap="sm" justify="flex-end" isWrapped>
         <ListRow
-          leading={!isTextLarge && <Avatar id={block.playerId ?? block.blockedId} name={block.name} />}
+          leading={hasAvatar && <Avatar id={block.playerId ?? block.blockedId} name={block.name} />}
           title={name}
           caption={
             block.isWaiting

@@ -70,7 +70,7 @@ function SetupPanel({ data, setup, openRoute }) {
   const crestCount = Math.min(matches.length > 0 ? teams.length : tournament.maxTeams, MAX_CREST_COUNT);
   return (
     <Column gap="md" padding="lg" style={styles.panel}>
-      <Row justify="space-between">
+      <Row justify="space-between" isWrapped>
         <Text variant="heading" role="heading">
           {t('organizer.setup.title')}
         </Text>
