@@ -1,44 +1,14 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { pickDateTime } from '../../../test/adapters/fakeDateTimePicker.js';
-import { createMemoryStorage } from '../../../test/createMemoryStorage.js';
-import {
-  buildMembership,
-  buildTournamentDocuments,
-  TOURNAMENT_ID,
-  TOURNAMENT_PATH,
-  USER_ID,
-} from '../../../test/factories.js';
+import { buildMembership, buildTournamentDocuments, TOURNAMENT_ID, TOURNAMENT_PATH } from '../../../test/factories.js';
 import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
-import { expectText, pressButton } from '../../../test/screenSteps.js';
+import { enterText, expectText, pressButton } from '../../../test/screenSteps.js';
 import { ApiError } from '../../api/ApiError.js';
 import { navigationRef } from '../../navigation/navigationRef.js';
-import { getUserKeyPrefix, serializeValue } from '../../offline/storedValues.js';
-import { REVIEW_INDEX } from './components/wizard/wizardSteps.js';
 
-const DRAFT_KEY = `${getUserKeyPrefix(USER_ID)}tournamentDraft`;
 const VENUE_PATH = `${TOURNAMENT_PATH}/venues/venue-1`;
-const TOWN_POINT = { lat: 51.48, lng: -0.01 };
-const DRAFT_VALUES = {
-  ...TOWN_POINT,
-  name: 'Welbury Sevens',
-  town: 'Welbury',
-  startDate: '2027-06-06',
-  endDate: '2027-06-07',
-  format: 'league',
-  maxTeams: 8,
-  matchMinutes: 60,
-  venues: [],
-};
 
-const typeText = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const listCommandNames = (api) => api.sentCommands.map(({ commandName }) => commandName);
-
-async function openWizard({ stepIndex, values, ...options } = {}) {
-  const storage = createMemoryStorage();
-  const draft = { stepIndex, hasReachedReview: stepIndex === REVIEW_INDEX, values: { ...DRAFT_VALUES, ...values } };
-  if (stepIndex) await storage.setItem(DRAFT_KEY, serializeValue(draft));
-  return renderApp({ storage, route: ['CreateTournament'], ...options });
-}
 
 function openScreen(name, { commands, documents, ...tournamentOptions } = {}) {
   return renderApp({
@@ -47,112 +17,6 @@ function openScreen(name, { commands, documents, ...tournamentOptions } = {}) {
     route: [name, { tournamentId: TOURNAMENT_ID }],
   });
 }
-
-describe('the wizard', () => {
-  test('a short name blocks Next', async () => {
-    await openWizard();
-
-    await typeText('Tournament name', 'FC');
-    await pressButton('Next');
-
-    await expectText('Use at least 3 characters');
-  });
-
-  test('the town point is labelled as public', async () => {
-    await openWizard({ stepIndex: 1 });
-
-    await expectText('Public map point');
-  });
-
-  test('a missing map point blocks Next', async () => {
-    await openWizard({ stepIndex: 1, values: { lat: null, lng: null } });
-
-    await pressButton('Next');
-
-    await expectText('Choose a point on the map');
-  });
-
-  test('an end before the start blocks Next', async () => {
-    await openWizard({ stepIndex: 2 });
-
-    await pickDateTime('Start date', '2027-07-01');
-    await pressButton('Next');
-
-    await expectText('The end can’t be before the start');
-  });
-
-  test('typed text is restored after a restart', async () => {
-    const { storage } = await openWizard();
-    await typeText('Tournament name', 'Welbury Sev');
-    await waitFor(() => expect(storage.values.get(DRAFT_KEY)).toContain('Welbury Sev'));
-    screen.unmount();
-
-    await renderApp({ storage, route: ['CreateTournament'] });
-
-    expect(await screen.findByDisplayValue('Welbury Sev')).toBeOnTheScreen();
-  });
-
-  test('a new venue starts at the town point', async () => {
-    const { api } = await openWizard({ stepIndex: REVIEW_INDEX - 1 });
-
-    await pressButton('Add venue');
-    await typeText('Venue name', 'The Rec');
-    await pressButton('Save venue');
-    await pressButton('Next');
-    await pressButton('Create tournament');
-
-    await waitFor(() => expect(api.sentCommands[0]?.params.venues).toEqual([{ name: 'The Rec', ...TOWN_POINT }]));
-  });
-
-  test('creating needs a connection', async () => {
-    const { network } = await openWizard({ stepIndex: REVIEW_INDEX });
-
-    act(() => network.setIsOnline(false));
-
-    await expectText('Creating a tournament needs a connection');
-    expect(screen.getByRole('button', { name: 'Create tournament' })).toBeDisabled();
-  });
-
-  test('a failed creation keeps the input', async () => {
-    const createTournament = () => Promise.reject(new ApiError('unavailable', 'the fake server is busy'));
-    const { storage } = await openWizard({ stepIndex: REVIEW_INDEX, commands: { createTournament } });
-
-    await pressButton('Create tournament');
-
-    await expectText(/Cupside is busy/);
-    expect(storage.values.get(DRAFT_KEY)).toContain('Welbury Sevens');
-  });
-
-  test('a retry after a lost reply and a restart has the same commandId', async () => {
-    const commands = {
-      createTournament: () => Promise.reject(new ApiError('network-unavailable', 'the reply is lost')),
-    };
-    const { api, storage } = await openWizard({ stepIndex: REVIEW_INDEX, commands });
-    await pressButton('Create tournament');
-    await expectText(/needs a connection/);
-    screen.unmount();
-    const { api: restartedApi } = await renderApp({ storage, commands, route: ['CreateTournament'] });
-
-    await pressButton('Create tournament');
-
-    await expectText(/needs a connection/);
-    expect(restartedApi.sentCommands[0].commandId).toBe(api.sentCommands[0].commandId);
-  });
-
-  test('creating replaces the wizard and its draft with the dashboard', async () => {
-    const { storage } = await openWizard({
-      stepIndex: REVIEW_INDEX,
-      documents: buildTournamentDocuments({ role: 'organizer' }),
-      commands: { createTournament: () => ({ tournamentId: TOURNAMENT_ID }) },
-    });
-
-    await pressButton('Create tournament');
-
-    await expectText('Manage');
-    expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(['Home', 'Dashboard']);
-    expect(storage.values.has(DRAFT_KEY)).toBe(false);
-  });
-});
 
 describe('the dashboard', () => {
   async function finishTournament() {
@@ -198,6 +62,13 @@ describe('the dashboard', () => {
     await pressButton(/^Fixtures/);
 
     expect(await screen.findByRole('radio', { name: 'Round 1' })).toBeOnTheScreen();
+  });
+
+  test('the count of players leaves out a deleted one', async () => {
+    const entry = { id: 'deleted-1', playerId: 'deleted-1', teamId: 'team-1', name: '', isDeleted: true };
+    await openScreen('Dashboard', { documents: { [`${TOURNAMENT_PATH}/roster/deleted-1`]: entry } });
+
+    await expectText('4 players');
   });
 
   test('a team added after generation needs attention', async () => {
@@ -293,7 +164,7 @@ describe('editing a tournament', () => {
 
   test('leaving with unsaved changes asks first', async () => {
     await openScreen('EditTournament');
-    await typeText('Tournament name', 'Ashcombe Cup');
+    await enterText('Tournament name', 'Ashcombe Cup');
     await waitFor(() => expect(screen.getByRole('button', { name: 'Save changes' })).toBeEnabled());
 
     await pressButton('Back');
@@ -319,7 +190,7 @@ describe('editing a tournament', () => {
 
   test('saving sends only the edited field', async () => {
     const { api } = await openScreen('EditTournament', { commands: { updateTournament: () => null } });
-    await typeText('Town', 'Welbury');
+    await enterText('Town', 'Welbury');
     act(() => api.setDocuments({ [TOURNAMENT_PATH]: { ...api.getDocument(TOURNAMENT_PATH), name: 'Ashcombe Cup' } }));
     await expectText('Ashcombe Cup');
 

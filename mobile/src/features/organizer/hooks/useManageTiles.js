@@ -1,4 +1,4 @@
-import { hasResult, hasStarted, isLinkActive, listSchedulableMatches } from '@cupside/domain';
+import { hasResult, hasStarted, isLinkActive, isOnRoster, listSchedulableMatches } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../../components/useNow.js';
 import { useLinksQuery } from '../../../queries/link/linkQueries.js';
@@ -16,7 +16,7 @@ export function useManageTiles({ data: { tournament, teams, rosterEntries, venue
   const links = useLinksQuery({ tournamentId: tournament.id }).data;
   const activeLinkCount = links?.filter((link) => isLinkActive(link, now)).length;
   const announcements = useAnnouncementsQuery(tournament.id).data;
-  const playerCount = rosterEntries.filter((entry) => entry.teamId).length;
+  const playerCount = rosterEntries.filter(isOnRoster).length;
   const untimedCount = listSchedulableMatches(matches, { replacesKickoffs: false }).length;
   const resultCount = matches.filter(hasResult).length;
 
