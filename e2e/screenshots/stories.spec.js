@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@cupside/domain';
 import { createPostingMember, uploadSample, writeStory } from '../../dev/seed/stories.js';
 import { addFollower, createTournament } from '../../dev/seed/tournaments.js';
 import { captureScreen, captureWhenVisible } from '../support/captureScreen.js';
@@ -11,7 +12,6 @@ import {
   writeStoryView,
 } from '../support/storySteps.js';
 
-const MINUTE_MS = 60_000;
 const STORIES = [
   { firstName: 'Martin', lastName: 'Hale', fileName: 'trophy.jpg', ageMinutes: 1500 },
   { firstName: 'Daniel', lastName: 'Okafor', fileName: 'kickoff.jpg', ageMinutes: 95 },

@@ -1,11 +1,10 @@
-import { createRosterEntry, hasTeam } from '@cupside/domain';
+import { createRosterEntry, hasTeam, MINUTE_MS } from '@cupside/domain';
 import { addDays, startOfHour } from 'date-fns';
 import { enterSeededResults } from '../../dev/seed/playOffs.js';
 import { addFollower, buildEventEdit, createTournament, editMatch, listMatches } from '../../dev/seed/tournaments.js';
 import { captureScreen, captureWhenVisible } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 
-const MINUTE_MS = 60_000;
 const CELEBRATION_DURATION_MS = 5000;
 const SCORES = [
   [3, 0],

@@ -1,4 +1,4 @@
-/** Deals `teamIds`, in seed order, in a serpentine (A B C C B A), so that the groups are equally strong. */
+/** Distributes `teamIds`, in seed order, by serpentine seeding (A B C C B A), so that the groups are equally strong. */
 export function distributeTeams({ teamIds, groupCount }) {
   const groups = Array.from({ length: groupCount }, () => []);
   teamIds.forEach((teamId, index) => {

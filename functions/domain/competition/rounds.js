@@ -70,7 +70,7 @@ export function getChampionId({ matches, standingsRows = [] }) {
   if (final) return getWinnerId(final);
   const leaders = standingsRows.filter((row) => row.rank === 1);
   const isComplete = matches.length > 0 && matches.every(hasResult);
-  // The stored table follows the matches by a moment, and must not crown a team until it counts every result.
+  // The stored table is updated after the matches, so its leader is the champion only once it counts every result.
   const isTableCurrent = standingsRows.reduce((sum, row) => sum + row.matchCount, 0) === matches.length * 2;
   return isComplete && isTableCurrent && leaders.length === 1 ? leaders[0].teamId : null;
 }

@@ -31,7 +31,7 @@ function buildEvent({ tournament, match, title, venue, now }) {
   return ['vevent', properties, []];
 }
 
-/** A team's fixtures as iCalendar text. `getMatchTitle(match)` words each entry. */
+/** A team's fixtures as iCalendar text. `getMatchTitle(match)` returns the title of each entry. */
 export function formatTeamCalendar({ tournament, teamId, matches, venuesById, getMatchTitle, now }) {
   const events = listCalendarMatches({ matches, teamId }).map((match) =>
     buildEvent({ tournament, match, title: getMatchTitle(match), venue: venuesById.get(match.venueId), now }),

@@ -6,7 +6,7 @@ import { hasTeam } from './matchStatus.js';
 import { settleMatch } from './walkover.js';
 
 /**
- * `expectedVersions` lists the matches whose version the withdrawal raised on the phone. If one had moved on, a later
+ * `expectedVersions` lists the matches whose version the withdrawal raised on the phone. If one has changed, a later
  * queued edit of that match could expect, by coincidence, the version that another phone produced.
  */
 function requireExpectedVersions(recordsById, expectedVersions) {

@@ -12,7 +12,7 @@ function listUnitSlots(matchCount, restSlotCount) {
 
 /**
  * Fills each slot in turn with the earliest matches that can be played in it, and returns
- * `[{ matchId, slotIndex, venueId }]`. Matches for which `slots` has no room are left out.
+ * `[{ matchId, slotIndex, venueId }]`. Matches that fit none of `slots` are left out.
  *
  * No team or venue is booked twice, no match precedes those that decide its teams, and `restSlotCount` slots separate
  * a team's matches. `slots`, `slotLength` and `fixedBookings` share one unit of time; `createBookings` describes them.

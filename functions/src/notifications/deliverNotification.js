@@ -27,7 +27,7 @@ export async function deliverNotification(jobContext, { category, buildFields, d
   const context = { ...jobContext, tournament };
   const writeErrors = [];
 
-  // Pages stream into the pool of sends, so a slow send holds up neither its page nor the next one.
+  // Pages stream into the pool of sends, so a slow send delays neither its page nor the next one.
   async function* writePages() {
     for await (const recipients of readRecipientPages(context, category)) {
       const deliveries = recipients.flatMap(({ user, onlyTeamId }) => {

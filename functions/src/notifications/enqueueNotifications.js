@@ -17,7 +17,7 @@ export function enqueueWithdrawalNotification(context, { recordsById, changedRec
     enqueueJob(context, 'notifyWithdrawal', { ...getJobScope(context), teamId: context.params.teamId, matchIds });
 }
 
-/** Tells followers of the `editMatch` command that turned `previousMatch` into `match`, if it is news. */
+/** Tells followers of the `editMatch` command that turned `previousMatch` into `match`, if it has a topic. */
 export function enqueueEditNotification(context, { previousMatch, match }) {
   const { edit, editedAt } = context.params;
   const topic = getEditTopic({ previousMatch, match, edit, editedAt, now: context.now });

@@ -6,7 +6,7 @@ import { checkRateLimit } from '../firestore/rateLimits.js';
 export const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
 const SENDS_PER_ADDRESS = { limitName: 'codesPerHour', limit: 5, windowMs: HOUR_MS };
-// High enough for a whole ground that shares one Wi-Fi address.
+// High enough for all spectators at a venue who share one IP address.
 const SENDS_PER_IP = { limitName: 'codesPerNetwork', limit: 500, windowMs: HOUR_MS };
 const FAILURES_PER_ADDRESS = { limitName: 'codeFailuresPerDay', limit: 20, windowMs: DAY_MS };
 

@@ -22,7 +22,7 @@ const SERVER_COLLECTIONS = [
 ];
 
 // A document that belongs to none of the roles.
-const STRANGER_ID = 'stranger';
+const OTHER_USER_ID = 'other-user';
 
 export const buildStoryView = (userId) => ({
   path: `users/${userId}/storyViews/story`,
@@ -57,20 +57,20 @@ const buildTeamLink = (userId) => ({
 const buildUser = (userId) => ({
   path: `users/${userId}`,
   data: { firstName: 'Maya' },
-  isSeeded: userId !== STRANGER_ID,
+  isSeeded: userId !== OTHER_USER_ID,
 });
 
 const buildMembership = (userId) => ({
   path: `${TOURNAMENT_PATH}/memberships/${userId}`,
   data: { userId },
-  isSeeded: userId !== STRANGER_ID,
+  isSeeded: userId !== OTHER_USER_ID,
 });
 
 /** One row for the caller's own document, and one for the same document of another user. */
-function createOwnedRows(name, buildDocument, ownAccess, strangerAccess = {}) {
+function createOwnedRows(name, buildDocument, ownAccess, otherUserAccess = {}) {
   return [
     { name: `own ${name}`, buildDocument, access: ownAccess },
-    { name: `another user's ${name}`, buildDocument: () => buildDocument(STRANGER_ID), access: strangerAccess },
+    { name: `another user's ${name}`, buildDocument: () => buildDocument(OTHER_USER_ID), access: otherUserAccess },
   ];
 }
 

@@ -43,7 +43,7 @@ function findTargetUserId(context, target) {
   return target.targetType === 'profile' ? findProfileUserId(context, target) : findOrganizerId(context, target);
 }
 
-/** A repeated report, and one whose target is gone or unknown, get the same reply as a new one and store nothing. */
+/** A repeated report, and one whose target is deleted or unknown, get the same reply as a new one and store nothing. */
 export const createReport = {
   paramsSchema: createObjectSchema({ target: reportTargetSchema, ...reportFields }),
   authorizeCaller: requireRegisteredUser,

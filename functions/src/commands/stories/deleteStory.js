@@ -5,7 +5,7 @@ import { requireActiveUser, requireMember, requireOrganizer } from '../authoriza
 
 const getStoryRef = ({ firestore, params }) => getStoriesRef(firestore, params).doc(params.storyId);
 
-/** An author deletes their own story, and an organizer any story. Deleting one that is already gone succeeds. */
+/** An author deletes their own story, and an organizer any story. Deleting one that no longer exists succeeds. */
 export const deleteStory = {
   paramsSchema: createObjectSchema({ tournamentId: idSchema, storyId: idSchema }),
   listPrefetchRefs: (context) => [getStoryRef(context)],

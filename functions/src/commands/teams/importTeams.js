@@ -1,8 +1,8 @@
 import { buildImportedDocuments, DomainError, importTeamsParamsSchema } from '@cupside/domain';
 import { getTeamCapacity, requireCapacity } from '../../firestore/capacity.js';
 import { getPlayerRef, getRosterRef, getTeamsRef } from '../../firestore/refs.js';
-import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { requireOrganizer } from '../authorization.js';
+import { enqueueStandingsUpdate } from './enqueueStandingsUpdate.js';
 
 async function requireUnusedPlayerIds({ firestore, reader }, rosterEntries) {
   const players = await reader.findDocuments(rosterEntries.map(({ id }) => getPlayerRef(firestore, id)));
@@ -38,6 +38,6 @@ export const importTeams = {
       transaction.create(getPlayerRef(firestore, entry.id), { id: entry.id, userId: null });
       transaction.create(rosterRef.doc(entry.id), entry);
     }
-    if (tournament.status === 'active') enqueueJob(context, 'recomputeStats', { tournamentId: tournament.id });
+    enqueueStandingsUpdate(context);
   },
 };

@@ -30,7 +30,7 @@ async function createRoleClient(backend, tournamentId, { isGuest, userFields, me
 }
 
 /** Adds one client for each role to a tournament that `organizer` owns. */
-export async function addRoleClients(backend, { organizer, tournamentId, teams, venues, matches }) {
+async function addRoleClients(backend, { organizer, tournamentId, teams, venues, matches }) {
   const roleEntries = await Promise.all(
     Object.entries(ROLE_DEFINITIONS).map(async ([role, definition]) => [
       role,

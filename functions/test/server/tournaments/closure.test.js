@@ -11,8 +11,8 @@ const backend = createIsolatedBackend(sharedBackend);
 async function createLeague() {
   const owner = await backend.createUserClient();
   const league = await createTournament(owner, { teamCount: 2, playersPerTeam: 1 });
-  const read = (path) => owner.api.readSource({ path: `tournaments/${league.tournamentId}/${path}` });
-  return { ...league, owner, read };
+  const readPath = (path) => owner.api.readSource({ path: `tournaments/${league.tournamentId}/${path}` });
+  return { ...league, owner, readPath };
 }
 
 const setStatus = ({ owner, tournamentId }, transition) =>
@@ -44,7 +44,7 @@ for (const [title, closeTournament] of [
 
     await closeTournament(league);
 
-    const memberships = await Promise.all(userIds.map((userId) => league.read(`memberships/${userId}`)));
+    const memberships = await Promise.all(userIds.map((userId) => league.readPath(`memberships/${userId}`)));
     assert.deepEqual(
       memberships.map((membership) => membership?.state),
       [undefined, 'approved', 'denied', 'removed'],
@@ -59,8 +59,8 @@ test("an owner's deletion that cancels the tournament abandons its live match", 
 
   await deleteOwner(league);
 
-  const { status, homeScore } = await league.read(`matches/${id}`);
-  const { rows: playerRows } = await league.read('stats/players');
+  const { status, homeScore } = await league.readPath(`matches/${id}`);
+  const { rows: playerRows } = await league.readPath('stats/players');
   assert.deepEqual({ status, homeScore, playerRows }, { status: 'postponed', homeScore: 0, playerRows: [] });
 });
 
@@ -72,5 +72,5 @@ test("an owner's deletion that transfers the tournament leaves its live match li
 
   await deleteOwner(league);
 
-  assert.equal((await league.read(`matches/${id}`)).status, 'live');
+  assert.equal((await league.readPath(`matches/${id}`)).status, 'live');
 });

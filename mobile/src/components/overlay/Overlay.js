@@ -36,7 +36,7 @@ export function OverlayProvider({ children }) {
   );
 }
 
-/** The newest subscription receives the press, so a render must not renew it: a sheet would overtake its own dialog. */
+/** The newest subscription receives the press, so a render must not renew it: a sheet would get it before its dialog. */
 function useBackButton(isEnabled, onPress) {
   const handlePress = useEffectEvent(onPress);
   useEffect(() => {

@@ -9,7 +9,7 @@ const PROBLEMS_BY_CODE = {
   [UNREADABLE_ENTRY_CODE]: 'unreadable',
 };
 
-/** `checking` means that the cached match has moved on, but the server has not answered yet. */
+/** `checking` means that the cached match has changed, but the server has not answered yet. */
 function findProblem({ entries, resolvableEntries }, heldEntries) {
   const refusedEntry = entries.find(({ status }) => status === 'refused');
   if (refusedEntry) return PROBLEMS_BY_CODE[refusedEntry.error.code] ?? 'refused';

@@ -35,7 +35,7 @@ function listMatches({ queries, waitingMatches, status }) {
 }
 
 /**
- * `{ liveEntries, nextEntry }` across `tournaments`, where an entry is `{ match, tournament, myTeamId, isMine }`.
+ * `{ liveEntries, nextEntry }` across `tournaments`, where an entry is `{ match, tournament, myTeamId, hasMyTeam }`.
  * The user's own team comes first in both. Only filtered queries are used, never a whole fixture list.
  */
 export function useFeaturedMatches(tournaments, now) {
@@ -66,16 +66,16 @@ export function useFeaturedMatches(tournaments, now) {
   function buildEntry(match) {
     const tournament = tournaments.find(({ id }) => id === match.tournamentId);
     const myTeamId = scopes.find((scope) => scope.tournament === tournament)?.myTeamId ?? null;
-    return { match, tournament, myTeamId, isMine: Boolean(myTeamId) && hasTeam(match, myTeamId) };
+    return { match, tournament, myTeamId, hasMyTeam: Boolean(myTeamId) && hasTeam(match, myTeamId) };
   }
 
   const upcomingMatches = listMatches({ queries: upcomingQueries, waitingMatches, status: 'scheduled' });
-  const myMatches = upcomingMatches.filter((match) => buildEntry(match).isMine);
+  const myMatches = upcomingMatches.filter((match) => buildEntry(match).hasMyTeam);
   const nextMatch = findUpcomingMatch(myMatches, now) ?? findUpcomingMatch(upcomingMatches, now);
   return {
     liveEntries: listMatches({ queries: liveQueries, waitingMatches, status: 'live' })
       .map(buildEntry)
-      .sort((first, second) => Number(second.isMine) - Number(first.isMine)),
+      .sort((first, second) => Number(second.hasMyTeam) - Number(first.hasMyTeam)),
     nextEntry: nextMatch && buildEntry(nextMatch),
   };
 }

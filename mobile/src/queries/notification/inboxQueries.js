@@ -18,7 +18,7 @@ const getInboxSource = (userId) => ({
   limit: INBOX_SIZE,
 });
 
-/** Firestore's TTL deletion is late, and match news is private again once access has ended. */
+/** Firestore's TTL deletion is late, and match notifications are private again once access has ended. */
 function listVisibleEntries(notifications, memberships) {
   const hasAccess = ({ tournamentId }) =>
     !memberships ||

@@ -32,7 +32,7 @@ export function useTournamentEdits({ tournament, teams, matches }) {
     });
   }
 
-  /** A closed tournament refuses edits, so closing must never overtake an earlier edit that gets held. */
+  /** A closed tournament refuses edits, so closing must never be sent before an earlier edit that gets held. */
   async function changeStatus(transition) {
     const fields = getStatusChanges({ tournament, transition, matches });
     const isClosing = transition !== 'reopen';

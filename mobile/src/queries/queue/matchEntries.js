@@ -16,7 +16,7 @@ import { requireQueueableEntry } from './entryGuards.js';
 import { getContentKey, getMatchKey, getReopeningKey } from './entryKeys.js';
 import { applyEntry } from './matchOverlay.js';
 
-/** Copied into the entry, because the sync screen must describe it after the match or the access is gone. */
+/** Copied into the entry, because the sync screen must describe it after the match is deleted or access has ended. */
 function buildNames({ tournament, teams, rosterEntries }, { teamIds, playerId }) {
   return {
     tournamentName: tournament?.name,

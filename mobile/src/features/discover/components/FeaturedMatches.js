@@ -32,14 +32,14 @@ function LiveMatches({ entries, ...cardProps }) {
   );
 }
 
-function NextMatch({ entry: { match, tournament, myTeamId, isMine }, onPress }) {
+function NextMatch({ entry: { match, tournament, myTeamId, hasMyTeam }, onPress }) {
   const { t } = useTranslation();
   const teamsById = useTeamsByIdQuery(tournament.id).data;
   const venuesById = useVenuesByIdQuery(tournament.id).data;
   if (!teamsById) return null;
   return (
     <Section
-      title={t(isMine ? 'discover.myTournaments.myNextMatch' : 'discover.myTournaments.nextMatch')}
+      title={t(hasMyTeam ? 'discover.myTournaments.myNextMatch' : 'discover.myTournaments.nextMatch')}
       detail={match.stage === 'league' && t('football.round', { round: match.round })}
     >
       <MatchCard

@@ -29,8 +29,8 @@ export function useNotificationArrivals(onArrival) {
     const earliestCreatedAt = Math.max(activeSinceRef.current, Date.now() - MAX_LIVE_DELAY_MS);
     for (const notification of notifications.filter(({ id }) => !knownIdsRef.current.has(id)).reverse()) {
       knownIdsRef.current.add(notification.id);
-      const isNews = !notification.readAt && notification.createdAt >= earliestCreatedAt;
-      if (isNews && getNotificationCategory(notification)) handleArrival(notification);
+      const isNewAndUnread = !notification.readAt && notification.createdAt >= earliestCreatedAt;
+      if (isNewAndUnread && getNotificationCategory(notification)) handleArrival(notification);
     }
   }, [notifications]);
 }

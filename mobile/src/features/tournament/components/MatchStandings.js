@@ -4,7 +4,7 @@ import { StandingsTable } from '../../../components/football/StandingsTable.js';
 import { Section } from '../../../components/Section.js';
 import { useStandingsQuery } from '../../../queries/tournament/statsQueries.js';
 
-/** The two teams' rows of the league table. It appears once either has a result, and never holds up the screen. */
+/** The two teams' rows of the league table. It appears once either has a result, and never delays the screen. */
 export function MatchStandings({ tournamentId, match, teamsById, onTeamPress }) {
   const { t } = useTranslation();
   const standingsRows = useStandingsQuery(tournamentId).data ?? [];
