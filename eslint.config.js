@@ -51,7 +51,10 @@ export default [
   {
     plugins: { import: importPlugin },
     languageOptions: { globals: globals.node, parserOptions: { ecmaFeatures: { jsx: true } } },
-    settings: { 'import/ignore': ['node_modules', '\\.(json|svg|png|ttf)$'], 'import/resolver': { node: { preserveSymlinks: false } } },
+    settings: {
+      'import/ignore': ['node_modules', '\\.(json|svg|png|ttf)$'],
+      'import/resolver': { node: { preserveSymlinks: false } },
+    },
     rules: {
       eqeqeq: 'error',
       'prefer-const': 'error',
