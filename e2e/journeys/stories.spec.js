@@ -29,6 +29,8 @@ test('acceptance 10: the viewer starts at story 3 of 5, and a left tap shows sto
   for (const story of stories.slice(0, 2)) await writeStoryView(viewer, story);
   const phone = await openPhone({ user: viewer });
   const picture = phone.page.getByRole('img', { name: /^Photo by Maya/ });
+  // A story plays once its photo has loaded. These requests get no response, so no story advances by itself.
+  await phone.page.route('**/media/files/*', () => {});
   await openStoriesTab(phone, tournamentId);
 
   await phone.tapButton('Watch stories');
