@@ -21,6 +21,13 @@ const CATEGORIES_BY_TYPE = {
 export const getNotificationCategory = ({ type }) => CATEGORIES_BY_TYPE[type] ?? null;
 
 /** What a tap needs to open the notification's screen. Push services accept only string values. */
-export function buildNotificationData({ id, type, tournamentId, match, teamId }) {
-  return { id, type, tournamentId, ...(match && { matchId: match.id }), ...(teamId && { teamId }) };
+export function buildNotificationData({ id, type, tournamentId, match, teamId, round }) {
+  return {
+    id,
+    type,
+    tournamentId,
+    ...(match && { matchId: match.id }),
+    ...(teamId && { teamId }),
+    ...(round && { round: String(round) }),
+  };
 }

@@ -1,4 +1,4 @@
-import { getScheduleNotificationType, isScheduleRelevant } from '@cupside/domain';
+import { getScheduleNotificationType, isScheduleRelevant, listRounds } from '@cupside/domain';
 import { getMatchesRef } from '../firestore/refs.js';
 import { deliverNotification } from '../notifications/deliverNotification.js';
 import { isFollowedMatch, loadMatchSummaries } from '../notifications/matchSummaries.js';
@@ -12,13 +12,12 @@ export async function notifyScheduleChange(context) {
   const summaries = await loadMatchSummaries(context, relevantMatches);
 
   function buildFields(onlyTeamId) {
-    const followedSummaries = summaries.filter((summary) => isFollowedMatch(summary, onlyTeamId));
-    if (followedSummaries.length === 0) return null;
-    return {
-      id: `schedule-${jobId}`,
-      type: getScheduleNotificationType(followedSummaries),
-      ...(followedSummaries.length === 1 ? { match: followedSummaries[0] } : { matchCount: followedSummaries.length }),
-    };
+    const followedMatches = relevantMatches.filter((match) => isFollowedMatch(match, onlyTeamId));
+    if (followedMatches.length === 0) return null;
+    const fields = { id: `schedule-${jobId}`, type: getScheduleNotificationType(followedMatches) };
+    if (followedMatches.length === 1)
+      return { ...fields, match: summaries.find(({ id }) => id === followedMatches[0].id) };
+    return { ...fields, matchCount: followedMatches.length, round: listRounds(followedMatches)[0] };
   }
 
   await deliverNotification(context, { category: 'reminders', buildFields });

@@ -159,4 +159,18 @@ describe('shiftMatches', () => {
       [3],
     );
   });
+
+  test('a notification about several matches names the first of their rounds', async () => {
+    const { organizer, tournamentId, matches, shiftMatches } = await createScheduledScenario();
+    await backend.waitForJobs({ tournamentId });
+    const follower = await backend.createUserClient();
+    await addFollower(organizer, follower, tournamentId);
+    await switchNotificationsOn(follower, tournamentId);
+
+    await shiftMatches({ type: 'postpone' }, matches.slice(1));
+    await backend.waitForJobs({ tournamentId });
+
+    const { docs } = await backend.firestore.collection(`users/${follower.userId}/notifications`).get();
+    assert.equal(docs.find(({ id }) => id.startsWith('schedule-')).get('round'), 2);
+  });
 });

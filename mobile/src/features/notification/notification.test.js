@@ -121,6 +121,16 @@ test('a tap on a cold start opens the match', async () => {
   await waitForMatchScreen();
 });
 
+test('a tap on a change of several matches opens their round', async () => {
+  const entry = buildEntry({ type: 'matchesPostponed', match: undefined, matchCount: 2, round: 3 });
+  const notifier = createFakeNotifier();
+  notifier.pressNotification(buildNotificationData(entry));
+
+  await openApp({ documents: { [GOAL_PATH]: entry }, adapters: { notifier } });
+
+  expect(await screen.findByRole('radio', { name: 'Round 3' })).toBeChecked();
+});
+
 test('opening an entry from the inbox marks it as read', async () => {
   const { api } = await openApp({ documents: { [GOAL_PATH]: buildEntry() } });
 

@@ -59,6 +59,14 @@ describe('team import', () => {
 });
 
 describe('automatic scheduling', () => {
+  test('Teams leads to the form while no match has a time', async () => {
+    await openScreen('Teams');
+
+    await pressButton('Set times');
+
+    expect(await screen.findByText('Preview schedule')).toBeOnTheScreen();
+  });
+
   test('the form needs a connection', async () => {
     const { network } = await openScreen('Schedule');
     await screen.findByText('Preview schedule');

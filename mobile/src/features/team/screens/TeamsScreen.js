@@ -1,4 +1,4 @@
-import { canGenerateFirstFixtures, isTournamentOpen, listTeamPlayers } from '@cupside/domain';
+import { canGenerateFirstFixtures, isTournamentOpen, listTeamPlayers, listTeamsWithoutFixtures } from '@cupside/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner.js';
@@ -31,6 +31,10 @@ function TeamsContent({ tournament, teams, matches, rosterEntries, navigation, o
   const isOpen = isTournamentOpen(tournament);
   const isFull = teams.length >= tournament.maxTeams;
   const openGeneration = () => navigation.navigate('GenerateFixtures', { tournamentId });
+  const needsSchedule =
+    matches.length > 0 &&
+    matches.every(({ status, kickoff }) => status === 'scheduled' && kickoff === null) &&
+    listTeamsWithoutFixtures({ teams, matches }).length === 0;
   const openImport = () => navigation.navigate('ImportTeams', { tournamentId });
 
   function openMenu(team) {
@@ -91,6 +95,15 @@ function TeamsContent({ tournament, teams, matches, rosterEntries, navigation, o
       {isOpen && canGenerateFirstFixtures({ teams, matches }) && (
         <Footer>
           <Button label={t('competition.generation.title')} trailingIcon="arrow-right" onPress={openGeneration} />
+        </Footer>
+      )}
+      {isOpen && needsSchedule && (
+        <Footer>
+          <Button
+            label={t('organizer.setup.actions.schedule')}
+            trailingIcon="arrow-right"
+            onPress={() => navigation.navigate('Schedule', { tournamentId })}
+          />
         </Footer>
       )}
       {selectedTeam && (

@@ -81,9 +81,18 @@ function Heading({ title, detail }) {
 }
 
 /** One round at a time, following the current round until the user picks one; or every match of the user's team. */
-export function FixtureList({ matches, teamsById, venuesById, myTeamId, isStale, onMatchPress, onRefresh }) {
+export function FixtureList({
+  matches,
+  teamsById,
+  venuesById,
+  myTeamId,
+  initialRound = null,
+  isStale,
+  onMatchPress,
+  onRefresh,
+}) {
   const { t } = useTranslation();
-  const [pickedRound, setPickedRound] = useState(null);
+  const [pickedRound, setPickedRound] = useState(initialRound);
   const [isMyTeamSelected, setIsMyTeamSelected] = useState(false);
   const rounds = listRounds(matches);
   const selectedRound = rounds.includes(pickedRound) ? pickedRound : getCurrentRound(matches);

@@ -29,7 +29,7 @@ function formatStage({ t, tournament, matches }) {
 
 /**
  * Other features add `bellButton` and `menuActions` (items of an `ActionSheet`). The name fits beside two buttons only,
- * so an organizer has the dashboard instead of the bell, and notifications in the menu.
+ * so an organizer has the dashboard instead of the bell.
  */
 export function TournamentHeader({ tournamentId, bellButton, menuActions = [] }) {
   const { t } = useTranslation();
@@ -92,7 +92,7 @@ export function TournamentHeader({ tournamentId, bellButton, menuActions = [] })
               caption: t('notification.announcements.caption'),
               onPress: () => navigation.navigate('Announcements', { tournamentId }),
             },
-            isOrganizer && {
+            {
               icon: 'bell-outline',
               title: t('notification.preferences.title'),
               caption: t('notification.preferences.caption'),

@@ -17,7 +17,7 @@ import { useScoreAnnouncements } from '../hooks/useScoreAnnouncements.js';
 
 export function FixturesScreen({ route }) {
   const { t } = useTranslation();
-  const { tournamentId } = route.params;
+  const { tournamentId, round } = route.params;
   const myTeamId = useMyTeamId(tournamentId);
   const openMatch = useOpenMatch(tournamentId);
   const query = combineQueries({
@@ -37,6 +37,7 @@ export function FixturesScreen({ route }) {
             <FixtureList
               {...data}
               myTeamId={myTeamId}
+              initialRound={round}
               isStale={isStale}
               onMatchPress={openMatch}
               onRefresh={query.refetch}
