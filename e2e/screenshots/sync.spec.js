@@ -32,6 +32,7 @@ test('waiting edits and a conflict', async ({ openPhone, backend }) => {
     buildEventEdit({ teamId: teams[1].id }),
   );
   await phone.restartApp();
+  await phone.tapTab('Profile');
   await phone.setOffline(false);
   await captureState(phone, 'notice', 'Review');
   await phone.tapButton('Review');

@@ -25,6 +25,7 @@ export function SegmentedControl({ options, value, onChange }) {
                 align="center"
                 weight={isSelected ? 700 : 600}
                 color={isSelected ? 'onAccent' : 'textSecondary'}
+                numberOfLines={2}
                 maxFontSizeMultiplier={1.4}
               >
                 {option.label}

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useAdapters } from '../../adapters/AdaptersContext.js';
 import { createId } from '../core/createId.js';
 import { getLiveQueryOptions } from '../core/getLiveQueryOptions.js';
@@ -26,11 +26,18 @@ export function useReloadTournamentMutation() {
 
 /**
  * The `planReapplication` of `commandIds`, with the match's `record`, `teams` and `rosterEntries` as they are without those edits.
- * It follows the cache through the caller's `useUnsentEdits`.
+ * It follows the cached matches through the caller's `useUnsentEdits`.
  */
 export function useReapplicationPlan({ tournamentId, matchId, commandIds }) {
   const { queryClient } = useSession();
   const { entries } = useQueueState();
+  const { api } = useAdapters();
+  // Finishing or reopening the tournament changes the plan.
+  useQuery({
+    ...getLiveQueryOptions(api, { path: getTournamentPath(tournamentId) }),
+    enabled: false,
+    notifyOnChangeProps: ['data'],
+  });
   const { recordsById, teams, rosterEntries } = readLocalState({ queryClient, tournamentId, entries });
   return {
     ...planReapplication({ queryClient, entries, createId }, commandIds),

@@ -1,6 +1,6 @@
 import { MAX_SCORE } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { RowGroup } from '../../../components/Card.js';
 import { Crest } from '../../../components/football/Crest.js';
 import { NameText } from '../../../components/football/NameText.js';
@@ -8,9 +8,12 @@ import { Row } from '../../../components/Stack.js';
 import { Stepper } from '../../../components/Stepper.js';
 import { spacing } from '../../../theme/tokens.js';
 
+const MIN_WIDTH_FOR_LARGE_NAMES = 360;
+
 /** `score` is `{ homeScore, awayScore }`. */
 export function ScoreSteppers({ matchData, score, onChange }) {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_NAMES;
   return (
     <RowGroup>
       {['home', 'away'].map((side) => {
@@ -19,7 +22,7 @@ export function ScoreSteppers({ matchData, score, onChange }) {
         return (
           <Row key={side} gap="sm" padding="md" style={styles.row}>
             <Crest team={team} />
-            <NameText name={team.name} variant="bodyStrong" style={styles.name} />
+            <NameText name={team.name} variant={isNarrow ? 'label' : 'bodyStrong'} style={styles.name} />
             <Stepper
               label={t('match.teamScore', { teamName: team.name })}
               value={score[field]}

@@ -14,6 +14,7 @@ import { Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { formatPlayerName } from '../../../i18n/matchNames.js';
 import { useBans } from '../../../queries/competition/disciplineQueries.js';
+import { spacing } from '../../../theme/tokens.js';
 import { ShirtGrid } from '../components/ShirtGrid.js';
 import { EditorSheet } from './EditorSheet.js';
 
@@ -92,4 +93,4 @@ export function AppearancesSheet({ matchData, editor }) {
   );
 }
 
-const styles = StyleSheet.create({ selectionToggle: { paddingHorizontal: 0 } });
+const styles = StyleSheet.create({ selectionToggle: { marginRight: -spacing.md } });

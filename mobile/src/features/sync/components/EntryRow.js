@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge.js';
 import { Card } from '../../../components/Card.js';
 import { EventIcon } from '../../../components/football/EventIcon.js';
@@ -7,11 +7,11 @@ import { IconButton } from '../../../components/IconButton.js';
 import { IconTile } from '../../../components/IconTile.js';
 import { Column, Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
+import { useIsTextLarge } from '../../../components/useIsTextLarge.js';
 import { getErrorMessage } from '../../../i18n/errorMessages.js';
 import { spacing } from '../../../theme/tokens.js';
 import { describeEntry } from '../describeEntry.js';
 
-const MAX_FONT_SCALE_FOR_TRAILING_BADGE = 1.3;
 const STATUS_BADGES = {
   waiting: { icon: 'clock-outline', tone: 'neutral' },
   sending: { icon: 'cloud-upload-outline', tone: 'info' },
@@ -30,7 +30,7 @@ function CardTile({ type }) {
 export function EntryRow({ entry, status, error, onDiscard }) {
   const { t } = useTranslation();
   const { icon, title, detail } = describeEntry(t, entry);
-  const hasLargeText = useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_TRAILING_BADGE;
+  const hasLargeText = useIsTextLarge();
   const badge = status && <Badge label={t(`sync.status.${status}`)} {...STATUS_BADGES[status]} />;
   return (
     <Row gap="md" padding="md">

@@ -13,6 +13,8 @@ import { useQueueState } from '../../../queries/queue/useQueueState.js';
 import { ThemeScope, useStyles } from '../../../theme/ThemeContext.js';
 
 const HEADER_HEIGHT = 69;
+/** The notice would cover the banner that these screens show for a refusal, so it waits until they close. */
+const ROUTES_WITH_OWN_BANNER = ['MatchManagement', 'MyTournaments'];
 
 function useCurrentRouteName() {
   const navigation = useNavigation();
@@ -53,8 +55,7 @@ export function RefusalNotice() {
   const refusedCommandIds = entries.filter(({ status }) => status === 'refused').map(({ commandId }) => commandId);
   const hasUnseenRefusal = refusedCommandIds.some((commandId) => !seenCommandIds.includes(commandId));
   if (hasUnseenRefusal && routeName === 'SyncQueue') setSeenCommandIds(refusedCommandIds);
-  // Match management has its own banner, and its score must stay visible, so the notice waits until it closes.
-  if (!hasUnseenRefusal || routeName === 'MatchManagement') return null;
+  if (!hasUnseenRefusal || ROUTES_WITH_OWN_BANNER.includes(routeName)) return null;
 
   return (
     <ThemeScope scheme="dark">

@@ -1,5 +1,5 @@
 import { generateKnockoutFixtures } from '@cupside/domain';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createMatchServer } from '../../../../test/createMatchServer.js';
 import { TOURNAMENT_ID, TOURNAMENT_PATH, USER_ID } from '../../../../test/factories.js';
 import { buildGoalEdit, openOrganizerData, START_EDIT } from '../../../../test/openOrganizerData.js';
@@ -10,6 +10,7 @@ import { getLiveQueryOptions } from '../../../queries/core/getLiveQueryOptions.j
 import { getUserPath } from '../../../queries/core/paths.js';
 
 const MATCH_ID = 'r1m1';
+const PROFILE_ROUTE = ['Home', { screen: 'Profile' }];
 const SCORER_EDIT = {
   type: 'addEvent',
   event: { id: 'goal-1', type: 'goal', teamId: 'team-1', playerId: 'player-1', minute: 23 },
@@ -64,7 +65,7 @@ test('pulling down sends the waiting edits', async () => {
 });
 
 test('the refusal notice stays off match management, which has its own banner', async () => {
-  await openConflict({ route: null });
+  await openConflict({ route: PROFILE_ROUTE });
   await screen.findByRole('button', { name: 'Review' });
 
   await act(async () => navigationRef.navigate('MatchManagement', { tournamentId: TOURNAMENT_ID, matchId: MATCH_ID }));
@@ -73,8 +74,17 @@ test('the refusal notice stays off match management, which has its own banner', 
   expect(screen.queryByRole('button', { name: 'Review' })).toBeNull();
 });
 
+test('the refusal notice stays off My tournaments, which has its own banner', async () => {
+  await openConflict({ route: PROFILE_ROUTE });
+  await screen.findByRole('button', { name: 'Remind me later' });
+
+  await act(async () => navigationRef.navigate('Home', { screen: 'MyTournaments' }));
+
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Remind me later' })).toBeNull());
+});
+
 test('a refusal is announced on any screen and leads to the edits', async () => {
-  await openConflict({ route: null });
+  await openConflict({ route: PROFILE_ROUTE });
 
   await pressButton('Review');
 
@@ -136,6 +146,20 @@ test('a refusal gives its reason', async () => {
   await openApp(server, storage);
 
   expect(await screen.findByText(/^This tournament has ended/)).toBeOnTheScreen();
+});
+
+test('a refused edit can be applied again once its tournament is reopened', async () => {
+  const server = createMatchServer();
+  const storage = await queueEdits(server);
+  const tournament = server.api.getDocument(TOURNAMENT_PATH);
+  server.api.setDocuments({ [TOURNAMENT_PATH]: { ...tournament, status: 'finished' } });
+  await openApp(server, storage);
+  await screen.findByText(/^This tournament has ended/);
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Apply again' })).toBeNull());
+
+  act(() => server.api.setDocuments({ [TOURNAMENT_PATH]: tournament }));
+
+  expect(await screen.findByRole('button', { name: 'Apply again' })).toBeOnTheScreen();
 });
 
 test('a corrupt entry is reported', async () => {

@@ -141,7 +141,7 @@ const createStyles = ({ colors, spacing, radii }) =>
       borderRadius: 28,
       borderWidth: 1.5,
       borderStyle: 'dashed',
-      borderColor: colors.neutralEdge,
+      borderColor: colors.draw,
     },
     medal: { position: 'absolute', left: -6, bottom: -4, width: 22, height: 22, borderRadius: 11 },
     crest: { position: 'absolute', right: -8, bottom: -4 },
