@@ -15,6 +15,7 @@ import { requireOrganizer } from '../authorization.js';
 import { prepareStandingsRefresh } from './prepareStandingsRefresh.js';
 import { requireNoForeignPlayer } from './requireNoForeignPlayer.js';
 
+const affectsStats = (edit) => !isScheduleOnlyEdit(edit) && edit.type !== 'setClock';
 const getRecordRef = ({ firestore, params }) => getMatchRecordsRef(firestore, params).doc(params.matchId);
 const listRosterRefs = ({ firestore, params }, playerIds) =>
   playerIds.map((playerId) => getRosterRef(firestore, params).doc(playerId));
@@ -57,7 +58,7 @@ export const editMatch = {
     const [editedRecord] = changedRecords;
     await writeEditedRecords(context, changedRecords);
     enqueueEditNotification(context, { previousMatch: record.match, match: editedRecord.match });
-    if (isScheduleOnlyEdit(params.edit)) return;
+    if (!affectsStats(params.edit)) return;
     enqueueJob(context, 'recomputeStats', { tournamentId: params.tournamentId });
     if (hasResult(record.match) || hasResult(editedRecord.match)) {
       context.runAfterCommit(prepareStandingsRefresh(context, editedRecord));

@@ -3,15 +3,19 @@ import { listHiddenUserIds } from '../../firestore/blocks.js';
 import { getRosterRef, getUserRef } from '../../firestore/refs.js';
 import { requireMember } from '../authorization.js';
 
-/** Every member can read a roster entry, so it holds only `hasPhoto`, and the URLs pass through the caller's blocks here. */
+/**
+ * The photos of `teamId`, or without one of the whole roster. Every member can read a roster entry, so it holds only
+ * `hasPhoto`, and the URLs pass through the caller's blocks here.
+ */
 export const listRosterPhotos = {
-  paramsSchema: createObjectSchema({ tournamentId: idSchema }),
+  paramsSchema: createObjectSchema({ tournamentId: idSchema, teamId: idSchema.optional() }),
   authorizeCaller: requireMember,
   runsWithoutTransaction: true,
   async executeCommand(context) {
     const { firestore, reader, params } = context;
+    const photosQuery = getRosterRef(firestore, params).where('hasPhoto', '==', true);
     const [entries, hiddenUserIds] = await Promise.all([
-      reader.listDocuments(getRosterRef(firestore, params).where('hasPhoto', '==', true)),
+      reader.listDocuments(params.teamId ? photosQuery.where('teamId', '==', params.teamId) : photosQuery),
       listHiddenUserIds(context),
     ]);
     const userIds = entries.map(({ userId }) => userId).filter((userId) => userId && !hiddenUserIds.has(userId));

@@ -5,6 +5,7 @@ import { countDocuments } from '../../../../bench/countDocuments.js';
 import { addCommunity } from '../../../../bench/profile/addCommunity.js';
 import { writeLeague } from '../../../../bench/storeLeague.js';
 import { createIsolatedBackend } from '../../../../dev/backend/createIsolatedBackend.js';
+import { editMatch } from '../../../../dev/seed/tournaments.js';
 import { backend as sharedBackend } from '../backend.js';
 
 const backend = createIsolatedBackend(sharedBackend);
@@ -42,6 +43,28 @@ test('createLink reads no more in a league with more links', async () => {
   const [smallCount, largeCount] = await listReadCounts('createLink', () => ({ kind: 'access' }));
 
   assert.equal(largeCount, smallCount);
+});
+
+test("listing one team's photos reads no more in a league with more teams", async () => {
+  const [smallCount, largeCount] = await listReadCounts('listRosterPhotos', ({ teams }) => ({ teamId: teams[0].id }));
+
+  assert.equal(largeCount, smallCount);
+});
+
+test('a change of the match clock enqueues no job', async () => {
+  const { organizer, tournamentId, unplayedMatches } = await createLeague({ teamCount: 2, unplayedRoundCount: 1 });
+  const jobsQuery = backend.firestore.collection('jobs').where('params.tournamentId', '==', tournamentId);
+  const startedAt = Date.now();
+  await editMatch(organizer, unplayedMatches[0], { type: 'start', startedAt });
+  const { size: previousJobCount } = await jobsQuery.get();
+
+  await editMatch(organizer, unplayedMatches[0], {
+    type: 'setClock',
+    clockStartedAt: startedAt,
+    clockPausedAt: startedAt,
+  });
+
+  assert.equal((await jobsQuery.get()).size, previousJobCount);
 });
 
 test('deleting a team without matches reads no more in a larger league', async () => {

@@ -188,6 +188,15 @@ test('a merge sends the record and the chosen member', async () => {
   await waitFor(() => expect(api.listSentParams('mergePlayer')[0]).toEqual({ ...PRIYA, playerId: 'player-1' }));
 });
 
+test('a co-organizer who leaves is told that the invite links stop working', async () => {
+  await openScreen('Tournament', { tournament: { organizerId: 'priya' } });
+  await pressButton('Tournament menu');
+
+  await pressButton('Leave tournament');
+
+  await expectText(/The invite links you manage stop working/);
+});
+
 test('leaving returns to the home screen', async () => {
   await openScreen('Tournament', {
     role: 'follower',

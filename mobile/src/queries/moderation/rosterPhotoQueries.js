@@ -4,12 +4,19 @@ import { useCommandQuery } from '../core/useCommandQuery.js';
 import { indexById, useRosterQuery } from '../tournament/tournamentQueries.js';
 import { useBlockedUserIds } from './blockQueries.js';
 
-/** The roster, with a `photoUrl` on each entry whose photo no block hides. The names never wait for the photos. */
-export function useRosterWithPhotosQuery(tournamentId) {
+/**
+ * The roster, with a `photoUrl` on each entry whose photo no block hides. With `photoTeamId`, only that team's photos are
+ * loaded. The names never wait for the photos.
+ */
+export function useRosterWithPhotosQuery(tournamentId, { photoTeamId } = {}) {
   const rosterQuery = useRosterQuery(tournamentId);
   const entries = rosterQuery.data;
   const hasPhotos = Boolean(entries?.some((entry) => entry.hasPhoto));
-  const photosQuery = useCommandQuery('listRosterPhotos', { tournamentId }, { enabled: hasPhotos });
+  const photosQuery = useCommandQuery(
+    'listRosterPhotos',
+    { tournamentId, teamId: photoTeamId },
+    { enabled: hasPhotos },
+  );
   const photos = photosQuery.data;
   const blockedUserIds = useBlockedUserIds();
 

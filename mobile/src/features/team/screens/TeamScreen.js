@@ -23,7 +23,7 @@ export function TeamScreen({ navigation, route }) {
     teamsById: useTeamsByIdQuery(tournamentId),
     venuesById: useVenuesByIdQuery(tournamentId),
     matches: useMatchesQuery(tournamentId),
-    rosterEntries: useRosterWithPhotosQuery(tournamentId),
+    rosterEntries: useRosterWithPhotosQuery(tournamentId, { photoTeamId: teamId }),
     standingsRows: useStandingsQuery(tournamentId),
     playerStats: usePlayerStatsQuery(tournamentId),
   });
