@@ -1,20 +1,17 @@
 import { combineQueries } from '../core/combineQueries.js';
 import { useMatchesQuery, useMatchRecordQuery } from '../tournament/matchQueries.js';
-import {
-  useRosterByIdQuery,
-  useTeamsByIdQuery,
-  useTournamentQuery,
-  useVenuesByIdQuery,
-} from '../tournament/tournamentQueries.js';
+import { useTeamsByIdQuery, useTournamentQuery, useVenuesByIdQuery } from '../tournament/tournamentQueries.js';
+import { useMatchRosterQuery } from './useMatchRosterQuery.js';
 
 /** One match's `record`, which is `null` if the match no longer exists, with the tournament data that describes it. */
 export function useMatchDetailQuery(tournamentId, matchId) {
+  const recordQuery = useMatchRecordQuery(tournamentId, matchId);
   return combineQueries({
     tournament: useTournamentQuery(tournamentId),
-    record: useMatchRecordQuery(tournamentId, matchId),
+    record: recordQuery,
     matches: useMatchesQuery(tournamentId),
     teamsById: useTeamsByIdQuery(tournamentId),
     venuesById: useVenuesByIdQuery(tournamentId),
-    rosterById: useRosterByIdQuery(tournamentId),
+    rosterById: useMatchRosterQuery(tournamentId, recordQuery.data),
   });
 }
