@@ -11,6 +11,9 @@ import { useStyles } from '../../../theme/ThemeContext.js';
 import { formatNotification } from '../formatNotification.js';
 import { NotificationIcon } from './NotificationIcon.js';
 
+/** Puts a word joiner after the dash of a score, where a line could otherwise break. */
+const preventScoreBreak = (text) => text.replace(/(\d)–(\d)/g, '$1–\u2060$2');
+
 export const NotificationRow = memo(function NotificationRow({ notification, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
@@ -21,7 +24,7 @@ export const NotificationRow = memo(function NotificationRow({ notification, onP
 
   return (
     <Touchable aria-label={label.filter(Boolean).join(', ')} onPress={() => onPress(notification)}>
-      <Card padding="md" style={isUnread && styles.unread}>
+      <Card padding="md">
         <Row gap="md" align="flex-start">
           <NotificationIcon type={notification.type} />
           <Column isFlexible style={styles.texts}>
@@ -35,7 +38,7 @@ export const NotificationRow = memo(function NotificationRow({ notification, onP
               {isUnread && <View style={styles.dot} />}
             </Row>
             <Text variant="bodyStrong" weight={isUnread ? 700 : 500}>
-              {title}
+              {preventScoreBreak(title)}
             </Text>
             {Boolean(body) && (
               <Text variant="detail" color="textSecondary" numberOfLines={3}>
@@ -51,7 +54,6 @@ export const NotificationRow = memo(function NotificationRow({ notification, onP
 
 const createStyles = ({ colors }) =>
   StyleSheet.create({
-    unread: { borderColor: colors.accentOutline },
     texts: { gap: 2 },
     tournamentName: { flex: 1 },
     dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.accentOutline },
