@@ -10,7 +10,7 @@ export function listSchedulableMatches(matches, { replacesKickoffs }) {
   return matches.filter((match) => !hasStarted(match) && (replacesKickoffs || match.kickoff === null));
 }
 
-/** `slots` are in epoch milliseconds. Returns `{ assignments: [{ matchId, kickoff, venueId }], unplacedCount }`. */
+/** `slots` are in epoch milliseconds. Returns `{ assignments: [{ matchId, kickoff, venueId }], unassignedCount }`. */
 export function planSchedule({ matches, options, slots }) {
   const schedulableMatches = listSchedulableMatches(matches, options);
   const fixedBookings = matches
@@ -30,7 +30,7 @@ export function planSchedule({ matches, options, slots }) {
     matchesPerDay: isWeekly ? options.matchesPerDay : Infinity,
     isOneMatchPerDay,
   }).map(({ matchId, slotIndex, venueId }) => ({ matchId, kickoff: slots[slotIndex].start, venueId }));
-  return { assignments, unplacedCount: schedulableMatches.length - assignments.length };
+  return { assignments, unassignedCount: schedulableMatches.length - assignments.length };
 }
 
 /** `match` with its assigned kickoff and venue. A delay is cleared even if the kickoff stays, since the plan has none. */

@@ -16,10 +16,10 @@ export const saveSchedule = {
     const { firestore, reader, params } = context;
     const records = await reader.listDocuments(getMatchRecordsRef(firestore, params));
     const matches = records.map((record) => record.match);
-    const { assignments, unplacedCount, planHash } = await loadSchedulePlan(context, matches);
+    const { assignments, unassignedCount, planHash } = await loadSchedulePlan(context, matches);
     if (planHash !== params.planHash) throw new DomainError('schedule-changed', `planHash=${params.planHash} is stale`);
-    if (unplacedCount > 0)
-      throw new DomainError('dates-too-short', `unplacedCount=${unplacedCount} matches have no slot`);
+    if (unassignedCount > 0)
+      throw new DomainError('dates-too-short', `unassignedCount=${unassignedCount} matches have no slot`);
 
     const recordsById = new Map(records.map((record) => [record.id, record]));
     const changes = assignments.filter(

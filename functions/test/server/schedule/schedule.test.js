@@ -115,7 +115,7 @@ describe('automatic scheduling', () => {
   test('a schedule that does not fit its dates is counted and refused', async () => {
     const { previewSchedule, saveSchedule } = await createScenario({ lastKickoff: '12:00' });
 
-    assert.equal((await previewSchedule()).unplacedCount, 1);
+    assert.equal((await previewSchedule()).unassignedCount, 1);
     await assertRefused(saveSchedule(), 'dates-too-short');
   });
 });

@@ -9,7 +9,7 @@ jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
 const PLAN = {
   assignments: [{ matchId: 'r1m1', kickoff: Date.UTC(2090, 5, 3, 10), venueId: null }],
-  unplacedCount: 0,
+  unassignedCount: 0,
   planHash: 'first',
 };
 
@@ -102,7 +102,7 @@ describe('automatic scheduling', () => {
     const previewSchedule = jest
       .fn()
       .mockReturnValueOnce(PLAN)
-      .mockReturnValue({ ...PLAN, unplacedCount: 5 });
+      .mockReturnValue({ ...PLAN, unassignedCount: 5 });
     await openScreen('Schedule', { commands: { previewSchedule } });
     await pressButton('Preview schedule');
     await screen.findByText('Save schedule');

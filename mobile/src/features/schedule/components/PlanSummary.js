@@ -45,7 +45,7 @@ function KeptClashes({ data, assignments, openRoute }) {
   );
 }
 
-export function PlanSummary({ data, plan: { assignments, unplacedCount }, options, dayCount, openRoute }) {
+export function PlanSummary({ data, plan: { assignments, unassignedCount }, options, dayCount, openRoute }) {
   const { t } = useTranslation();
   const buildTile = (name, count) => ({ label: t(`schedule.preview.${name}`, { count }), value: count });
   const venueCount = new Set(assignments.map(({ venueId }) => venueId).filter(Boolean)).size;
@@ -54,16 +54,18 @@ export function PlanSummary({ data, plan: { assignments, unplacedCount }, option
     !options.replacesKickoffs && data.matches.some((match) => match.status === 'scheduled' && match.kickoff !== null);
   return (
     <Column gap="md">
-      {unplacedCount > 0 && (
+      {unassignedCount > 0 && (
         <Banner
           tone="error"
           icon="calendar-alert"
-          title={t('schedule.preview.tooShortTitle', { count: unplacedCount })}
+          title={t('schedule.preview.tooShortTitle', { count: unassignedCount })}
           message={t(`schedule.preview.tooShort.${options.repeat}`, { endDate: formatDate(data.tournament.endDate) })}
           action={isWeekly && { label: t('schedule.preview.changeDates'), onPress: () => openRoute('EditTournament') }}
         />
       )}
-      {unplacedCount > 0 && hasKeptKickoffs && <Banner icon="pin-outline" title={t('schedule.preview.keptKickoffs')} />}
+      {unassignedCount > 0 && hasKeptKickoffs && (
+        <Banner icon="pin-outline" title={t('schedule.preview.keptKickoffs')} />
+      )}
       <KeptClashes data={data} assignments={assignments} openRoute={openRoute} />
       <SummaryTiles
         tiles={[buildTile('matches', assignments.length), buildTile('days', dayCount), buildTile('venues', venueCount)]}

@@ -78,7 +78,7 @@ function SchedulePreview({ data, plan, options, navigation, onRefresh }) {
       <Footer>
         {notice && <Banner {...notice} />}
         {saving.error && <Banner tone="error" icon="alert-circle-outline" title={getErrorMessage(saving.error)} />}
-        {plan.unplacedCount > 0 ? (
+        {plan.unassignedCount > 0 ? (
           <Button icon="tune-variant" label={t('schedule.preview.changeOptions')} onPress={() => navigation.goBack()} />
         ) : (
           <Button
