@@ -100,6 +100,22 @@ describe('blocks', () => {
     await expectText('You blocked Tom Reyes');
   });
 
+  test('an open card still names the blocked user once the server withholds it', async () => {
+    const getPlayerCard = jest.fn(() => CARD);
+    await renderApp({
+      documents: { [BLOCK_PATH]: BLOCK },
+      commands: { getPlayerCard },
+      route: ['PlayerCard', { playerId: 'player-2' }],
+    });
+    await expectText('You blocked Tom Reyes');
+    getPlayerCard.mockReturnValue(null);
+
+    await pullToRefresh();
+
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Report or block' })).toBeNull());
+    expect(screen.getByText('You blocked Tom Reyes')).toBeOnTheScreen();
+  });
+
   test('unblocking deletes the block', async () => {
     const listBlockedUsers = () => [{ userId: 'user-2', name: 'Tom Reyes' }];
     const documents = { [BLOCK_PATH]: BLOCK };

@@ -130,6 +130,18 @@ describe('Team', () => {
     expect(screen.queryByRole('button', { name: /Options for|Add a player/ })).toBeNull();
   });
 
+  test('an organizer is told that the team has no captain', async () => {
+    await openScreen('Team');
+
+    expect(screen.getByText('No captain yet')).toBeOnTheScreen();
+  });
+
+  test('a follower is not told that the team has no captain', async () => {
+    await openScreen('Team', { role: 'follower' });
+
+    expect(screen.queryByText('No captain yet')).toBeNull();
+  });
+
   test('a captain can remove a player but not transfer one', async () => {
     await openScreen('Team', { role: 'player', editDocuments: addCaptaincy });
 
