@@ -38,7 +38,7 @@ async function openConflict(options) {
   const storage = await queueEdits(server);
   [START_EDIT, buildGoalEdit('remote-goal', 'team-4')].forEach((edit) => server.applyRemoteEdit(MATCH_ID, edit));
   await openApp(server, storage, options);
-  return server;
+  return { ...server, storage };
 }
 
 test('waiting edits are listed under their tournament and match', async () => {
@@ -80,6 +80,17 @@ test('the refusal notice stays off My tournaments, which has its own banner', as
 
   await act(async () => navigationRef.navigate('Home', { screen: 'MyTournaments' }));
 
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Remind me later' })).toBeNull());
+});
+
+test('the refusal notice stays off My tournaments when the app launches there', async () => {
+  const { api, network, storage } = await openConflict({ route: ['Home', { screen: 'MyTournaments' }] });
+  await screen.findByText('2 edits need your attention');
+  screen.unmount();
+
+  await renderApp({ storage, adapters: { api, network } });
+
+  await screen.findByText('2 edits need your attention');
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Remind me later' })).toBeNull());
 });
 
