@@ -20,6 +20,8 @@ test('a follower’s notifications', async ({ openPhone, backend }) => {
   const phone = await openPhone({ user: player });
   await phone.openScreen('NotificationPreferences');
   await captureState(phone, 'notification-preferences.empty', 'Nothing to follow yet');
+  // Closes that screen, whose listener would start just as the preferences are created; see docs/development.md.
+  await phone.restartApp();
   await phone.openScreen('Inbox');
   await captureState(phone, 'inbox.empty', 'All quiet');
 
