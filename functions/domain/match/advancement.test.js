@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { getExpectedState, getWinnerId } from '../index.js';
+import { advanceWinners, applyMatchEdit, getExpectedState, getWinnerId } from '../index.js';
 import { createKnockout } from '../test/createCompetition.js';
 
 const FINAL_ID = 'k2m1';
@@ -103,4 +103,37 @@ test('an edit made for other teams is a conflict at the same version', () => {
 
   assert.equal(cup.getMatch(FINAL_ID).version, expected.version);
   assert.throws(() => cup.applyEdit(FINAL_ID, { type: 'start', startedAt: 0 }, expected), { code: 'version-conflict' });
+});
+
+/** The teams that `advanceWinners` derives for the final of `cup`, from a bracket whose final has none. */
+function deriveFinalTeamIds(cup) {
+  const { matches, events } = cup.getState();
+  const clearedMatches = matches.map((match) =>
+    match.id === FINAL_ID ? { ...match, homeTeamId: null, awayTeamId: null } : match,
+  );
+  const final = advanceWinners({ matches: clearedMatches, events }).find(({ id }) => id === FINAL_ID);
+  return [final.homeTeamId, final.awayTeamId];
+}
+
+test('advanceWinners derives the finalists from the semi-final results', () => {
+  const cup = playSemiFinals({ A: 1, D: 2 });
+
+  assert.deepEqual(deriveFinalTeamIds(cup), ['D', 'B']);
+});
+
+test('advanceWinners leaves a side empty while its semi-final has no result', () => {
+  const cup = createKnockout();
+  cup.enterResult({ A: 2, D: 1 });
+
+  assert.deepEqual(deriveFinalTeamIds(cup), ['A', null]);
+});
+
+test('applyMatchEdit returns `nextMatch` with the winner in it', () => {
+  const cup = createKnockout();
+  const match = cup.getMatch('k1m1');
+  const edit = { type: 'enterFinalScore', homeScore: 1, awayScore: 0 };
+
+  const { nextMatch } = applyMatchEdit({ match, events: [], edit, nextMatch: cup.getMatch(FINAL_ID) });
+
+  assert.equal(nextMatch.homeTeamId, match.homeTeamId);
 });

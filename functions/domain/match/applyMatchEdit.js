@@ -64,10 +64,10 @@ function raiseVersions(previousMatch, match, edit) {
 
 /**
  * Applies one edit, on the phone and on the server alike, or throws a `DomainError`.
- * `laterMatches` are the bracket matches that the result can reach, directly or through a walkover.
+ * `laterMatches` are the bracket matches beyond `nextMatch`, which a walkover can reach.
  * `advancedMatches` in the result lists every other match that changed.
  */
-export function applyMatchEdit({ match, events, edit, laterMatches = [], rosterEntries = [] }) {
+export function applyMatchEdit({ match, events, edit, nextMatch = null, laterMatches = [], rosterEntries = [] }) {
   const { matchChanges, events: nextEvents = events } = EDIT_HANDLERS[edit.type]({
     match,
     events,
@@ -78,6 +78,12 @@ export function applyMatchEdit({ match, events, edit, laterMatches = [], rosterE
   const settledMatch = settleMatch({ ...match, ...matchChanges }, nextEvents);
   const editedMatch = raiseVersions(match, applyShootout(settledMatch, edit.shootout), edit);
 
-  const matchesById = new Map(laterMatches.map((later) => [later.id, later]));
-  return { match: editedMatch, events: nextEvents, advancedMatches: propagateResult(editedMatch, matchesById) };
+  const matchesById = new Map([nextMatch, ...laterMatches].filter(Boolean).map((later) => [later.id, later]));
+  const advancedMatches = propagateResult(editedMatch, matchesById);
+  return {
+    match: editedMatch,
+    events: nextEvents,
+    nextMatch: advancedMatches.find(({ id }) => id === nextMatch?.id) ?? nextMatch,
+    advancedMatches,
+  };
 }
