@@ -15,6 +15,8 @@ function useReconnection({ queue, uploadQueue }) {
       uploadQueue?.retryNow();
     }
 
+    // Queries reload on a change to online, so a launch without a connection has to be recorded.
+    onlineManager.setOnline(network.getIsOnline());
     const unsubscribeFromNetwork = network.subscribe(() => {
       onlineManager.setOnline(network.getIsOnline());
       if (!network.getIsOnline()) return;
