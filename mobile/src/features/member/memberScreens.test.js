@@ -11,6 +11,7 @@ import { pullToRefresh, renderApp } from '../../../test/renderApp.js';
 import { expectText, pressButton } from '../../../test/screenSteps.js';
 import { ApiError } from '../../api/ApiError.js';
 import { navigationRef } from '../../navigation/navigationRef.js';
+import { SEARCH_DEBOUNCE_MS } from '../../queries/member/useMemberSearch.js';
 
 const PRIYA = { tournamentId: TOURNAMENT_ID, userId: 'priya' };
 
@@ -46,6 +47,9 @@ function openScreen(routeName, { params, documents, commands, members = [buildPr
 
 const searchByName = async (text) => fireEvent.changeText(await screen.findByLabelText('Search by name'), text);
 const getListedMembers = () => screen.getAllByTestId('page-scroll').at(-1).props.data;
+
+// A search on the phone shows no change when the debounce ends. Timers fire in order, so this one follows it.
+const waitForSearchDebounce = () => act(() => new Promise((resolve) => setTimeout(resolve, SEARCH_DEBOUNCE_MS + 1)));
 
 async function loadSecondPage() {
   await pressButton('Show more');
@@ -107,6 +111,18 @@ test('offline, a fully loaded list is searched on the phone', async () => {
   await searchByName('zidane');
 
   await expectText('Nobody by that name');
+});
+
+test('searching keeps the loaded pages', async () => {
+  await openScreen('Members', { members: buildTwoPages() });
+  await loadSecondPage();
+  await searchByName('nair');
+  await waitForSearchDebounce();
+
+  await searchByName('');
+
+  await waitForSearchDebounce();
+  expect(getListedMembers()).toHaveLength(MEMBER_PAGE_SIZE + 1);
 });
 
 test('offline, a search of a partly loaded list says that it is incomplete', async () => {

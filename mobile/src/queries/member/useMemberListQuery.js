@@ -16,10 +16,14 @@ function joinPages({ pages }) {
   return { members: [...membersById.values()], totalCount: pages[0].totalCount };
 }
 
-/** A query fetches all of its cached pages again when it mounts, so only the first outlives its screen. */
-function useLaterPageRemoval(queryHash) {
+/**
+ * A query fetches all of its cached pages again when it mounts, so only the first outlives its screen. A caller without
+ * `enabled` removes nothing, because an idle search has the key of the list that it searches.
+ */
+function useLaterPageRemoval(queryHash, { enabled }) {
   const queryClient = useQueryClient();
   useEffect(() => {
+    if (!enabled) return undefined;
     return function removeLaterPages() {
       const query = queryClient.getQueryCache().get(queryHash);
       const { data, dataUpdatedAt } = query?.state ?? {};
@@ -27,7 +31,7 @@ function useLaterPageRemoval(queryHash) {
       const firstPageData = { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
       queryClient.setQueryData(query.queryKey, firstPageData, { updatedAt: dataUpdatedAt });
     };
-  }, [queryClient, queryHash]);
+  }, [queryClient, queryHash, enabled]);
 }
 
 /**
@@ -51,7 +55,7 @@ export function useMemberListQuery(
     enabled,
     meta: { isPersisted: searchText === '' },
   });
-  useLaterPageRemoval(hashKey(queryKey));
+  useLaterPageRemoval(hashKey(queryKey), { enabled });
 
   const { data, hasNextPage, isFetchingNextPage: isLoadingNextPage } = query;
   const loadNextPage = () => query.fetchNextPage({ cancelRefetch: false });

@@ -2,12 +2,12 @@ import { searchMembers } from '@cupside/domain';
 import { useEffect, useState } from 'react';
 import { useMemberListQuery } from './useMemberListQuery.js';
 
-const DEBOUNCE_MS = 300;
+export const SEARCH_DEBOUNCE_MS = 300;
 
 function useDebouncedValue(value) {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedValue(value), DEBOUNCE_MS);
+    const timeoutId = setTimeout(() => setDebouncedValue(value), SEARCH_DEBOUNCE_MS);
     return () => clearTimeout(timeoutId);
   }, [value]);
   return debouncedValue;
