@@ -34,6 +34,21 @@ function listMatches({ queries, waitingMatches, status }) {
   return [...serverMatches, ...waitingMatches.filter((match) => match.status === status)];
 }
 
+/** Maps the id of each of `tournaments` to that of the team that the user follows there, unless that team is deleted. */
+function useFollowedTeamIds(tournaments) {
+  const { user } = useSession();
+  const preferencesQueries = useLiveSources(
+    tournaments.map(({ id }) => ({ path: getTournamentPath(id, 'preferences', user.id) })),
+  );
+  const idPairs = tournaments
+    .map(({ id }, index) => [id, preferencesQueries[index].data?.followedTeamId])
+    .filter(([, teamId]) => teamId);
+  const teamQueries = useLiveSources(
+    idPairs.map(([tournamentId, teamId]) => ({ path: getTournamentPath(tournamentId, 'teams', teamId) })),
+  );
+  return new Map(idPairs.filter((_idPair, index) => teamQueries[index].data !== null));
+}
+
 /**
  * `{ liveEntries, nextEntry }` across `tournaments`, where an entry is `{ match, tournament, myTeamId, hasMyTeam }`.
  * The user's own team comes first in both. Only filtered queries are used, never a whole fixture list.
@@ -43,20 +58,14 @@ export function useFeaturedMatches(tournaments, now) {
   const rosterQueries = useLiveSources(
     tournaments.map(({ id }) => ({ path: getTournamentPath(id, 'roster', user.playerId) })),
   );
-  const preferencesQueries = useLiveSources(
-    tournaments.map(({ id }) => ({ path: getTournamentPath(id, 'preferences', user.id) })),
-  );
+  const followedTeamIds = useFollowedTeamIds(tournaments);
   const waitingMatches = useWaitingMatches().filter((match) => tournaments.some(({ id }) => id === match.tournamentId));
   const scopes = tournaments
-    .map((tournament, index) => ({
-      tournament,
-      rosterEntry: rosterQueries[index].data,
-      preferences: preferencesQueries[index].data,
-    }))
+    .map((tournament, index) => ({ tournament, rosterEntry: rosterQueries[index].data }))
     .filter(({ rosterEntry }) => rosterEntry !== undefined)
-    .map(({ tournament, rosterEntry, preferences }) => ({
+    .map(({ tournament, rosterEntry }) => ({
       tournament,
-      myTeamId: rosterEntry?.teamId ?? preferences?.followedTeamId ?? null,
+      myTeamId: rosterEntry?.teamId ?? followedTeamIds.get(tournament.id) ?? null,
     }));
   const liveQueries = useLiveSources(tournaments.map(({ id }) => getMatchesSource(id, [['status', '==', 'live']])));
   const upcomingQueries = useLiveSources(

@@ -33,9 +33,20 @@ export function useRosterTeamId(tournamentId) {
   return useLiveQuery({ path: getTournamentPath(tournamentId, 'roster', user.playerId) }).data?.teamId ?? null;
 }
 
-/** The id of the team that the user plays for, or else of the one that they follow, or `null`. */
-export function useMyTeamId(tournamentId) {
+/** The id of the team that the user follows, or `null`. `followedTeamId` stays in the preferences if that team is deleted. */
+function useFollowedTeamId(tournamentId) {
   const { userId } = useSession();
   const preferences = useLiveQuery({ path: getTournamentPath(tournamentId, 'preferences', userId) }).data;
-  return useRosterTeamId(tournamentId) ?? preferences?.followedTeamId ?? null;
+  const teamId = preferences?.followedTeamId ?? null;
+  const teamQuery = useLiveQuery(
+    { path: getTournamentPath(tournamentId, 'teams', teamId) },
+    { enabled: teamId !== null },
+  );
+  return teamQuery.data === null ? null : teamId;
+}
+
+/** The id of the team that the user plays for, or else of the one that they follow, or `null`. */
+export function useMyTeamId(tournamentId) {
+  const followedTeamId = useFollowedTeamId(tournamentId);
+  return useRosterTeamId(tournamentId) ?? followedTeamId;
 }

@@ -105,6 +105,15 @@ test('a follower sees the followed team’s next match ahead of an earlier one',
   expect(await findButton(/^Foundry Athletic v Harbour Lions/)).toBeOnTheScreen();
 });
 
+test('a follower of a deleted team sees the tournament’s next match', async () => {
+  await openMyTournaments({
+    ...buildTournamentDocuments({ matchChanges: { r1m1: { kickoff: Date.now() + 3_600_000 } } }),
+    [`${TOURNAMENT_PATH}/preferences/${USER_ID}`]: { id: USER_ID, followedTeamId: 'deleted-team' },
+  });
+
+  expect(await findButton(/^Foundry Athletic v Harbour Lions/)).toBeOnTheScreen();
+});
+
 test('a match started offline is listed with its score', async () => {
   const { network } = await openMyTournaments(buildTournamentDocuments({ role: 'organizer' }));
   await act(async () => navigationRef.navigate('MatchManagement', { tournamentId: TOURNAMENT_ID, matchId: 'r1m1' }));
