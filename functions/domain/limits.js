@@ -13,6 +13,7 @@ export const LIMITS = {
   activeLinks: 200,
   noteLength: 500,
   pastedTextBytes: 100_000,
+  photosPerRequest: 60,
   photoBytes: 10_000_000,
   videoBytes: 100_000_000,
   videoSeconds: 30,

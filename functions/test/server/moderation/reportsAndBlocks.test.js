@@ -42,9 +42,16 @@ async function listReports(reporter) {
 
 const getCard = (viewer, { user }) => viewer.runCommand('getPlayerCard', { playerId: user.playerId, tournamentId });
 
-async function listPhotoUrls(viewer) {
-  return (await viewer.runCommand('listRosterPhotos', { tournamentId })).map(({ photoUrl }) => photoUrl);
+async function listPhotoUrls(viewer, players) {
+  const playerIds = players.map(({ user }) => user.playerId);
+  return (await viewer.runCommand('listRosterPhotos', { tournamentId, playerIds })).map(({ photoUrl }) => photoUrl);
 }
+
+test('the photo of a player outside the roster is not listed', async () => {
+  const outsider = await backend.createUserClient({ photoUrl: 'https://media.example/outsider.jpg' });
+
+  assert.deepEqual(await listPhotoUrls(organizer, [outsider]), []);
+});
 
 describe('reports', () => {
   test('a reporter has one open report per target', async () => {
@@ -118,13 +125,16 @@ describe('blocks', async () => {
   });
 
   test('roster photos are hidden in both directions', async () => {
-    assert.deepEqual(await listPhotoUrls(blocker), [blocker.photoUrl]);
-    assert.deepEqual(await listPhotoUrls(blocked), [blocked.photoUrl]);
+    assert.deepEqual(await listPhotoUrls(blocker, [blocker, blocked]), [blocker.photoUrl]);
+    assert.deepEqual(await listPhotoUrls(blocked, [blocker, blocked]), [blocked.photoUrl]);
   });
 
   test('other members still get the card and the photos', async () => {
     assert.equal((await getCard(otherMember, blocked)).name, 'Tom Reyes');
-    assert.deepEqual((await listPhotoUrls(otherMember)).sort(), [blocker.photoUrl, blocked.photoUrl].sort());
+    assert.deepEqual(
+      (await listPhotoUrls(otherMember, [blocker, blocked])).sort(),
+      [blocker.photoUrl, blocked.photoUrl].sort(),
+    );
   });
 
   test('the roster that the SDK reads keeps the name and holds no photo URL', async () => {

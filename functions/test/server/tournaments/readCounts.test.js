@@ -46,7 +46,9 @@ test('createLink reads no more in a league with more links', async () => {
 });
 
 test("listing one team's photos reads no more in a league with more teams", async () => {
-  const [smallCount, largeCount] = await listReadCounts('listRosterPhotos', ({ teams }) => ({ teamId: teams[0].id }));
+  const [smallCount, largeCount] = await listReadCounts('listRosterPhotos', ({ teams }) => ({
+    playerIds: teams[0].players.map(({ playerId }) => playerId),
+  }));
 
   assert.equal(largeCount, smallCount);
 });

@@ -13,12 +13,12 @@ function getBadge({ t, member, tournament }) {
   return member.isGuest ? { label: t('member.badges.guest'), tone: 'neutral' } : null;
 }
 
-/** What a row or sheet shows of `member`. `directory` is the data of `useMemberDirectoryQuery`. */
+/** What a row or sheet shows of `member`, an item of `MemberList`. `directory` is the data of `useMemberDirectoryQuery`. */
 export function describeMember({ t, member, directory: { tournament, rosterById, teamsById } }) {
   const entry = rosterById.get(member.playerId);
   const team = teamsById.get(entry?.teamId) ?? null;
   return {
-    avatar: { id: member.playerId, name: member.displayName, photoUrl: entry?.photoUrl },
+    avatar: { id: member.playerId, name: member.displayName, photoUrl: member.photoUrl },
     team,
     status: formatStatus({ t, member, team }),
     badge: getBadge({ t, member, tournament }),

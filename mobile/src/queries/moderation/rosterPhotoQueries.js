@@ -1,37 +1,28 @@
+import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { mapQuery, useDerivedQuery } from '../core/combineQueries.js';
-import { useCommandQuery } from '../core/useCommandQuery.js';
-import { indexById, useRosterQuery } from '../tournament/tournamentQueries.js';
+import { useAdapters } from '../../adapters/AdaptersContext.js';
+import { getCommandKey } from '../core/useCommandQuery.js';
 import { useBlockedUserIds } from './blockQueries.js';
+import { createPhotoLoader } from './createPhotoLoader.js';
 
 /**
- * The roster, with a `photoUrl` on each entry whose photo no block hides. With `photoTeamId`, only that team's photos are
- * loaded. The names never wait for the photos.
+ * Loads the photos of `rosterEntries` that no block hides. Names never wait for photos, so this has no loading or error
+ * state: `photoUrlsByPlayerId` holds what has loaded so far.
  */
-export function useRosterWithPhotosQuery(tournamentId, { photoTeamId } = {}) {
-  const rosterQuery = useRosterQuery(tournamentId);
-  const entries = rosterQuery.data;
-  const hasPhotos = Boolean(entries?.some((entry) => entry.hasPhoto));
-  const photosQuery = useCommandQuery(
-    'listRosterPhotos',
-    { tournamentId, teamId: photoTeamId },
-    { enabled: hasPhotos },
-  );
-  const photos = photosQuery.data;
+export function useRosterPhotos(tournamentId, rosterEntries) {
+  const { api } = useAdapters();
   const blockedUserIds = useBlockedUserIds();
-
-  const entriesWithPhotos = useMemo(() => {
-    const photoUrlsByUserId = new Map(photos?.map(({ userId, photoUrl }) => [userId, photoUrl]));
-    return entries?.map((entry) =>
-      entry.hasPhoto && !blockedUserIds.has(entry.userId)
-        ? { ...entry, photoUrl: photoUrlsByUserId.get(entry.userId) }
-        : entry,
-    );
-  }, [entries, photos, blockedUserIds]);
-
-  const refetchRosterAndPhotos = () => Promise.all([rosterQuery.refetch(), hasPhotos && photosQuery.refetch()]);
-  return mapQuery({ ...rosterQuery, refetch: refetchRosterAndPhotos }, entriesWithPhotos);
+  const loadPhotoUrl = useMemo(() => createPhotoLoader(api, tournamentId), [api, tournamentId]);
+  const entries = [...new Set(rosterEntries)].filter((entry) => entry?.hasPhoto && !blockedUserIds.has(entry.userId));
+  const queries = useQueries({
+    queries: entries.map((entry) => ({
+      queryKey: getCommandKey('listRosterPhotos', { tournamentId, playerId: entry.id, userId: entry.userId }),
+      queryFn: () => loadPhotoUrl(entry),
+      meta: { isPersisted: true },
+    })),
+  });
+  return {
+    photoUrlsByPlayerId: new Map(entries.map((entry, index) => [entry.id, queries[index].data])),
+    refetchPhotos: () => Promise.all(queries.map((query) => query.refetch())),
+  };
 }
-
-export const useRosterWithPhotosByIdQuery = (tournamentId) =>
-  useDerivedQuery(useRosterWithPhotosQuery(tournamentId), indexById);

@@ -2,24 +2,39 @@ import { useMutation } from '@tanstack/react-query';
 import { useAdapters } from '../../adapters/AdaptersContext.js';
 import { combineQueries } from '../core/combineQueries.js';
 import { useMatchesQuery } from '../tournament/matchQueries.js';
+import { useIsOrganizer } from '../tournament/membershipQueries.js';
 import { usePlayerStatsQuery, useStandingsQuery } from '../tournament/statsQueries.js';
 import {
-  useRosterByIdQuery,
+  indexById,
+  useRosterQuery,
   useTeamsByIdQuery,
   useTournamentQuery,
   useVenuesByIdQuery,
 } from '../tournament/tournamentQueries.js';
 
-/** Everything that a member can share of a tournament. */
+/** Everything that a member can share of a tournament, except the roster, which most exports do not need. */
 export function useShareableDataQuery(tournamentId) {
   return combineQueries({
     tournament: useTournamentQuery(tournamentId),
     matches: useMatchesQuery(tournamentId),
     teamsById: useTeamsByIdQuery(tournamentId),
     venuesById: useVenuesByIdQuery(tournamentId),
-    rosterById: useRosterByIdQuery(tournamentId),
     standingsRows: useStandingsQuery(tournamentId),
     playerRows: usePlayerStatsQuery(tournamentId),
+  });
+}
+
+/** Resolves to the whole roster by id. A follower reads it only now, and gets the stored one while offline. */
+export function useLoadRosterMutation(tournamentId, options) {
+  const isOrganizer = useIsOrganizer(tournamentId);
+  const rosterQuery = useRosterQuery(tournamentId, { enabled: isOrganizer });
+  return useMutation({
+    async mutationFn() {
+      const { data, error } = isOrganizer ? rosterQuery : await rosterQuery.refetch();
+      if (!data) throw error;
+      return indexById(data);
+    },
+    ...options,
   });
 }
 

@@ -13,7 +13,10 @@ export const createReport = {
 
 export const listBlockedUsers = { buildParams: () => ({}), refusedRoles: REGISTERED_USERS_ONLY };
 
-export const listRosterPhotos = { buildParams: ({ tournamentId }) => ({ tournamentId }), refusedRoles: MEMBERS_ONLY };
+export const listRosterPhotos = {
+  buildParams: ({ tournamentId, playerId }) => ({ tournamentId, playerIds: [playerId] }),
+  refusedRoles: MEMBERS_ONLY,
+};
 
 export const getModerationQueues = { buildParams: () => ({}), refusedRoles: MODERATORS_ONLY };
 

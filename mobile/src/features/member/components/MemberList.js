@@ -8,6 +8,7 @@ import { PageList } from '../../../components/PageScroll.js';
 import { Column } from '../../../components/Stack.js';
 import { getErrorMessage } from '../../../i18n/errorMessages.js';
 import { useMemberSearch } from '../../../queries/member/useMemberSearch.js';
+import { useRosterPhotos } from '../../../queries/moderation/rosterPhotoQueries.js';
 import { useSession } from '../../../queries/session/SessionContext.js';
 import { spacing } from '../../../theme/tokens.js';
 import { MemberRow } from './MemberRow.js';
@@ -33,7 +34,7 @@ function LoadingFooter({ result }) {
     <Button
       variant="link"
       isLoading={result.isLoadingNextPage}
-      label={t('member.list.showMore')}
+      label={t('common.showMore')}
       onPress={result.loadNextPage}
     />
   );
@@ -57,8 +58,14 @@ export function MemberList({
   const { userId } = useSession();
   const [searchText, setSearchText] = useState('');
   const result = useMemberSearch(list, searchText);
+  const { tournament, rosterById } = query.data;
+  // The photos of `list` stay observed during a search, so that clearing it does not load them again.
+  const rosterEntries = [...list.members, ...result.members].map((member) => rosterById.get(member.playerId));
+  const { photoUrlsByPlayerId, refetchPhotos } = useRosterPhotos(tournament.id, rosterEntries);
   const isListed = (member) => member.userId !== excludedUserId;
-  const members = result.members.filter(isListed);
+  const members = result.members
+    .filter(isListed)
+    .map((member) => ({ ...member, photoUrl: photoUrlsByPlayerId.get(member.playerId) }));
   const hasMembers = list.members.some(isListed);
   const noResultsState = result.isPartial ? null : (
     <EmptyState
@@ -72,7 +79,7 @@ export function MemberList({
     <PageList
       data={members}
       contentContainerStyle={styles.content}
-      onRefresh={() => Promise.all([query.refetch(), result.refetch()])}
+      onRefresh={() => Promise.all([query.refetch(), result.refetch(), refetchPhotos()])}
       onEndReached={() => result.hasNextPage && result.loadNextPage()}
       keyboardDismissMode="on-drag"
       automaticallyAdjustKeyboardInsets

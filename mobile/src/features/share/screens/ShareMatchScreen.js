@@ -1,4 +1,5 @@
 import { combineQueries } from '../../../queries/core/combineQueries.js';
+import { useMatchRosterQuery } from '../../../queries/match/useMatchRosterQuery.js';
 import { useShareableDataQuery } from '../../../queries/share/shareQueries.js';
 import { useMatchRecordQuery } from '../../../queries/tournament/matchQueries.js';
 import { PosterScreen } from '../components/PosterScreen.js';
@@ -6,15 +7,17 @@ import { ResultPoster } from '../components/ResultPoster.js';
 
 export function ShareMatchScreen({ route }) {
   const { tournamentId, matchId } = route.params;
+  const recordQuery = useMatchRecordQuery(tournamentId, matchId);
   const query = combineQueries({
     data: useShareableDataQuery(tournamentId),
-    record: useMatchRecordQuery(tournamentId, matchId),
+    record: recordQuery,
+    rosterById: useMatchRosterQuery(tournamentId, recordQuery.data),
   });
   return (
     <PosterScreen
       query={query}
-      renderPoster={({ data, record }) =>
-        record && <ResultPoster data={data} record={record} onRefresh={query.refetch} />
+      renderPoster={({ data, record, rosterById }) =>
+        record && <ResultPoster data={{ ...data, rosterById }} record={record} onRefresh={query.refetch} />
       }
     />
   );

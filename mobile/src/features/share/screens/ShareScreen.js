@@ -10,7 +10,11 @@ import { QueryState } from '../../../components/QueryState.js';
 import { Screen } from '../../../components/Screen.js';
 import { Section } from '../../../components/Section.js';
 import { getMatchSides } from '../../../i18n/matchNames.js';
-import { useShareableDataQuery, useShareTextFileMutation } from '../../../queries/share/shareQueries.js';
+import {
+  useLoadRosterMutation,
+  useShareableDataQuery,
+  useShareTextFileMutation,
+} from '../../../queries/share/shareQueries.js';
 import { useIsOrganizer } from '../../../queries/tournament/membershipQueries.js';
 import { useMyTeamId } from '../../../queries/tournament/tournamentQueries.js';
 import { CalendarTeamSheet } from '../components/CalendarTeamSheet.js';
@@ -39,6 +43,7 @@ function ShareOptions({ data, navigation }) {
   const myTeamId = useMyTeamId(tournamentId);
   const [isChoosingTeam, setIsChoosingTeam] = useState(false);
   const shareFile = useShareTextFileMutation({ onError: () => showErrorToast({ code: 'share-failed' }) });
+  const loadRoster = useLoadRosterMutation(tournamentId, { onError: (error) => showErrorToast(error) });
   const isLeague = tournament.format === 'league';
   const fixturesLock = matches.length === 0 && t('share.needsFixtures');
   const tableLock = (matches.length === 0 || standingsRows.length === 0) && t('share.needsFixtures');
@@ -51,6 +56,12 @@ function ShareOptions({ data, navigation }) {
       name: `${tournament.name} ${t(`share.files.${kind}.name`)}`,
       extension: 'csv',
       text: formatCsv(buildTable(data)),
+    });
+  }
+
+  function shareScorers() {
+    loadRoster.mutate(undefined, {
+      onSuccess: (rosterById) => shareCsv('scorers', () => buildScorersTable({ ...data, rosterById })),
     });
   }
 
@@ -118,8 +129,8 @@ function ShareOptions({ data, navigation }) {
           <ShareRow
             textKey="share.files.scorers"
             icon="file-table-outline"
-            lockReason={scorersLock}
-            onPress={() => shareCsv('scorers', buildScorersTable)}
+            lockReason={loadRoster.isPending ? t('common.loading') : scorersLock}
+            onPress={shareScorers}
           />
         </RowGroup>
       </Section>

@@ -5,7 +5,7 @@ import { PageScroll } from '../../../components/PageScroll.js';
 import { QueryState } from '../../../components/QueryState.js';
 import { Screen } from '../../../components/Screen.js';
 import { combineQueries } from '../../../queries/core/combineQueries.js';
-import { useRosterWithPhotosQuery } from '../../../queries/moderation/rosterPhotoQueries.js';
+import { useTeamRosterQuery } from '../../../queries/team/useTeamRosterQuery.js';
 import { useMatchesQuery } from '../../../queries/tournament/matchQueries.js';
 import { usePlayerStatsQuery, useStandingsQuery } from '../../../queries/tournament/statsQueries.js';
 import {
@@ -23,7 +23,7 @@ export function TeamScreen({ navigation, route }) {
     teamsById: useTeamsByIdQuery(tournamentId),
     venuesById: useVenuesByIdQuery(tournamentId),
     matches: useMatchesQuery(tournamentId),
-    rosterEntries: useRosterWithPhotosQuery(tournamentId, { photoTeamId: teamId }),
+    rosterEntries: useTeamRosterQuery(tournamentId, teamId),
     standingsRows: useStandingsQuery(tournamentId),
     playerStats: usePlayerStatsQuery(tournamentId),
   });

@@ -1,10 +1,11 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button.js';
 import { EmptyState } from '../../../components/EmptyState.js';
 import { PageList } from '../../../components/PageScroll.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { Column } from '../../../components/Stack.js';
+import { LEADERBOARD_CATEGORIES } from '../../../queries/tournament/useLeaderboardQuery.js';
 import { spacing } from '../../../theme/tokens.js';
 import { buildLeaders } from '../buildLeaders.js';
 import { LeaderRow } from './LeaderRow.js';
@@ -12,14 +13,26 @@ import { Podium, PODIUM_SIZE } from './Podium.js';
 
 const CATEGORY_ICONS = { goals: 'soccer', appearances: 'tshirt-crew-outline', cards: 'cards-outline' };
 
-export function Leaderboard({ playerRows, rosterById, teamsById, onPlayerPress, onRefresh }) {
+/** `rows`, `teamsById` and `hasNextPage` are the data of `useLeaderboardQuery`. */
+export function Leaderboard({
+  rows,
+  teamsById,
+  hasNextPage,
+  category,
+  hasError,
+  onCategoryChange,
+  onLoadNextPage,
+  onPlayerPress,
+  onRefresh,
+}) {
   const { t } = useTranslation();
-  const [category, setCategory] = useState('goals');
-  const leaders = buildLeaders({ category, playerRows, rosterById, teamsById });
   // Cards earn no podium, and neither does a first place that more players share than it could hold.
-  const hasPodium = category !== 'cards' && leaders.length > 0 && leaders[PODIUM_SIZE]?.rank !== 1;
-  const listedLeaders = hasPodium ? leaders.slice(PODIUM_SIZE) : leaders;
-  const options = Object.keys(CATEGORY_ICONS).map((value) => ({ value, label: t(`tournament.stats.${value}.title`) }));
+  const hasPodium = category !== 'cards' && rows.length > 0 && rows[PODIUM_SIZE]?.rank !== 1;
+  const podiumLeaders = buildLeaders({ category, rows: rows.slice(0, PODIUM_SIZE), teamsById });
+  const listedLeaders = buildLeaders({ category, rows: hasPodium ? rows.slice(PODIUM_SIZE) : rows, teamsById });
+  const isPageLoaded = rows.every(({ entry }) => entry !== undefined);
+  const hasMoreButton = hasNextPage && (isPageLoaded || !hasError);
+  const options = LEADERBOARD_CATEGORIES.map((value) => ({ value, label: t(`tournament.stats.${value}.title`) }));
 
   return (
     <PageList
@@ -35,15 +48,24 @@ export function Leaderboard({ playerRows, rosterById, teamsById, onPlayerPress, 
         />
       )}
       onRefresh={onRefresh}
+      onEndReached={() => hasNextPage && isPageLoaded && onLoadNextPage()}
+      onEndReachedThreshold={0.2}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <Column gap="md" style={styles.header}>
-          <SegmentedControl options={options} value={category} onChange={setCategory} />
-          {hasPodium && <Podium leaders={leaders.slice(0, PODIUM_SIZE)} category={category} onPress={onPlayerPress} />}
+          <SegmentedControl options={options} value={category} onChange={onCategoryChange} />
+          {hasPodium && <Podium leaders={podiumLeaders} category={category} onPress={onPlayerPress} />}
         </Column>
       }
+      ListFooterComponent={
+        hasMoreButton ? (
+          <Column style={styles.footer}>
+            <Button variant="link" isLoading={!isPageLoaded} label={t('common.showMore')} onPress={onLoadNextPage} />
+          </Column>
+        ) : null
+      }
       ListEmptyComponent={
-        hasPodium ? null : (
+        rows.length > 0 ? null : (
           <EmptyState
             icon={CATEGORY_ICONS[category]}
             title={t(`tournament.stats.${category}.emptyTitle`)}
@@ -55,4 +77,8 @@ export function Leaderboard({ playerRows, rosterById, teamsById, onPlayerPress, 
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: 0 }, header: { marginBottom: spacing.md } });
+const styles = StyleSheet.create({
+  content: { gap: 0 },
+  header: { marginBottom: spacing.md },
+  footer: { marginTop: spacing.md },
+});
