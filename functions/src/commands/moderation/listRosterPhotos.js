@@ -4,7 +4,7 @@ import { getRosterRef, getUserRef } from '../../firestore/refs.js';
 import { requireMember } from '../authorization.js';
 
 /**
- * The photos of those `playerIds` that are on the roster. Every member can read a roster entry, so it holds only
+ * The photos of the roster entries `playerIds`. Every member can read a roster entry, so it holds only
  * `hasPhoto`, and the URLs pass through the caller's blocks here.
  */
 export const listRosterPhotos = {
@@ -16,13 +16,11 @@ export const listRosterPhotos = {
   runsWithoutTransaction: true,
   async executeCommand(context) {
     const { firestore, reader, params } = context;
-    const rosterRef = getRosterRef(firestore, params);
-    const [entries, hiddenUserIds] = await Promise.all([
-      reader.findDocuments([...new Set(params.playerIds)].map((playerId) => rosterRef.doc(playerId))),
-      listHiddenUserIds(context),
-    ]);
+    const entryRefs = [...new Set(params.playerIds)].map((playerId) => getRosterRef(firestore, params).doc(playerId));
+    const [hiddenUserIds] = await Promise.all([listHiddenUserIds(context), reader.prefetchDocuments(entryRefs)]);
+    const entries = await Promise.all(entryRefs.map((ref) => reader.requireDocument(ref, 'player-not-found')));
     const userIds = entries
-      .filter((entry) => entry?.hasPhoto)
+      .filter((entry) => entry.hasPhoto)
       .map(({ userId }) => userId)
       .filter((userId) => userId && !hiddenUserIds.has(userId));
     const users = await reader.findDocuments(userIds.map((userId) => getUserRef(firestore, userId)));

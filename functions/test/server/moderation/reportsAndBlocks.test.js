@@ -47,10 +47,10 @@ async function listPhotoUrls(viewer, players) {
   return (await viewer.runCommand('listRosterPhotos', { tournamentId, playerIds })).map(({ photoUrl }) => photoUrl);
 }
 
-test('the photo of a player outside the roster is not listed', async () => {
+test('the photo of a player outside the roster is refused', async () => {
   const outsider = await backend.createUserClient({ photoUrl: 'https://media.example/outsider.jpg' });
 
-  assert.deepEqual(await listPhotoUrls(organizer, [outsider]), []);
+  await assertRefused(listPhotoUrls(organizer, [outsider]), 'player-not-found');
 });
 
 describe('reports', () => {
