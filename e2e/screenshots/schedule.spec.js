@@ -79,8 +79,8 @@ test('kept times, delays and postponements', async ({ openPhone, backend }) => {
   await phone.getText('Postpone a round').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'dashboard.change-of-plan');
   await phone.getText('Delay the rest of today').click();
-  await captureWhenVisible(phone, 'Delay 3 matches', 'schedule.delay-day');
-  await phone.tapButton('Delay 3 matches');
+  await captureWhenVisible(phone, /is in use then$/, 'schedule.delay-day');
+  await phone.tapButton('Save anyway');
   await expect(phone.getText('3 matches delayed')).toBeVisible();
   await expect(phone.getText('3 matches delayed')).toBeHidden();
   await phone.getText('Postpone a round').click();

@@ -2,6 +2,7 @@ import { lazy } from 'yup';
 import { DomainError } from '../DomainError.js';
 import { applyEditCommand } from '../match/applyEditCommand.js';
 import { editMatchParamsSchema, MAX_DELAY_MINUTES } from '../match/matchEditSchema.js';
+import { listScheduleWarnings } from '../match/scheduleWarnings.js';
 import {
   createEnumSchema,
   createIntegerSchema,
@@ -31,6 +32,22 @@ export const isShiftable = (match) => match.status === 'scheduled' && match.kick
 /** A delay adds to the match's own, so that the gaps between the matches stay. */
 export function getShiftedDelay(match, minutes) {
   return Math.min(match.delayMinutes + minutes, MAX_DELAY_MINUTES);
+}
+
+/**
+ * The result of delaying `targetMatches` by `minutes`: all `matches` with their new delays, and `{ match, warnings }`
+ * for each target that then has schedule warnings. A clash of two targets is listed once, under the later target.
+ */
+export function previewDelay({ targetMatches, minutes, matches, tournament }) {
+  const delayedMatches = targetMatches.map((match) => ({ ...match, delayMinutes: getShiftedDelay(match, minutes) }));
+  const otherMatches = matches.filter((match) => !targetMatches.some(({ id }) => id === match.id));
+  const matchWarnings = delayedMatches
+    .map((match, index) => {
+      const comparedMatches = [...otherMatches, ...delayedMatches.slice(0, index)];
+      return { match, warnings: listScheduleWarnings({ match, matches: comparedMatches, tournament }) };
+    })
+    .filter(({ warnings }) => warnings.length > 0);
+  return { matches: [...otherMatches, ...delayedMatches], matchWarnings };
 }
 
 function buildEdit(shift, match) {

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@cupside/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { buildTournamentDocuments, TOURNAMENT_ID, TOURNAMENT_PATH } from '../../../test/factories.js';
@@ -13,9 +14,13 @@ const PLAN = {
   planHash: 'first',
 };
 
-function openScreen(routeName, { commands, matchChanges } = {}) {
+function openScreen(routeName, { commands, matchChanges, tournament } = {}) {
   return renderApp({
-    documents: buildTournamentDocuments({ role: 'organizer', matchChanges, tournament: { maxTeams: 6 } }),
+    documents: buildTournamentDocuments({
+      role: 'organizer',
+      matchChanges,
+      tournament: { maxTeams: 6, ...tournament },
+    }),
     commands,
     route: [routeName, { tournamentId: TOURNAMENT_ID }],
   });
@@ -133,6 +138,24 @@ describe('automatic scheduling', () => {
 });
 
 describe('changes of plan', () => {
+  const TOURNAMENT_WITH_TODAY = { startsAt: 0, endsAt: Date.UTC(2091, 0) };
+
+  test('a delay names the venue clash that it causes before it is saved', async () => {
+    const lastKickoffToday = new Date().setHours(23, 0, 0, 0);
+    const matchChanges = {
+      r1m1: { kickoff: lastKickoffToday, venueId: 'venue-1' },
+      r1m2: { kickoff: lastKickoffToday + 80 * MINUTE_MS, venueId: 'venue-1' },
+    };
+    await openScreen('Dashboard', { matchChanges, tournament: TOURNAMENT_WITH_TODAY });
+    await pressButton(/Delay the rest of today/);
+    expect(screen.queryByText('Riverside Park is in use then')).not.toBeOnTheScreen();
+
+    fireEvent.press(screen.getByRole('radio', { name: '30 min' }));
+
+    expect(screen.getByText('Riverside Park is in use then')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save anyway' })).toBeEnabled();
+  });
+
   test('a delay is sent for only the unstarted matches of today', async () => {
     const kickoff = new Date().setHours(12, 0, 0, 0);
     const matchChanges = {
@@ -140,7 +163,11 @@ describe('changes of plan', () => {
       r1m2: { kickoff },
       r2m1: { kickoff: PLAN.assignments[0].kickoff },
     };
-    const { api } = await openScreen('Dashboard', { matchChanges, commands: { shiftMatches: () => null } });
+    const { api } = await openScreen('Dashboard', {
+      matchChanges,
+      tournament: TOURNAMENT_WITH_TODAY,
+      commands: { shiftMatches: () => null },
+    });
 
     await pressButton(/Delay the rest of today/);
     await pressButton('Delay 1 match');

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { Chip } from '../../../components/Chip.js';
+import { ScheduleWarnings } from '../../../components/football/ScheduleWarnings.js';
 import { StepperRow } from '../../../components/OptionRows.js';
 import { Row } from '../../../components/Stack.js';
 import { formatDayAndTime, formatTime } from '../../../i18n/formatDates.js';
-import { ScheduleWarnings } from '../components/ScheduleWarnings.js';
 import { EditorSheet } from './EditorSheet.js';
 
 const PRESET_MINUTES = [0, 15, 30, 60];

@@ -8,9 +8,9 @@ import { ChoiceRow } from '../../../components/ChoiceRow.js';
 import { RowGroup } from '../../../components/Card.js';
 import { DateTimeField } from '../../../components/DateTimeField.js';
 import { formatFieldValue } from '../../../components/dateTimeValues.js';
+import { ScheduleWarnings } from '../../../components/football/ScheduleWarnings.js';
 import { Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
-import { ScheduleWarnings } from '../components/ScheduleWarnings.js';
 import { getPairingName } from '../matchTexts.js';
 import { EditorSheet } from './EditorSheet.js';
 

@@ -9,7 +9,7 @@ import { getMatchSides } from '../../../../i18n/matchNames.js';
 import { useShiftMutation } from '../../../../queries/schedule/useShiftMutation.js';
 
 /** Lists `matches` under `children`, each captioned by `formatCaption(match)`, and queues `shift` for them. */
-export function ShiftSheet({ data, shift, matches, formatCaption, onClose, children }) {
+export function ShiftSheet({ data, shift, matches, hasWarnings, formatCaption, onClose, children }) {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const mutation = useShiftMutation(data.tournament.id);
@@ -31,7 +31,7 @@ export function ShiftSheet({ data, shift, matches, formatCaption, onClose, child
       errorMessage={mutation.error && getErrorMessage(mutation.error)}
       footer={
         <Button
-          label={getWording('confirm')}
+          label={hasWarnings ? t('match.saveAnyway') : getWording('confirm')}
           disabled={matches.length === 0}
           isLoading={mutation.isPending}
           onPress={handleConfirm}

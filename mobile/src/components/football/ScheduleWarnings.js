@@ -1,9 +1,10 @@
 import { getEffectiveKickoff } from '@cupside/domain';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../components/Banner.js';
-import { formatDateRange, formatDayAndTime } from '../../../i18n/formatDates.js';
-import { getPairingName } from '../matchTexts.js';
+import { formatDateRange, formatDayAndTime } from '../../i18n/formatDates.js';
+import { getMatchSides } from '../../i18n/matchNames.js';
+import { Banner } from '../Banner.js';
 
+/** One banner for each of `warnings`, the result of `listScheduleWarnings`. */
 export function ScheduleWarnings({ warnings, matchData }) {
   const { t } = useTranslation();
   const { matches, teamsById, tournament, venuesById } = matchData;
@@ -12,7 +13,7 @@ export function ScheduleWarnings({ warnings, matchData }) {
     if (!matchId) return t('match.warnings.tournamentDates', { dates: formatDateRange(tournament) });
     const otherMatch = matches.find(({ id }) => id === matchId);
     return t('match.warnings.otherMatch', {
-      matchName: getPairingName(otherMatch, matchData),
+      matchName: t('football.versus', getMatchSides(otherMatch, matchData)),
       time: formatDayAndTime(getEffectiveKickoff(otherMatch)),
     });
   }
