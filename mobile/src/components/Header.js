@@ -71,6 +71,7 @@ export function Header({ title, subtitle, actions, variant = 'plain', isModal, i
               color={isBand ? 'onAccentSecondary' : 'textSecondary'}
               {...textProps}
               maxFontSizeMultiplier={1.2}
+              numberOfLines={isBand ? 2 : 1}
               size={isNarrow ? 12 : undefined}
             >
               {subtitle}
