@@ -14,13 +14,13 @@ export function useIsQueryOffline(query) {
   return query.error ? query.error.code === NETWORK_ERROR_CODE : !isOnline;
 }
 
-export function StaleDataBanner({ query }) {
+export function StaleDataBanner({ query, isFullWidth = true }) {
   const { t } = useTranslation();
   const isOffline = useIsQueryOffline(query);
   if (!isOffline && !query.error) return null;
   return (
     <Banner
-      isFullWidth
+      isFullWidth={isFullWidth}
       tone="warning"
       icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
       title={t(isOffline ? 'common.offline' : 'common.notUpdated')}

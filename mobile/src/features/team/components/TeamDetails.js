@@ -84,7 +84,6 @@ export function TeamDetails({ team, query }) {
           )
         }
       />
-      <StaleDataBanner query={query} />
       <PageScroll
         onRefresh={query.refetch}
         scrollEventThrottle={100}
@@ -95,6 +94,7 @@ export function TeamDetails({ team, query }) {
           tournamentName={tournament.name}
           tiles={buildSummaryTiles({ tournament, standingsRow, results })}
         />
+        <StaleDataBanner query={query} isFullWidth={false} />
         <TeamNotices
           team={team}
           hasTable={tournament.format === 'league'}

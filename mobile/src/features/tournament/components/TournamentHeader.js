@@ -43,7 +43,7 @@ export function TournamentHeader({ tournamentId, bellButton, menuActions = [] })
   const openReport = useOpenReport();
   const { width } = useWindowDimensions();
   const hasRoomForTown = width / useTextScale(1.4) >= MIN_WIDTH_FOR_TOWN;
-  if (!tournament) return <Header variant="band" />;
+  if (!tournament) return <Header variant="band" title={t('tournament.header.title')} />;
 
   return (
     <>

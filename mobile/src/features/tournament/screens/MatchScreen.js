@@ -70,7 +70,11 @@ export function MatchScreen({ navigation, route, headerActions }) {
 
   return (
     <Screen>
-      {hasMatch ? <MatchHeader {...query.data} headerActions={headerActions} /> : <Header />}
+      {hasMatch ? (
+        <MatchHeader {...query.data} headerActions={headerActions} />
+      ) : (
+        <Header title={t('tournament.match.title')} />
+      )}
       <QueryState query={query} skeleton={<MatchSkeleton />} hasStaleBanner={false}>
         {renderMatch}
       </QueryState>
