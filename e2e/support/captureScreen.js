@@ -42,17 +42,22 @@ async function listSeriousFindings(page) {
     .map(({ id, nodes: [node] }) => `${id}: ${node.failureSummary} ${node.html}`.replace(/\s+/g, ' ').slice(0, 500));
 }
 
+/** Saves only `<name>.light.png` and `<name>.dark.png`, without the checks of `captureScreen`. */
+export async function captureColorSchemes({ page }, name) {
+  await page.mouse.move(0, 0);
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await saveScreenshot(page, `${name}.${colorScheme}.png`);
+  }
+}
+
 /**
  * Saves what the phone shows as `<name>.light.png` and `<name>.dark.png`, and under `layout/` at 320 dp and at 200 % text.
  * `name` is `<screen>.<state>`. A serious accessibility finding, or a touch target under 48 dp at either width, fails
  * the test without stopping it.
  */
 export async function captureScreen({ page }, name) {
-  await page.mouse.move(0, 0);
-  for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
-    await saveScreenshot(page, `${name}.${colorScheme}.png`);
-  }
+  await captureColorSchemes({ page }, name);
   expectNoFindings(name, [...(await listSeriousFindings(page)), ...(await listSmallTouchTargets(page))]);
   await saveLayoutScreenshots(page, name);
 }

@@ -19,8 +19,11 @@ function serveAppFromDisk(context, appUrl) {
   });
 }
 
-/** `user` is a client of the test backend; without one, the app starts as a fresh install. */
-export async function openPhone({ browser, backend, user, ...contextOptions }) {
+/**
+ * `user` is a client of the test backend; without one, the app starts as a fresh install. `preparePage(page)` runs
+ * before the app loads.
+ */
+export async function openPhone({ browser, backend, user, preparePage, ...contextOptions }) {
   const { appUrl } = backend.environment;
   const context = await browser.newContext({ ...PHONE_OPTIONS, ...contextOptions });
   // Chromium treats a page served from disk as public, and asks before it may reach the emulators on loopback.
@@ -31,6 +34,7 @@ export async function openPhone({ browser, backend, user, ...contextOptions }) {
   page.on('pageerror', (error) => pageErrors.push(error));
   const waitForApp = () => page.waitForFunction(() => window.cupside?.navigationRef.isReady());
 
+  await preparePage?.(page);
   await page.goto(
     user ? `${appUrl}/?signInToken=${await backend.services.auth.createCustomToken(user.userId)}` : appUrl,
   );
