@@ -18,7 +18,7 @@ export const listRosterPhotos = {
     const { firestore, reader, params } = context;
     const entryRefs = [...new Set(params.playerIds)].map((playerId) => getRosterRef(firestore, params).doc(playerId));
     const [hiddenUserIds] = await Promise.all([listHiddenUserIds(context), reader.prefetchDocuments(entryRefs)]);
-    const entries = await Promise.all(entryRefs.map((ref) => reader.requireDocument(ref, 'player-not-found')));
+    const entries = await Promise.all(entryRefs.map((ref) => reader.requireDocument(ref, 'player-not-on-roster')));
     const userIds = entries
       .filter((entry) => entry.hasPhoto)
       .map(({ userId }) => userId)

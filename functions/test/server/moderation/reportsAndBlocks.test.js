@@ -50,7 +50,7 @@ async function listPhotoUrls(viewer, players) {
 test('the photo of a player outside the roster is refused', async () => {
   const outsider = await backend.createUserClient({ photoUrl: 'https://media.example/outsider.jpg' });
 
-  await assertRefused(listPhotoUrls(organizer, [outsider]), 'player-not-found');
+  await assertRefused(listPhotoUrls(organizer, [outsider]), 'player-not-on-roster');
 });
 
 describe('reports', () => {
