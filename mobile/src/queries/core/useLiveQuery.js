@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useAdapters } from '../../adapters/AdaptersContext.js';
-import { applyOptimisticDocuments } from '../queue/optimisticDocuments.js';
-import { useQueueState } from '../queue/useQueueState.js';
+import { applyOptimisticChanges } from '../queue/optimisticDocuments.js';
+import { useOptimisticChanges } from '../queue/useQueueState.js';
 import { mapQuery } from './combineQueries.js';
 import { getLiveQueryOptions } from './getLiveQueryOptions.js';
 
@@ -10,12 +10,12 @@ import { getLiveQueryOptions } from './getLiveQueryOptions.js';
 export function useLiveQuery(source, { enabled = true } = {}) {
   const { api } = useAdapters();
   const query = useQuery({ ...getLiveQueryOptions(api, source), enabled });
-  const { entries } = useQueueState();
   const { path } = source;
+  const changes = useOptimisticChanges(path);
   const isFiltered = Boolean(source.filters);
   const data = useMemo(
-    () => applyOptimisticDocuments({ path, isFiltered }, query.data, entries),
-    [path, isFiltered, query.data, entries],
+    () => applyOptimisticChanges({ path, isFiltered }, query.data, changes),
+    [path, isFiltered, query.data, changes],
   );
   return mapQuery(query, data);
 }

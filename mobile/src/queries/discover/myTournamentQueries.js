@@ -4,7 +4,7 @@ import { getTournamentPath } from '../core/paths.js';
 import { useLiveQuery } from '../core/useLiveQuery.js';
 import { useLiveSources } from '../core/useLiveSources.js';
 import { applyOptimisticDocuments } from '../queue/optimisticDocuments.js';
-import { useQueueState } from '../queue/useQueueState.js';
+import { useQueueEntries } from '../queue/useQueueState.js';
 import { useSession } from '../session/SessionContext.js';
 import { isApproved, useMyMembershipsQuery } from '../tournament/membershipQueries.js';
 import { useMyTeamId } from '../tournament/tournamentQueries.js';
@@ -27,7 +27,7 @@ function groupEntries(entries, memberships) {
  */
 export function useMyTournamentsQuery() {
   const queryClient = useQueryClient();
-  const { entries: queueEntries } = useQueueState();
+  const queueEntries = useQueueEntries();
   const membershipsQuery = useMyMembershipsQuery();
   const approvedMemberships = membershipsQuery.data?.filter(isApproved) ?? [];
   const sources = approvedMemberships.map(({ tournamentId }) => ({ path: getTournamentPath(tournamentId) }));

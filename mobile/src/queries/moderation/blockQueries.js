@@ -7,7 +7,7 @@ import { getUserPath } from '../core/paths.js';
 import { useCommandQuery } from '../core/useCommandQuery.js';
 import { useLiveQuery } from '../core/useLiveQuery.js';
 import { useQueuedEdits } from '../queue/useQueuedEdits.js';
-import { useQueueState } from '../queue/useQueueState.js';
+import { useQueueEntries } from '../queue/useQueueState.js';
 import { useSession } from '../session/SessionContext.js';
 
 const getBlocksPath = (userId) => `${getUserPath(userId)}/blocks`;
@@ -27,7 +27,7 @@ export function useBlockedUserIds() {
 export function useBlockedUsersQuery() {
   const blocksQuery = useBlocksQuery();
   const namesQuery = useCommandQuery('listBlockedUsers', {}, { staleTime: 0 });
-  const { entries } = useQueueState();
+  const entries = useQueueEntries();
 
   function attachName(block) {
     const queuedEntry = entries.find((entry) => entry.write?.fields?.blockedId === block.blockedId);

@@ -18,17 +18,27 @@ function applyToList(documents, change, isFiltered) {
   return documents.map((document) => (document.id === id ? mergeFields(document, change) : document)).filter(Boolean);
 }
 
-/** Applies the `optimisticDocuments` of queued entries to the document or list at `path`, marking them `isWaiting`. */
-export function applyOptimisticDocuments({ path, isFiltered = false }, data, entries) {
-  if (data === undefined) return data;
+/** The `optimisticDocuments` of `entries` that change the document or list at `path`, without those of held entries. */
+export function listOptimisticChanges(path, entries) {
+  const isAtPath = (change) => change.path === path || splitDocumentPath(change.path).collectionPath === path;
+  const changingEntries = entries.filter((entry) => entry.optimisticDocuments?.some(isAtPath));
+  if (changingEntries.length === 0) return [];
   const heldEntries = new Set(listHeldEntries(entries));
-  const changes = entries
+  return changingEntries
     .filter((entry) => !heldEntries.has(entry))
-    .flatMap((entry) => entry.optimisticDocuments ?? []);
+    .flatMap((entry) => entry.optimisticDocuments.filter(isAtPath));
+}
+
+/** Applies `changes` from `listOptimisticChanges` to `data`, marking each changed document `isWaiting`. */
+export function applyOptimisticChanges({ path, isFiltered = false }, data, changes) {
+  if (data === undefined) return data;
   let result = data;
   for (const change of changes) {
-    if (change.path === path) result = mergeFields(result, change);
-    else if (splitDocumentPath(change.path).collectionPath === path) result = applyToList(result, change, isFiltered);
+    result = change.path === path ? mergeFields(result, change) : applyToList(result, change, isFiltered);
   }
   return result;
+}
+
+export function applyOptimisticDocuments(source, data, entries) {
+  return applyOptimisticChanges(source, data, listOptimisticChanges(source.path, entries));
 }

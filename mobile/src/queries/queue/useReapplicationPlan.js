@@ -6,7 +6,7 @@ import { getTournamentPath } from '../core/paths.js';
 import { useSession } from '../session/SessionContext.js';
 import { planReapplication } from './heldEntryResolution.js';
 import { readLocalState } from './readLocalState.js';
-import { useQueueState } from './useQueueState.js';
+import { useQueueEntries } from './useQueueState.js';
 
 const RELOADED_COLLECTION_NAMES = ['events', 'roster', 'teams'];
 
@@ -30,7 +30,7 @@ export function useReloadTournamentMutation() {
  */
 export function useReapplicationPlan({ tournamentId, matchId, commandIds }) {
   const { queryClient } = useSession();
-  const { entries } = useQueueState();
+  const entries = useQueueEntries();
   const { api } = useAdapters();
   // Finishing or reopening the tournament changes the plan.
   useQuery({

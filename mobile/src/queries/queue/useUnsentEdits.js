@@ -6,7 +6,7 @@ import { getLiveQueryOptions } from '../core/getLiveQueryOptions.js';
 import { getTournamentPath } from '../core/paths.js';
 import { getMatchKey } from './entryKeys.js';
 import { changesMatchRecords, overlayMatchRecords } from './matchOverlay.js';
-import { useQueueState } from './useQueueState.js';
+import { useQueueEntries } from './useQueueState.js';
 
 const listData = (results) => results.map(({ data }) => data);
 
@@ -26,7 +26,7 @@ function useCachedCollections(tournamentIds, collectionName) {
  * such an entry; the `SyncQueue` screen resolves them, and until then their match takes no new edit.
  */
 export function useUnsentEdits({ tournamentId, matchId } = {}) {
-  const { entries: allEntries } = useQueueState();
+  const allEntries = useQueueEntries();
   const entries = useMemo(
     () => allEntries.filter((entry) => !tournamentId || entry.tournamentId === tournamentId),
     [allEntries, tournamentId],

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../components/overlay/Dialog.js';
 import { useToast } from '../../components/overlay/Toast.js';
-import { useQueueState } from '../queue/useQueueState.js';
+import { useQueueEntries } from '../queue/useQueueState.js';
 import { useSession } from './SessionContext.js';
 
 /** `confirmSignOut` names what the user would lose, and signs out if they agree. */
@@ -11,7 +11,7 @@ export function useConfirmedSignOut() {
   const { user, uploadQueue, signOut } = useSession();
   const { showErrorToast } = useToast();
   const confirmAction = useConfirmation();
-  const unsentCount = useQueueState().entries.filter(({ status }) => status !== 'sent').length;
+  const unsentCount = useQueueEntries().filter(({ status }) => status !== 'sent').length;
   const signOutMutation = useMutation({ mutationFn: signOut, onError: showErrorToast });
 
   async function confirmSignOut() {

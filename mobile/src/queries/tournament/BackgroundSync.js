@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { changesMatchRecords } from '../queue/matchOverlay.js';
-import { useQueueState } from '../queue/useQueueState.js';
+import { useQueueEntries } from '../queue/useQueueState.js';
 import { useSession } from '../session/SessionContext.js';
 import { isApproved, useMyMembershipsQuery } from './membershipQueries.js';
 import { OrganizerSubscriptions } from './OrganizerSubscriptions.js';
@@ -35,7 +35,7 @@ function useAccessLossCleanup(memberships) {
 /** Listens to every tournament with queued match edits, since an edit leaves the queue only when the cache lists it. */
 export function BackgroundSync() {
   const memberships = useMyMembershipsQuery().data;
-  const { entries } = useQueueState();
+  const entries = useQueueEntries();
   useAccessLossCleanup(memberships);
 
   const queuedIds = new Set(entries.filter(changesMatchRecords).map((entry) => entry.tournamentId));

@@ -4,7 +4,7 @@ import { combineQueries, mapQuery, useDerivedQuery } from '../core/combineQuerie
 import { getTournamentPath } from '../core/paths.js';
 import { useLiveQuery } from '../core/useLiveQuery.js';
 import { overlayMatchRecords } from '../queue/matchOverlay.js';
-import { useQueueState } from '../queue/useQueueState.js';
+import { useQueueEntries } from '../queue/useQueueState.js';
 import { useIsOrganizer } from './membershipQueries.js';
 import { useCollectionQuery, useRosterQuery } from './tournamentQueries.js';
 
@@ -15,7 +15,7 @@ const listRecordMatches = (records) => sortMatches(records.map((record) => recor
 export function useMatchRecordsQuery(tournamentId, options) {
   const recordsQuery = useCollectionQuery(tournamentId, 'events', options);
   const rosterQuery = useRosterQuery(tournamentId, options);
-  const { entries } = useQueueState();
+  const entries = useQueueEntries();
   const records = recordsQuery.data;
   const rosterEntries = rosterQuery.data;
   const data = useMemo(

@@ -1,4 +1,5 @@
 import { findHighestCard } from '@cupside/domain';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -18,7 +19,7 @@ const MIN_TILE_WIDTH = 80;
 
 const getLastName = (name) => name.split(' ').at(-1);
 
-function Shirt({ teamId, text }) {
+const Shirt = memo(function Shirt({ teamId, text }) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const { primary, secondary } = getKit(teamId);
@@ -35,7 +36,7 @@ function Shirt({ teamId, text }) {
       </Text>
     </View>
   );
-}
+});
 
 /** `role` is `button` when a tap saves, or `radio` or `checkbox` when it selects. `lockedIds` cannot be toggled. */
 export function ShirtGrid({

@@ -10,7 +10,7 @@ import { PageScroll } from '../../../components/PageScroll.js';
 import { Screen } from '../../../components/Screen.js';
 import { Text } from '../../../components/Text.js';
 import { getErrorMessage } from '../../../i18n/errorMessages.js';
-import { useQueueState } from '../../../queries/queue/useQueueState.js';
+import { useQueueEntries } from '../../../queries/queue/useQueueState.js';
 import { useDeleteAccountMutation, useDeletionPreviewQuery } from '../../../queries/session/accountDeletionQueries.js';
 import { useSession } from '../../../queries/session/SessionContext.js';
 import { OwnedTournaments } from '../components/OwnedTournaments.js';
@@ -83,7 +83,7 @@ export function DeleteAccountScreen() {
   const confirmAction = useConfirmation();
   const previewQuery = useDeletionPreviewQuery();
   const deletion = useDeleteAccountMutation();
-  const unsentCount = useQueueState().entries.filter(({ status }) => status !== 'sent').length;
+  const unsentCount = useQueueEntries().filter(({ status }) => status !== 'sent').length;
 
   async function confirmDeletion() {
     const ownershipWarnings = ['transferred', 'cancelled'].map((outcome) => {

@@ -9,7 +9,7 @@ import { IconButton } from '../../../components/IconButton.js';
 import { Row } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { listHeldEntries } from '../../../offline/listHeldEntries.js';
-import { useQueueState } from '../../../queries/queue/useQueueState.js';
+import { useQueueEntries } from '../../../queries/queue/useQueueState.js';
 import { ThemeScope, useStyles } from '../../../theme/ThemeContext.js';
 
 const HEADER_HEIGHT = 69;
@@ -49,7 +49,7 @@ function NoticeBar({ heldCount, onDismiss }) {
 
 /** Floats above every screen from a refusal until the user has seen it. An unresolved one returns after a restart. */
 export function RefusalNotice() {
-  const { entries } = useQueueState();
+  const entries = useQueueEntries();
   const routeName = useCurrentRouteName();
   const [seenCommandIds, setSeenCommandIds] = useState([]);
   const refusedCommandIds = entries.filter(({ status }) => status === 'refused').map(({ commandId }) => commandId);

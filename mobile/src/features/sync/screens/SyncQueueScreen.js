@@ -5,7 +5,7 @@ import { Header } from '../../../components/Header.js';
 import { PageList } from '../../../components/PageScroll.js';
 import { Screen } from '../../../components/Screen.js';
 import { Section } from '../../../components/Section.js';
-import { useQueueState } from '../../../queries/queue/useQueueState.js';
+import { useSendingCommandId } from '../../../queries/queue/useQueueState.js';
 import { useUnsentEdits } from '../../../queries/queue/useUnsentEdits.js';
 import { useSession } from '../../../queries/session/SessionContext.js';
 import { RefusedGroup } from '../components/RefusedGroup.js';
@@ -28,7 +28,7 @@ export function SyncQueueScreen({ navigation }) {
   const { t } = useTranslation();
   const { queue } = useSession();
   const isOnline = useIsOnline();
-  const { sendingCommandId } = useQueueState();
+  const sendingCommandId = useSendingCommandId();
   const unsentEdits = useUnsentEdits();
   const waitingCount = unsentEdits.waitingEntries.length;
 
