@@ -34,7 +34,7 @@ describe('the log of a failed command', () => {
     const request = {
       data: { commandId: randomUUID(), commandName, params },
       auth: { uid: randomUUID() },
-      rawRequest: { ip: randomUUID() },
+      rawRequest: { headers: { 'x-forwarded-for': randomUUID() } },
     };
     await assert.rejects(handleCommandRequest({ ...backend.services, ...failingServices }, request));
     write.mock.restore();

@@ -207,7 +207,7 @@ describe('accepted media', () => {
       const params = { tournamentId, ...(await uploadStoryMedia(author)) };
       const envelope = { commandId: randomUUID(), commandName: 'createStory', params };
       const mediaStore = { findFile: () => Promise.reject(new Error('vendor outage')) };
-      const request = { data: envelope, auth: { uid: author.userId }, rawRequest: {} };
+      const request = { data: envelope, auth: { uid: author.userId }, rawRequest: { headers: {}, socket: {} } };
       const error = await handleCommandRequest({ ...services, mediaStore }, request).catch((reason) => reason);
       return { envelope, error };
     }
