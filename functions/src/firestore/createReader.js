@@ -6,12 +6,14 @@ import { DomainError } from '@cupside/domain';
  */
 export function createReader(firestore, transaction = null) {
   const dataByPath = new Map();
+  let lastReadTime;
 
   async function prefetchDocuments(refs) {
     const missingRefs = refs.filter((ref) => !dataByPath.has(ref.path));
     if (missingRefs.length === 0) return;
     for (const snapshot of await (transaction ?? firestore).getAll(...missingRefs)) {
       dataByPath.set(snapshot.ref.path, snapshot.data() ?? null);
+      lastReadTime = snapshot.readTime;
     }
   }
 
@@ -31,6 +33,8 @@ export function createReader(firestore, transaction = null) {
     prefetchDocuments,
     findDocument,
     findDocuments,
+    /** The server time of the last document fetch. */
+    getReadTime: () => lastReadTime,
     async requireDocument(ref, errorCode) {
       const data = await findDocument(ref);
       if (!data) throw new DomainError(errorCode, `path=${ref.path} does not exist`);

@@ -1,11 +1,13 @@
 import { readMatchRecords } from './readMatchRecords.js';
 import { getStatsRef, getTeamsRef, getTournamentRef } from './refs.js';
 
-/** The inputs of a tournament's stats, and the standings snapshot that they will replace, all as of `readTime`. */
-export function readCompetition({ firestore, params }) {
+/**
+ * The inputs of a tournament's stats, and the standings snapshot that they will replace, all as of the returned
+ * `readTime`. With `requestedReadTime`, the reads run in parallel; without it, they wait for the first, which sets the time.
+ */
+export function readCompetition({ firestore, params }, requestedReadTime) {
   return firestore.runTransaction(
     async (transaction) => {
-      // The other reads wait for the first, which begins the transaction. The records take two round trips, so they lead.
       const [{ records, readTime }, [tournament, storedStandings], teams] = await Promise.all([
         readMatchRecords({ firestore, transaction }, params),
         transaction.getAll(getTournamentRef(firestore, params), getStatsRef(firestore, params).doc('standings')),
@@ -19,6 +21,6 @@ export function readCompetition({ firestore, params }) {
         readTime,
       };
     },
-    { readOnly: true },
+    { readOnly: true, readTime: requestedReadTime },
   );
 }
