@@ -1,7 +1,23 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../../theme/tokens.js';
 import { Chip } from '../Chip.js';
+
+const RoundChip = memo(function RoundChip({ round, label, shortLabel, isSelected, onSelect, setChipWidths }) {
+  function saveWidth({ nativeEvent: { layout } }) {
+    setChipWidths((widths) => ({ ...widths, [round]: layout.width }));
+  }
+
+  return (
+    <Chip
+      label={isSelected ? label : shortLabel}
+      aria-label={label}
+      isSelected={isSelected}
+      onLayout={saveWidth}
+      onPress={() => onSelect(round)}
+    />
+  );
+});
 
 /** A strip of chips that keeps the selected one centred. `options` is `[{ round, label, shortLabel? }]`. */
 export function RoundChips({ options, selectedRound, onSelect }) {
@@ -20,10 +36,6 @@ export function RoundChips({ options, selectedRound, onSelect }) {
     scrollRef.current.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2), animated: false });
   }, [selectedCenter, windowWidth, contentWidth]);
 
-  function saveChipWidth(round, { width }) {
-    setChipWidths((widths) => ({ ...widths, [round]: width }));
-  }
-
   return (
     <ScrollView
       ref={scrollRef}
@@ -35,13 +47,14 @@ export function RoundChips({ options, selectedRound, onSelect }) {
       contentContainerStyle={styles.content}
     >
       {options.map(({ round, label, shortLabel = label }) => (
-        <Chip
+        <RoundChip
           key={round}
-          label={round === selectedRound ? label : shortLabel}
-          aria-label={label}
+          round={round}
+          label={label}
+          shortLabel={shortLabel}
           isSelected={round === selectedRound}
-          onLayout={(event) => saveChipWidth(round, event.nativeEvent.layout)}
-          onPress={() => onSelect(round)}
+          onSelect={onSelect}
+          setChipWidths={setChipWidths}
         />
       ))}
     </ScrollView>

@@ -1,5 +1,5 @@
 import { getCurrentRound, getGroupIndex, hasTeam, isKnockoutMatch, listByeTeamIds, listRounds } from '@cupside/domain';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ByeRow } from '../../../components/football/ByeRow.js';
@@ -102,10 +102,10 @@ export function FixtureList({
     ? listTeamItems({ matches, team: myTeam })
     : listRoundItems({ t, matches, teamsById, round: selectedRound });
 
-  function selectRound(round) {
+  const selectRound = useCallback((round) => {
     setPickedRound(round);
     setIsMyTeamSelected(false);
-  }
+  }, []);
 
   function renderItem({ item: { heading, byeTeam, match } }) {
     if (heading) return <Heading {...heading} />;
