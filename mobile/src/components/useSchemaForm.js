@@ -8,7 +8,6 @@ import { getErrorMessage } from '../i18n/errorMessages.js';
  */
 export function useSchemaForm(schema, defaultValues) {
   const form = useForm({ resolver: yupResolver(schema), defaultValues });
-  const { errors, isSubmitting } = form.formState;
 
   function createSubmitHandler(save) {
     return form.handleSubmit(async (values) => {
@@ -21,5 +20,15 @@ export function useSchemaForm(schema, defaultValues) {
     });
   }
 
-  return { ...form, createSubmitHandler, isSubmitting, submitErrorMessage: errors.root?.message };
+  // Reading a field of `formState` subscribes to it, so getters spare the forms that do not show it a render.
+  return {
+    ...form,
+    createSubmitHandler,
+    get isSubmitting() {
+      return form.formState.isSubmitting;
+    },
+    get submitErrorMessage() {
+      return form.formState.errors.root?.message;
+    },
+  };
 }
