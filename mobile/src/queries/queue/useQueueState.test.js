@@ -12,12 +12,12 @@ function renderTeamChanges(navigation) {
   const queue = createQueue({ storage: createMemoryStorage(), keyPrefix: 'test/', sendEntry, onError: jest.fn() });
   queue.start();
   const useTeamChanges = jest.fn(useOptimisticChanges);
-  const wrapper = ({ children }) => (
+  const QueueProviders = ({ children }) => (
     <SessionContext value={{ queue }}>
       <NavigationContext value={navigation}>{children}</NavigationContext>
     </SessionContext>
   );
-  const { result } = renderHook(() => useTeamChanges(TEAMS_PATH), { wrapper });
+  const { result } = renderHook(() => useTeamChanges(TEAMS_PATH), { wrapper: QueueProviders });
   return {
     result,
     getRenderCount: () => useTeamChanges.mock.calls.length,
